@@ -1,0 +1,3 @@
+import type { ErrorDefinitions } from "../errors/error-definition";
+
+export const movementErrors = {} satisfies ErrorDefinitions;
