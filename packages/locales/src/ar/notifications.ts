@@ -1,0 +1,4 @@
+import type { notifications as english } from "../en/notifications";
+import type { ArabicCatalog } from "../catalog-types";
+
+export const notifications: ArabicCatalog<typeof english> = {};

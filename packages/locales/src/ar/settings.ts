@@ -1,0 +1,4 @@
+import type { settings as english } from "../en/settings";
+import type { ArabicCatalog } from "../catalog-types";
+
+export const settings: ArabicCatalog<typeof english> = {};

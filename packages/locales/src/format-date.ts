@@ -1,0 +1,24 @@
+import type { Locale } from "@ridgeboard/domain/accounts/preferences";
+
+import { getDateFormatter } from "./intl-formatters";
+
+const DATE_OPTIONS = { day: "numeric", month: "short", year: "numeric" } as const;
+const TIME_OPTIONS = { hour: "numeric", minute: "2-digit" } as const;
+
+/** A YYYY-MM-DD date has no time zone: it is parsed and formatted in UTC, so it never shifts. */
+export function formatCalendarDate(calendarDate: string, locale: Locale): string {
+  return formatDate(calendarDate, "UTC", locale);
+}
+
+export function formatDate(instant: string, timeZone: string, locale: Locale): string {
+  return getDateFormatter(locale, { ...DATE_OPTIONS, timeZone }).format(new Date(instant));
+}
+
+export function formatDateTime(instant: string, timeZone: string, locale: Locale): string {
+  const options = { ...DATE_OPTIONS, ...TIME_OPTIONS, timeZone };
+  return getDateFormatter(locale, options).format(new Date(instant));
+}
+
+export function formatTime(instant: string, timeZone: string, locale: Locale): string {
+  return getDateFormatter(locale, { ...TIME_OPTIONS, timeZone }).format(new Date(instant));
+}
