@@ -1,0 +1,39 @@
+import { OverlayProvider } from "@gluestack-ui/core/overlay/creator";
+import { useLayoutEffect, type ReactElement, type ReactNode } from "react";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { KeyboardProvider } from "react-native-keyboard-controller";
+import { LayoutDirection, Uniwind } from "uniwind";
+
+import { LabelsContext, type UiLabels } from "../internal/labels";
+import { DirectionContext, type Direction } from "../theme/layout";
+
+export type { UiLabels };
+
+interface UiProviderProps {
+  readonly theme: "system" | "light" | "dark";
+  readonly direction: Direction;
+  readonly labels: UiLabels;
+  readonly children: ReactNode;
+}
+
+/**
+ * Hosts gestures, the keyboard, overlays and toasts. On phones, dialogs and sheets render here, so
+ * SafeAreaProvider and every data provider must be ancestors of this component.
+ */
+export function UiProvider({ theme, direction, labels, children }: UiProviderProps): ReactElement {
+  useLayoutEffect(() => Uniwind.setTheme(theme), [theme]);
+
+  return (
+    <GestureHandlerRootView>
+      <KeyboardProvider>
+        <DirectionContext value={direction}>
+          <LabelsContext value={labels}>
+            <LayoutDirection rtl={direction === "rtl"}>
+              <OverlayProvider>{children}</OverlayProvider>
+            </LayoutDirection>
+          </LabelsContext>
+        </DirectionContext>
+      </KeyboardProvider>
+    </GestureHandlerRootView>
+  );
+}
