@@ -1,3 +1,9 @@
 import type { ErrorDefinitions } from "../errors/error-definition";
 
-export const warehouseErrors = {} satisfies ErrorDefinitions;
+export const warehouseErrors = {
+  warehouse_has_stock: { status: 422, message: "The warehouse still holds stock" },
+  warehouse_has_returnable_stock: {
+    status: 422,
+    message: "An unfinished job can still return material to the warehouse",
+  },
+} satisfies ErrorDefinitions;

@@ -1,0 +1,1 @@
+export type EquipmentTables = Record<never, never>;

@@ -1,0 +1,51 @@
+import type { LedgerEntryType } from "@ridgeboard/domain/inventory/ledger";
+import { sql } from "kysely";
+
+import type { CompanyTransactionContext } from "../../platform/http/command";
+import type { LockedStockLevel } from "./lock-stock-levels";
+
+export interface NewLedgerEntry {
+  readonly type: LedgerEntryType;
+  readonly level: LockedStockLevel;
+  /** Signed from the warehouse's side: a pull is negative. */
+  readonly quantityChange: string;
+  /** Defaults to the material's current price. */
+  readonly unitPrice?: string;
+  readonly jobId?: string;
+  readonly note?: string;
+}
+
+export interface AppendedLedgerEntry {
+  readonly id: string;
+  readonly balanceAfter: string;
+  readonly at: string;
+}
+
+/**
+ * The only way to change stock or a job's cost: a trigger derives both from these rows. The caller
+ * has locked the job and the levels, and checked its rules. Results are in the order of `entries`.
+ */
+export async function appendLedgerEntries(
+  { transaction, actor }: CompanyTransactionContext,
+  entries: readonly NewLedgerEntry[],
+): Promise<AppendedLedgerEntry[]> {
+  if (entries.length === 0) return [];
+  const { rows } = await sql<AppendedLedgerEntry>`
+    insert into ledger_entries (
+      company_id, performed_by,
+      type, material_id, warehouse_id, job_id, quantity_change, unit_price, note
+    )
+    select ${actor.companyId}, ${actor.userId}, entry.*
+    from unnest(
+      ${entries.map((entry) => entry.type)}::text[],
+      ${entries.map((entry) => entry.level.materialId)}::uuid[],
+      ${entries.map((entry) => entry.level.warehouseId)}::uuid[],
+      ${entries.map((entry) => entry.jobId ?? null)}::uuid[],
+      ${entries.map((entry) => entry.quantityChange)}::numeric[],
+      ${entries.map((entry) => entry.unitPrice ?? entry.level.unitPrice)}::numeric[],
+      ${entries.map((entry) => entry.note ?? "")}::text[]
+    ) as entry
+    returning id, balance_after, at
+  `.execute(transaction);
+  return rows;
+}

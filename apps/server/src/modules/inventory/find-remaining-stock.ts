@@ -1,0 +1,37 @@
+import { isPositive } from "@ridgeboard/domain/numbers/decimal";
+
+import type { CompanyTransactionContext } from "../../platform/http/command";
+
+export type RemainingStock = "in_warehouse" | "returnable" | "none";
+
+/**
+ * Tells what stops a material or a warehouse from being archived. It locks the stock levels first,
+ * so that a pull or return in flight is counted.
+ */
+export async function findRemainingStock(
+  { transaction, actor }: CompanyTransactionContext,
+  column: "materialId" | "warehouseId",
+  id: string,
+): Promise<RemainingStock> {
+  const levels = await transaction
+    .selectFrom("stockLevels")
+    .select("quantity")
+    .where(column, "=", id)
+    .orderBy("materialId")
+    .orderBy("warehouseId")
+    .forNoKeyUpdate()
+    .execute();
+  if (levels.some((level) => isPositive(level.quantity))) return "in_warehouse";
+
+  const returnableLine = await transaction
+    .selectFrom("jobLines")
+    .innerJoin("jobs", "jobs.id", "jobLines.jobId")
+    .select("jobLines.jobId")
+    .where(`jobLines.${column}`, "=", id)
+    .where("jobLines.netQuantity", ">", "0")
+    .where("jobs.companyId", "=", actor.companyId)
+    .where("jobs.status", "<>", "completed")
+    .limit(1)
+    .executeTakeFirst();
+  return returnableLine ? "returnable" : "none";
+}

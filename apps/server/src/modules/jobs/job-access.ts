@@ -1,0 +1,69 @@
+import { ApiError } from "@ridgeboard/domain/errors/api-error";
+import {
+  canViewJob,
+  getJobVisibility,
+  type JobAccessFields,
+} from "@ridgeboard/domain/jobs/job-rules";
+import { type Expression, type RawBuilder, sql, type SqlBool } from "kysely";
+
+import type { Database } from "../../platform/database/create-database";
+import type { CompanyActor } from "../../platform/http/authenticate";
+import type { CompanyTransactionContext } from "../../platform/http/command";
+
+export interface VisibleJob extends JobAccessFields {
+  readonly id: string;
+  readonly title: string;
+  readonly warehouseIds: readonly string[];
+  readonly version: number;
+}
+
+/** A condition on the `jobs` table: the company's, not archived, and visible to `actor`. */
+export function isJobVisibleTo(actor: CompanyActor): Expression<SqlBool> {
+  const isLive = sql`jobs.company_id = ${actor.companyId} and not jobs.archived`;
+  const isAssigned = sql`jobs.id in (
+    select job_id from job_members where company_id = ${actor.companyId} and user_id = ${actor.userId}
+  )`;
+  switch (getJobVisibility(actor.role)) {
+    case "none":
+      return sql.lit(false);
+    case "assigned":
+      return sql`(${isLive} and ${isAssigned})`;
+    case "assigned_or_created":
+      return sql`(${isLive} and (${isAssigned} or jobs.created_by = ${actor.userId}))`;
+    case "all":
+      return sql`(${isLive})`;
+  }
+}
+
+/** Throws the same `not_found` for a missing, foreign, deleted or hidden job. */
+export function getVisibleJob(
+  database: Database,
+  actor: CompanyActor,
+  jobId: string,
+): Promise<VisibleJob> {
+  return readVisibleJob(database, actor, jobId, sql``);
+}
+
+/** Every write to a job or its children takes this lock first, and checks its rules afterwards. */
+export function lockVisibleJob(
+  { transaction, actor }: CompanyTransactionContext,
+  jobId: string,
+): Promise<VisibleJob> {
+  return readVisibleJob(transaction, actor, jobId, sql`for no key update`);
+}
+
+async function readVisibleJob(
+  database: Database,
+  actor: CompanyActor,
+  jobId: string,
+  lockClause: RawBuilder<unknown>,
+): Promise<VisibleJob> {
+  const { rows } = await sql<VisibleJob>`
+    select id, title, status, member_ids, warehouse_ids, created_by, version from jobs
+    where id = ${jobId} and company_id = ${actor.companyId} and not archived
+    ${lockClause}
+  `.execute(database);
+  const [job] = rows;
+  if (!job || !canViewJob(actor, job)) throw new ApiError("not_found");
+  return job;
+}

@@ -1,0 +1,1 @@
+export type MovementsTables = Record<never, never>;

@@ -1,0 +1,1 @@
+export type QcTables = Record<never, never>;

@@ -1,0 +1,1 @@
+export type ScanningTables = Record<never, never>;

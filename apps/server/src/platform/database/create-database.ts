@@ -1,0 +1,37 @@
+import { CamelCasePlugin, Kysely, PostgresDialect, type Transaction } from "kysely";
+import pg from "pg";
+import Cursor from "pg-cursor";
+
+import type { DatabaseSchema } from "../../modules/database-schema";
+import { createPool } from "./create-pool";
+import { enablePreparedStatements } from "./prepared-statements";
+
+/** A transaction is also a Database, so a function that only reads accepts both. */
+export type Database = Kysely<DatabaseSchema>;
+export type DatabaseTransaction = Transaction<DatabaseSchema>;
+
+/**
+ * Columns are snake_case in SQL and camelCase in TypeScript; keys inside JSON values are left
+ * alone. `date`, `timestamptz`, `numeric` and `bigint` values are read as strings.
+ */
+export function createDatabase(databaseUrl: string, poolSize: number): Database {
+  const pool = createPool(databaseUrl, {
+    max: poolSize,
+    idleTimeoutMillis: 300_000,
+    types: createTypeParsers(),
+    options: "-c jit=off -c timezone=UTC -c datestyle=ISO",
+  });
+  return new Kysely({
+    dialect: new PostgresDialect({ pool: enablePreparedStatements(pool), cursor: Cursor }),
+    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
+  });
+}
+
+function createTypeParsers(): pg.CustomTypesConfig {
+  const { DATE, TIMESTAMPTZ } = pg.types.builtins;
+  const parseTimestamp: (text: string) => Date = pg.types.getTypeParser(TIMESTAMPTZ);
+  const parsers = new pg.TypeOverrides();
+  parsers.setTypeParser(DATE, (text: string) => text);
+  parsers.setTypeParser(TIMESTAMPTZ, (text: string) => parseTimestamp(text).toISOString());
+  return parsers;
+}

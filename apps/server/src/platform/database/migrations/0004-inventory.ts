@@ -1,0 +1,39 @@
+export const inventoryMigration = /* sql */ `
+create table warehouses (
+  id uuid primary key default gen_random_uuid(),
+  company_id uuid not null references companies,
+  name text not null,
+  location text not null,
+  search_text text collate "C" not null,
+  archived boolean not null default false,
+  unique (company_id, id)
+);
+
+create table materials (
+  id uuid primary key default gen_random_uuid(),
+  company_id uuid not null references companies,
+  name text not null,
+  sku text not null,
+  unit text not null,
+  unit_price numeric(11, 2) not null constraint materials_price_not_negative check (unit_price >= 0),
+  search_text text collate "C" not null,
+  archived boolean not null default false,
+  unique (company_id, id)
+);
+create unique index materials_sku_unique on materials (company_id, lower(sku)) where not archived;
+create index materials_by_name on materials (company_id, search_text, id) where not archived;
+create index materials_search on materials using gin (company_id, search_text gin_trgm_ops)
+  where not archived;
+
+-- Only the trigger on ledger_entries writes quantity.
+create table stock_levels (
+  company_id uuid not null,
+  material_id uuid not null,
+  warehouse_id uuid not null,
+  quantity numeric(18, 3) not null default 0 constraint stock_not_negative check (quantity >= 0),
+  primary key (material_id, warehouse_id, company_id),
+  foreign key (company_id, material_id) references materials (company_id, id),
+  foreign key (company_id, warehouse_id) references warehouses (company_id, id)
+) with (fillfactor = 85);
+create index stock_levels_by_warehouse on stock_levels (warehouse_id);
+`;

@@ -1,0 +1,76 @@
+export const jobsMigration = /* sql */ `
+-- The team and the warehouses are columns, so the statement that locks a job reads them current.
+-- Only the trigger on ledger_entries writes exact_cost.
+create table jobs (
+  id uuid primary key default gen_random_uuid(),
+  company_id uuid not null,
+  number integer not null,
+  title text not null,
+  address text not null,
+  customer_name text not null,
+  customer_phone text not null default '',
+  planned_start date not null,
+  status text not null default 'created'
+    check (status in ('created', 'in_progress', 'qc', 'completed')),
+  warehouse_ids uuid[] not null,
+  member_ids uuid[] not null,
+  exact_cost numeric not null default 0 constraint jobs_cost_not_negative check (exact_cost >= 0),
+  cost numeric not null generated always as (round(exact_cost, 2)) stored,
+  version integer not null default 1,
+  search_text text collate "C" not null,
+  archived boolean not null default false,
+  created_by uuid not null,
+  created_at timestamptz not null default now(),
+  updated_at timestamptz not null default now(),
+  unique (company_id, id),
+  unique (company_id, number),
+  foreign key (company_id, created_by) references memberships
+) with (fillfactor = 85);
+
+-- These two tables mirror the id arrays, to give each element a foreign key and an index.
+create table job_members (
+  company_id uuid not null,
+  job_id uuid not null,
+  user_id uuid not null,
+  primary key (job_id, user_id),
+  foreign key (company_id, job_id) references jobs (company_id, id),
+  foreign key (company_id, user_id) references memberships
+);
+create index job_members_by_user on job_members (company_id, user_id, job_id);
+
+create table job_warehouses (
+  company_id uuid not null,
+  job_id uuid not null,
+  warehouse_id uuid not null,
+  primary key (job_id, warehouse_id),
+  foreign key (company_id, job_id) references jobs (company_id, id),
+  foreign key (company_id, warehouse_id) references warehouses (company_id, id)
+);
+
+create function mirror_job_assignments() returns trigger language plpgsql as $$
+begin
+  delete from job_members where job_id = new.id;
+  insert into job_members (company_id, job_id, user_id)
+    select new.company_id, new.id, unnest(new.member_ids);
+  delete from job_warehouses where job_id = new.id;
+  insert into job_warehouses (company_id, job_id, warehouse_id)
+    select new.company_id, new.id, unnest(new.warehouse_ids);
+  return null;
+end $$;
+
+create trigger mirror_job_assignments after insert or update of member_ids, warehouse_ids on jobs
+  for each row execute function mirror_job_assignments();
+
+create table job_activity (
+  id bigint generated always as identity,
+  company_id uuid not null,
+  job_id uuid not null,
+  actor_id uuid not null,
+  kind text not null,
+  payload jsonb not null,
+  at timestamptz not null default clock_timestamp(),
+  primary key (job_id, id),
+  foreign key (company_id, job_id) references jobs (company_id, id),
+  foreign key (company_id, actor_id) references memberships
+);
+`;

@@ -1,0 +1,32 @@
+import type { PostgresCursor, PostgresPool, PostgresPoolClient } from "kysely";
+import type pg from "pg";
+
+/** Bounds the plan cache of each connection. Statements past the limit run unprepared. */
+const MAX_PREPARED_STATEMENTS = 1000;
+
+/** Names each parameterized statement, so that PostgreSQL parses it once per connection. */
+export function enablePreparedStatements(pool: pg.Pool): PostgresPool {
+  const statementNames = new Map<string, string>();
+
+  function getStatementName(text: string): string | undefined {
+    if (!statementNames.has(text) && statementNames.size < MAX_PREPARED_STATEMENTS) {
+      statementNames.set(text, `statement_${statementNames.size}`);
+    }
+    return statementNames.get(text);
+  }
+
+  async function connect(): Promise<PostgresPoolClient> {
+    const client = await pool.connect();
+
+    function query(statement: string | PostgresCursor<unknown>, values: unknown[] = []): unknown {
+      if (typeof statement !== "string")
+        return client.query(statement as unknown as pg.Submittable);
+      if (values.length === 0) return client.query(statement);
+      return client.query({ name: getStatementName(statement), text: statement, values });
+    }
+
+    return { query: query as PostgresPoolClient["query"], release: client.release };
+  }
+
+  return { connect, end: () => pool.end() };
+}

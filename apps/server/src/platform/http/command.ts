@@ -1,0 +1,66 @@
+import type { RouteDefinition, RouteOutput } from "@ridgeboard/domain/api/route";
+
+import { runTransaction, type TransactionContext } from "../database/run-transaction";
+import type { Change } from "../events/change-bus";
+import type { AccountActor, CompanyActor } from "./authenticate";
+import { type Endpoint, implementRoute, type RequestContext } from "./endpoint";
+import { readIdempotentRequest, replayResponseOrThrow, storeResponse } from "./idempotency";
+
+/** It has no `database`: a second connection taken inside a transaction can exhaust the pool. */
+export type CommandContext<Route extends RouteDefinition> = TransactionContext &
+  Omit<RequestContext<Route>, "database">;
+
+/** The part of a CommandContext that steps shared between commands need. */
+export interface CompanyTransactionContext extends TransactionContext {
+  readonly actor: CompanyActor;
+}
+
+type CommandHandler<Route extends RouteDefinition> = (
+  context: CommandContext<Route>,
+) => Promise<RouteOutput<Route>>;
+
+export function implementCommand<Route extends RouteDefinition>(
+  route: Route,
+  handle: CommandHandler<NoInfer<Route>>,
+): Endpoint {
+  return implementRoute<RouteDefinition>(route, (context) =>
+    executeCommand(context as unknown as RequestContext<Route>, handle),
+  );
+}
+
+/**
+ * Runs `handle` in one transaction that also stores the response under the Idempotency-Key, then
+ * publishes the route's topics. An upload calls this after reading its file, with `fileHash`.
+ */
+export async function executeCommand<Route extends RouteDefinition>(
+  context: RequestContext<Route>,
+  handle: CommandHandler<NoInfer<Route>>,
+  fileHash?: string,
+): Promise<RouteOutput<Route>> {
+  const { route, actor, request, services } = context;
+  const idempotentRequest = readIdempotentRequest(route, request, actor, fileHash);
+  try {
+    return await runTransaction(services, async ({ transaction, publishChange }) => {
+      const response = await handle({ ...context, transaction, publishChange });
+      if (idempotentRequest) await storeResponse(transaction, idempotentRequest, response);
+      if (actor) publishChange(describeChange(route, actor, request.params, response));
+      return response;
+    });
+  } catch (error) {
+    if (!idempotentRequest) throw error;
+    const response = await replayResponseOrThrow(services.database, idempotentRequest, error);
+    return response as RouteOutput<Route>;
+  }
+}
+
+function describeChange(
+  { path, topics }: RouteDefinition,
+  actor: AccountActor | CompanyActor,
+  params: unknown,
+  response: unknown,
+): Change {
+  if (!("companyId" in actor)) return { topics, userId: actor.userId };
+  if (!path.startsWith("/jobs")) return { topics, companyId: actor.companyId };
+  const jobId = (params as { id?: string }).id ?? (response as { id?: string }).id;
+  return { topics, companyId: actor.companyId, jobId };
+}

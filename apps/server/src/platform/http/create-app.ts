@@ -1,0 +1,49 @@
+import fastifyCookie from "@fastify/cookie";
+import fastifyHelmet from "@fastify/helmet";
+import fastifyMultipart from "@fastify/multipart";
+import Fastify, { type FastifyBaseLogger, type FastifyInstance, LogController } from "fastify";
+
+import type { Services } from "../services";
+import type { Endpoint } from "./endpoint";
+import { handleError } from "./handle-error";
+import { registerOpenApi } from "./openapi";
+import { configureEndpoints, registerEndpoint } from "./register-endpoint";
+import { registerWebApp } from "./web-app";
+
+const MAX_JSON_BODY_BYTES = 1024 * 1024;
+
+export async function createApp(
+  services: Services,
+  endpoints: readonly Endpoint[],
+): Promise<FastifyInstance> {
+  const { settings } = services;
+  const app = Fastify({
+    loggerInstance: services.logger as FastifyBaseLogger,
+    logController: new LogController({ disableRequestLogging: settings.LOG_LEVEL !== "debug" }),
+    trustProxy: settings.TRUSTED_PROXIES ?? false,
+    bodyLimit: MAX_JSON_BODY_BYTES,
+    frameworkErrors: handleError,
+  });
+  app.setErrorHandler(handleError);
+  acceptEmptyJsonBodies(app);
+  configureEndpoints(app);
+
+  await app.register(fastifyHelmet, { contentSecurityPolicy: false });
+  await app.register(fastifyCookie);
+  await app.register(fastifyMultipart, { limits: { files: 1, fields: 10 } });
+  await registerOpenApi(app, settings.PUBLIC_URL);
+  for (const endpoint of endpoints) registerEndpoint(app, services, endpoint);
+  await registerWebApp(app);
+  await app.ready();
+  return app;
+}
+
+/** Many HTTP clients send Content-Type: application/json on a POST or DELETE that has no body. */
+function acceptEmptyJsonBodies(app: FastifyInstance): void {
+  const parseJson = app.getDefaultJsonParser("error", "error");
+  app.addContentTypeParser<string>(
+    "application/json",
+    { parseAs: "string" },
+    (request, body, done) => parseJson(request, body || "{}", done),
+  );
+}

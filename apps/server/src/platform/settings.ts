@@ -1,0 +1,66 @@
+import { z } from "zod";
+
+import { StartupError } from "./startup-error";
+
+const settingsSchema = z.object({
+  DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, "must be a postgres:// URL"),
+  DATABASE_POOL_SIZE: createIntegerSetting(2, 500).default(16),
+  SMTP_URL: z.url({
+    protocol: /^smtps?$/,
+    hostname: /./,
+    error: "must be an smtp:// or smtps:// URL",
+  }),
+  MAIL_FROM: z
+    .string()
+    .regex(
+      /^([^\s<>@]+@[^\s<>@]+|[^<>\r\n]*<[^\s<>@]+@[^\s<>@]+>)$/,
+      "must be an email address, or Name <address>",
+    ),
+  PUBLIC_URL: z
+    .url({ protocol: /^https?$/, error: "must be an http:// or https:// URL", abort: true })
+    .refine((url) => new URL(url).pathname === "/", "must not have a path")
+    .transform((url) => new URL(url).origin),
+  APP_SECRET: z.string().min(32, "must have at least 32 characters"),
+  FILES_DIR: z.string(),
+  HOST: z.string().default("127.0.0.1"),
+  PORT: createIntegerSetting(0, 65_535).default(3000),
+  TRUSTED_PROXIES: z
+    .string()
+    .transform((list) => list.split(",").map((entry) => entry.trim()))
+    .pipe(
+      z.array(
+        z.union(
+          [z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()],
+          "must be a comma-separated list of IP addresses or CIDR ranges",
+        ),
+      ),
+    )
+    .optional(),
+  LOG_LEVEL: z
+    .enum(
+      ["silent", "error", "warn", "info", "debug"],
+      "must be silent, error, warn, info or debug",
+    )
+    .default("info"),
+});
+
+export type Settings = z.infer<typeof settingsSchema>;
+
+/** Throws a StartupError that names the first missing or malformed setting, never its value. */
+export function readSettings(environment: Readonly<Record<string, string | undefined>>): Settings {
+  const definedValues = Object.fromEntries(
+    Object.entries(environment).filter(([, value]) => Boolean(value)),
+  );
+  const result = settingsSchema.safeParse(definedValues);
+  if (result.success) return result.data;
+
+  const [issue] = result.error.issues;
+  const settingName = String(issue?.path[0]);
+  const problem = settingName in definedValues ? issue?.message : "is required";
+  throw new StartupError(`${settingName} ${problem}`);
+}
+
+function createIntegerSetting(min: number, max: number): z.ZodCoercedNumber {
+  const message = `must be an integer from ${min} to ${max}`;
+  return z.coerce.number(message).int(message).min(min, message).max(max, message);
+}

@@ -1,0 +1,23 @@
+import { sql } from "kysely";
+
+import type { Database } from "../database/create-database";
+import type { Services } from "../services";
+
+export interface BackgroundTask<Payload = unknown> {
+  readonly name: string;
+  /** A cron expression in UTC. Each occurrence runs on one server only. */
+  readonly schedule?: string;
+  /** A rejection is retried with exponential backoff. */
+  readonly run: (services: Services, payload: Payload) => Promise<void>;
+}
+
+/** Inside a transaction, the task runs only if that transaction commits. */
+export async function enqueueTask<Payload>(
+  database: Database,
+  task: BackgroundTask<Payload>,
+  payload: Payload,
+): Promise<void> {
+  await sql`select 1 from graphile_worker.add_job(${task.name}, ${JSON.stringify(payload)}::json)`.execute(
+    database,
+  );
+}

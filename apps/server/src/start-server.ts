@@ -1,0 +1,38 @@
+import { SERVER_MODULES } from "./modules";
+import { migrateDatabase } from "./platform/database/migrate-database";
+import { createApp } from "./platform/http/create-app";
+import { closeServices, createServices, type Services } from "./platform/services";
+import type { Settings } from "./platform/settings";
+import { StartupError } from "./platform/startup-error";
+import { startTaskRunner } from "./platform/tasks/task-runner";
+
+export interface RunningServer {
+  readonly url: string;
+  readonly services: Services;
+  /** Finishes the requests and tasks in flight, then closes every connection. */
+  readonly stop: () => Promise<void>;
+}
+
+export async function startServer(settings: Settings): Promise<RunningServer> {
+  await migrateDatabase(settings.DATABASE_URL);
+  const services = await createServices(settings);
+  const taskRunner = await startTaskRunner(
+    services,
+    SERVER_MODULES.flatMap((module) => module.tasks ?? []),
+  );
+  const app = await createApp(
+    services,
+    SERVER_MODULES.flatMap((module) => module.endpoints),
+  );
+  const url = await app.listen({ host: settings.HOST, port: settings.PORT }).catch((error) => {
+    throw new StartupError(`Cannot listen on HOST ${settings.HOST}, PORT ${settings.PORT}`, error);
+  });
+
+  async function stop(): Promise<void> {
+    await app.close();
+    await taskRunner.stop();
+    await closeServices(services);
+  }
+
+  return { url, services, stop };
+}
