@@ -1,0 +1,50 @@
+import { test as baseTest, expect } from "@playwright/test";
+import { startServerProcess } from "@ridgeboard/dev/server-process";
+import { TOKEN_TRANSPORT_HEADER } from "@ridgeboard/domain/accounts/token-routes";
+import { createSession } from "@ridgeboard/server/modules/accounts/create-session";
+
+import { createTestCompany } from "../../support/test-company";
+import { createTestEnvironment } from "../../support/test-environment";
+
+export { expect };
+
+/** Journeys run against the release build: one server per worker, one company per test. */
+export const test = baseTest.extend({
+  server: [
+    // Playwright reads a fixture's dependencies from this pattern, so it cannot be omitted.
+    // eslint-disable-next-line no-empty-pattern
+    async ({}, provide) => {
+      const environment = await createTestEnvironment();
+      const serverProcess = await startServerProcess(environment.settings);
+      await provide(environment);
+      await serverProcess.stop();
+      await environment.destroy();
+    },
+    { scope: "worker" },
+  ],
+
+  baseURL: ({ server }, provide) => provide(server.url),
+
+  company: async ({ server }, provide) => provide(await createTestCompany(server)),
+
+  /** Fails the test on any uncaught error in the page. */
+  page: async ({ page }, provide) => {
+    const pageErrors = [];
+    page.on("pageerror", (error) => pageErrors.push(error.stack ?? error.message));
+    await provide(page);
+    expect(pageErrors).toEqual([]);
+  },
+
+  /** `signIn(member, path)` skips the sign-in screens. `targetPage` may be a second browser's. */
+  signIn: ({ server, page }, provide) =>
+    provide(async (member, path = "/", targetPage = page) => {
+      const { refreshToken } = await createSession(server.database, member.id);
+      await targetPage.goto("about:blank");
+      await targetPage.request.post(`${server.url}/api/auth/refresh`, {
+        headers: { [TOKEN_TRANSPORT_HEADER]: "cookie" },
+        data: { refreshToken },
+        failOnStatusCode: true,
+      });
+      await targetPage.goto(server.url + path);
+    }),
+});

@@ -1,0 +1,27 @@
+import { readSettings } from "@ridgeboard/server/platform/settings";
+import { startServer } from "@ridgeboard/server/start-server";
+import { afterAll, beforeAll } from "vitest";
+
+import { createTestEnvironment } from "./test-environment";
+
+/**
+ * Runs the server in this process for the enclosing file or `describe`. Inside tests the returned
+ * object has `url`, `settings`, `database`, `inbox` and `services`.
+ */
+export function setUpTestServer(settingOverrides = {}) {
+  const testServer = {};
+  let runningServer;
+
+  beforeAll(async () => {
+    Object.assign(testServer, await createTestEnvironment(settingOverrides));
+    runningServer = await startServer(readSettings(testServer.settings));
+    testServer.services = runningServer.services;
+  });
+
+  afterAll(async () => {
+    await runningServer?.stop();
+    await testServer.destroy?.();
+  });
+
+  return testServer;
+}
