@@ -1,10 +1,12 @@
-import { OverlayProvider } from "@gluestack-ui/core/overlay/creator";
 import { useLayoutEffect, type ReactElement, type ReactNode } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 import { LayoutDirection, Uniwind } from "uniwind";
 
 import { LabelsContext, type UiLabels } from "../internal/labels";
+import { OverlayStackProvider, useHasOpenOverlay } from "../internal/overlay-stack";
+import { PortalHost } from "../internal/portal";
+import { ToastProvider, ToastViewport } from "../internal/toast-host";
 import { DirectionContext, type Direction } from "../theme/layout";
 
 export type { UiLabels };
@@ -29,11 +31,21 @@ export function UiProvider({ theme, direction, labels, children }: UiProviderPro
         <DirectionContext value={direction}>
           <LabelsContext value={labels}>
             <LayoutDirection rtl={direction === "rtl"}>
-              <OverlayProvider>{children}</OverlayProvider>
+              <ToastProvider>
+                <OverlayStackProvider>
+                  <PortalHost>{children}</PortalHost>
+                  <PageToast />
+                </OverlayStackProvider>
+              </ToastProvider>
             </LayoutDirection>
           </LabelsContext>
         </DirectionContext>
       </KeyboardProvider>
     </GestureHandlerRootView>
   );
+}
+
+/** While an overlay is open, the topmost one shows the toast instead. */
+function PageToast(): ReactElement | null {
+  return useHasOpenOverlay() ? null : <ToastViewport />;
 }

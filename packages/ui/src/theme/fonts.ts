@@ -6,6 +6,7 @@ import { Montserrat_600SemiBold } from "@expo-google-fonts/montserrat/600SemiBol
 import { Montserrat_700Bold } from "@expo-google-fonts/montserrat/700Bold";
 import { SourceSans3_400Regular } from "@expo-google-fonts/source-sans-3/400Regular";
 import { SourceSans3_600SemiBold } from "@expo-google-fonts/source-sans-3/600SemiBold";
+import Feather from "@expo/vector-icons/Feather";
 import { useFonts } from "expo-font";
 
 import { useIsRtl } from "./layout";
@@ -35,7 +36,7 @@ const ARABIC_FONTS: FontNames = {
 
 /** Loads the fonts and returns true once loading has ended. On failure, system fonts apply. */
 export function useAppFonts(): boolean {
-  const [isLoaded, error] = useFonts(FONT_SOURCES);
+  const [isLoaded, error] = useFonts({ ...FONT_SOURCES, ...Feather.font });
   return isLoaded || error !== null;
 }
 

@@ -23,6 +23,7 @@
       --color-control: #858585;
       --color-foreground: #1e1e1e;
       --color-muted: #636363;
+      --color-backdrop: #00000073;
       --color-on-fill: #ffffff;
       --color-accent: #3c6ec8;
       --color-accent-pressed: #3264be;
@@ -49,6 +50,7 @@
       --color-control: #858585;
       --color-foreground: #ffffff;
       --color-muted: #b3b3b3;
+      --color-backdrop: #000000a6;
       --color-on-fill: #ffffff;
       --color-accent: #3c6ec8;
       --color-accent-pressed: #3264be;

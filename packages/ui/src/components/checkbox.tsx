@@ -1,0 +1,38 @@
+import type { ReactElement } from "react";
+
+import { ChoiceIndicator } from "../internal/choice-indicator";
+import { RowLabel } from "../internal/row-label";
+import { Pressable, type PressStateProps } from "./pressable";
+
+interface CheckboxProps extends PressStateProps {
+  readonly label: string;
+  /** Keeps the label for screen readers only, for a cell of a grid. */
+  readonly isLabelHidden?: boolean;
+  readonly description?: string;
+  readonly isChecked: boolean;
+  readonly onChange: (isChecked: boolean) => void;
+}
+
+export function Checkbox({
+  label,
+  isLabelHidden = false,
+  description,
+  isChecked,
+  onChange,
+  ...props
+}: CheckboxProps): ReactElement {
+  return (
+    <Pressable
+      {...props}
+      role="checkbox"
+      aria-label={label}
+      aria-checked={isChecked}
+      accessibilityHint={description}
+      onPress={() => onChange(!isChecked)}
+      className="flex-row items-center justify-center gap-3 rounded-lg p-1"
+    >
+      <ChoiceIndicator kind="checkbox" isSelected={isChecked} />
+      {!isLabelHidden && <RowLabel label={label} description={description} />}
+    </Pressable>
+  );
+}

@@ -1,0 +1,34 @@
+// The package's index would bundle the font of every icon set.
+import Feather from "@expo/vector-icons/Feather";
+import type { ReactElement } from "react";
+import { withUniwind } from "uniwind";
+
+import { TEXT_TONE_CLASSES, type TextTone } from "../internal/tones";
+import { useIsRtl } from "../theme/layout";
+
+export type IconName = keyof typeof Feather.glyphMap;
+
+const StyledFeather = withUniwind(Feather);
+const DIRECTIONAL_NAME = /left|right|^(log-in|log-out|send|external-link|list|trending-.*)$/;
+const MIRRORED_STYLE = { transform: [{ scaleX: -1 }] };
+
+interface IconProps {
+  /** Name the left-to-right icon: directional icons mirror in a right-to-left layout. */
+  readonly name: IconName;
+  readonly size?: number;
+  readonly tone?: TextTone;
+}
+
+/** A decorative icon, hidden from screen readers. */
+export function Icon({ name, size = 20, tone = "neutral" }: IconProps): ReactElement {
+  const isMirrored = useIsRtl() && DIRECTIONAL_NAME.test(name);
+  return (
+    <StyledFeather
+      aria-hidden
+      name={name}
+      size={size}
+      className={TEXT_TONE_CLASSES[tone]}
+      style={isMirrored ? MIRRORED_STYLE : undefined}
+    />
+  );
+}

@@ -1,0 +1,65 @@
+import type { ReactElement, ReactNode } from "react";
+import { View } from "react-native";
+import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
+
+import {
+  PAGE_WIDTH_CLASSES,
+  PageBottomSpacer,
+  PageFrame,
+  useFooterHeight,
+  type PageWidth,
+} from "../internal/page-frame";
+import { SCROLL_PROPS } from "../internal/scroll-props";
+import { useRefreshControl, type RefreshProps } from "../internal/use-refresh-control";
+
+/** The space kept under the caret, so that a field's error stays visible above the keyboard. */
+const CARET_MARGIN = 56;
+const CONTENT_CONTAINER_STYLE = { flexGrow: 1 };
+
+export interface ScreenProps extends RefreshProps {
+  /** The content's maximum width: `narrow` 448, `readable` 768 (the default) or `full`. */
+  readonly width?: PageWidth;
+  /** Set to false on a route without a navigation header, to clear the status bar. */
+  readonly hasHeader?: boolean;
+  /** Buttons pinned above the keyboard, the tab bar and the home bar, the main one last. */
+  readonly footer?: ReactNode;
+  readonly children: ReactNode;
+}
+
+/** A scrolling page with padding 16 and its children 24 apart. For a long list use DataList. */
+export function Screen({
+  width = "readable",
+  hasHeader,
+  footer,
+  onRefresh,
+  children,
+}: ScreenProps): ReactElement {
+  return (
+    <PageFrame width={width} hasHeader={hasHeader} footer={footer}>
+      <PageScrollView onRefresh={onRefresh}>
+        <View className={`grow gap-6 py-4 ${PAGE_WIDTH_CLASSES[width]}`}>{children}</View>
+      </PageScrollView>
+    </PageFrame>
+  );
+}
+
+function PageScrollView({
+  onRefresh,
+  children,
+}: Pick<ScreenProps, "children" | "onRefresh">): ReactElement {
+  const footerHeight = useFooterHeight();
+  const refreshControl = useRefreshControl(onRefresh);
+
+  return (
+    <KeyboardAwareScrollView
+      {...SCROLL_PROPS}
+      bottomOffset={footerHeight + CARET_MARGIN}
+      contentInsetAdjustmentBehavior="automatic"
+      contentContainerStyle={CONTENT_CONTAINER_STYLE}
+      refreshControl={refreshControl}
+    >
+      {children}
+      <PageBottomSpacer />
+    </KeyboardAwareScrollView>
+  );
+}

@@ -1,0 +1,58 @@
+import type { ReactElement } from "react";
+import { View } from "react-native";
+
+import type { Tone } from "../theme/colors";
+import { useIsWide } from "../theme/layout";
+import { Card } from "./card";
+import type { IconName } from "./icon";
+import { IconTile } from "./icon-tile";
+import { Text, type TextVariant } from "./text";
+
+interface StatTileProps {
+  readonly label: string;
+  /** A formatted figure. A long one is set smaller, and never truncated. */
+  readonly value: string;
+  readonly icon: IconName;
+  readonly tone?: Tone;
+  readonly onPress?: () => void;
+  readonly testID?: string;
+}
+
+/** A headline figure. Put tiles in a StatGrid. */
+export function StatTile({
+  label,
+  value,
+  icon,
+  tone,
+  onPress,
+  testID,
+}: StatTileProps): ReactElement {
+  const isWide = useIsWide();
+
+  return (
+    <View
+      role="group"
+      aria-label={label}
+      testID={testID}
+      className={isWide ? "grow basis-36" : "min-w-32 grow basis-[40%]"}
+    >
+      <Card onPress={onPress} className="grow">
+        <IconTile icon={icon} tone={tone} />
+        <View className="grow justify-end">
+          <Text role="none" variant={getFigureVariant(value, isWide)} isTabular>
+            {value}
+          </Text>
+          <Text variant="caption" tone="muted">
+            {label}
+          </Text>
+        </View>
+      </Card>
+    </View>
+  );
+}
+
+function getFigureVariant(value: string, isWide: boolean): TextVariant {
+  if (value.length <= 5) return "figure";
+  if (value.length <= (isWide ? 13 : 8)) return "heading";
+  return isWide || value.length <= 11 ? "title" : "strong";
+}

@@ -1,0 +1,88 @@
+import type { ReactElement } from "react";
+import { View } from "react-native";
+
+import { FILL_CLASSES, TINT_CLASSES } from "../internal/tones";
+import type { Tone } from "../theme/colors";
+import { Icon } from "./icon";
+import { Text } from "./text";
+
+type StepState = "done" | "current" | "upcoming";
+
+interface StepTrackProps {
+  /** The name for screen readers. */
+  readonly label: string;
+  /** One short name per step. */
+  readonly steps: readonly string[];
+  readonly currentIndex: number;
+  /** Marks the current step as done, for a process that has ended. */
+  readonly isComplete?: boolean;
+  readonly tone?: Tone;
+}
+
+export function StepTrack({
+  label,
+  steps,
+  currentIndex,
+  isComplete = false,
+  tone = "accent",
+}: StepTrackProps): ReactElement {
+  function getStepState(index: number): StepState {
+    if (index > currentIndex) return "upcoming";
+    return index < currentIndex || isComplete ? "done" : "current";
+  }
+
+  /** Returns the classes of the line that leads to the step at `index`. */
+  function getLineClasses(index: number): string {
+    if (index === 0 || index === steps.length) return "flex-1";
+    return `h-0.5 flex-1 ${index <= currentIndex ? FILL_CLASSES[tone] : "bg-border"}`;
+  }
+
+  return (
+    <View role="list" aria-label={label} className="flex-row">
+      {steps.map((step, index) => (
+        <View
+          key={step}
+          accessible
+          role="listitem"
+          aria-current={index === currentIndex ? "step" : undefined}
+          accessibilityState={{ selected: index === currentIndex }}
+          className="flex-1 gap-1"
+        >
+          <View className="flex-row items-center">
+            <View className={getLineClasses(index)} />
+            <StepMarker state={getStepState(index)} tone={tone} />
+            <View className={getLineClasses(index + 1)} />
+          </View>
+          <Text
+            variant="badge"
+            tone={index === currentIndex ? tone : "muted"}
+            align="center"
+            maxFontSizeMultiplier={1.3}
+          >
+            {step}
+          </Text>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+function StepMarker({
+  state,
+  tone,
+}: {
+  readonly state: StepState;
+  readonly tone: Tone;
+}): ReactElement {
+  const stateClasses = {
+    done: TINT_CLASSES[tone],
+    current: FILL_CLASSES[tone],
+    upcoming: "border-2 border-border",
+  };
+  return (
+    <View className={`size-7 items-center justify-center rounded-full ${stateClasses[state]}`}>
+      {state === "done" && <Icon name="check" size={16} tone={tone} />}
+      {state === "current" && <View className="size-2.5 rounded-full bg-page" />}
+    </View>
+  );
+}

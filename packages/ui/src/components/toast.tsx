@@ -1,0 +1,1 @@
+export { useToast, type ToastApi } from "../internal/toast-host";

@@ -1,0 +1,1 @@
+export { TextInput as PlatformInput } from "react-native";
