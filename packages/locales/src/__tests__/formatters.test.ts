@@ -1,0 +1,35 @@
+import { afterEach, expect, test, vi } from "vitest";
+
+import { formatCalendarDate, formatDate } from "../format-date";
+import { formatMoney, formatQuantity } from "../format-number";
+
+afterEach(() => vi.unstubAllEnvs());
+
+test.each([
+  ["500", "USD", "$500.00"],
+  ["-75", "USD", "-$75.00"],
+  ["1250.5", "JPY", "¥1,250.50"],
+  ["999999999989000000.01", "USD", "$999,999,999,989,000,000.01"],
+])("formats %s %s as %s", (value, currency, expected) => {
+  expect(formatMoney(value, currency, "en")).toBe(expected);
+});
+
+test("Arabic quantities use Arabic-Indic digits and marks", () => {
+  expect(formatQuantity("1250.500", "ar")).toBe("١٬٢٥٠٫٥");
+});
+
+test.each(["America/Los_Angeles", "Asia/Riyadh"])(
+  "a calendar date does not shift on a device in %s",
+  (deviceTimeZone) => {
+    vi.stubEnv("TZ", deviceTimeZone);
+    expect(formatCalendarDate("2027-03-01", "en")).toBe("Mar 1, 2027");
+  },
+);
+
+test("Arabic dates use the Gregorian calendar", () => {
+  expect(formatCalendarDate("2027-03-01", "ar")).toBe("١ مارس ٢٠٢٧");
+});
+
+test("an instant is shown on the company's date", () => {
+  expect(formatDate("2027-02-28T22:00:00Z", "Asia/Riyadh", "en")).toBe("Mar 1, 2027");
+});
