@@ -22,6 +22,7 @@ const settingsSchema = z.object({
     .transform((url) => new URL(url).origin),
   APP_SECRET: z.string().min(32, "must have at least 32 characters"),
   FILES_DIR: z.string(),
+  ALLOW_SIGN_UP: z.stringbool("must be true or false").default(true),
   HOST: z.string().default("127.0.0.1"),
   PORT: createIntegerSetting(0, 65_535).default(3000),
   TRUSTED_PROXIES: z

@@ -1,24 +1,52 @@
 import type { Tokens } from "@ridgeboard/domain/accounts/token-routes";
-import { sql } from "kysely";
 
 import { computeHash, generateToken } from "../../platform/cryptography";
 import type { Database } from "../../platform/database/create-database";
+import { ACCESS_TOKEN_LIFETIME_SECONDS, getFutureInstant } from "./lifetimes";
 
-export async function createSession(database: Database, userId: string): Promise<Required<Tokens>> {
-  const accessToken = generateToken();
-  const refreshToken = generateToken();
+export interface SessionDevice {
+  readonly deviceName: string | null;
+  readonly isBrowser: boolean;
+}
+
+interface SessionKey {
+  readonly sessionId: string;
+  readonly userId: string;
+}
+
+export async function createSession(
+  database: Database,
+  userId: string,
+  device: SessionDevice = { deviceName: null, isBrowser: false },
+): Promise<Required<Tokens>> {
   const session = await database
     .insertInto("sessions")
-    .values({ userId, refreshTokenHash: computeHash(refreshToken) })
-    .returning("id")
+    .values({ userId, ...device })
+    .returning(["id as sessionId", "userId"])
     .executeTakeFirstOrThrow();
+  return issueTokens(database, session, null);
+}
+
+/** Earlier access tokens stay valid until they expire, because browser tabs share one session. */
+export async function issueTokens(
+  database: Database,
+  { sessionId, userId }: SessionKey,
+  predecessorHash: Buffer | null,
+): Promise<Required<Tokens>> {
+  const accessToken = generateToken();
+  const refreshToken = generateToken();
   await database
+    .with("refreshToken", (query) =>
+      query
+        .insertInto("refreshTokens")
+        .values({ tokenHash: computeHash(refreshToken), sessionId, predecessorHash }),
+    )
     .insertInto("accessTokens")
     .values({
       tokenHash: computeHash(accessToken),
       userId,
-      sessionId: session.id,
-      expiresAt: sql`now() + interval '15 minutes'`,
+      sessionId,
+      expiresAt: getFutureInstant(ACCESS_TOKEN_LIFETIME_SECONDS),
     })
     .execute();
   return { accessToken, refreshToken };

@@ -15,9 +15,17 @@ export interface AccountsTables {
   sessions: {
     id: Generated<string>;
     userId: string;
-    refreshTokenHash: Buffer;
+    deviceName: string | null;
+    isBrowser: boolean;
+    lastExchangedTokenHash: Buffer | null;
     createdAt: Generated<string>;
     lastUsedAt: Generated<string>;
+  };
+  refreshTokens: {
+    tokenHash: Buffer;
+    sessionId: string;
+    predecessorHash: Buffer | null;
+    createdAt: Generated<string>;
   };
   accessTokens: {
     tokenHash: Buffer;

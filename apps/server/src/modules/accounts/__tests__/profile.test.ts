@@ -1,0 +1,40 @@
+import { profileRoutes } from "@ridgeboard/domain/accounts/profile-routes";
+import { createTestCompany, createTestUser } from "@ridgeboard/test/support/test-company";
+import { setUpTestServer } from "@ridgeboard/test/support/test-server";
+import { expect, it } from "vitest";
+
+const server = setUpTestServer();
+
+it("lists each active company with the caller's role in it", async () => {
+  const { admin } = await createTestCompany(server, { name: "Apex" });
+  const secondCompany = await createTestCompany(server, { name: "Zenith" });
+  await secondCompany.addMember("worker", admin);
+
+  const { companies } = await admin.call(profileRoutes.getProfile);
+
+  expect(companies).toMatchObject([
+    { name: "Apex", role: { kind: "admin" }, createdAt: expect.stringMatching(/Z$/) },
+    { name: "Zenith", role: { kind: "worker" } },
+  ]);
+});
+
+it("leaves out a company in which the caller is deactivated", async () => {
+  const company = await createTestCompany(server);
+  const worker = await company.addMember("worker");
+  await server.database
+    .updateTable("memberships")
+    .set({ active: false })
+    .where("userId", "=", worker.id)
+    .execute();
+
+  expect((await worker.call(profileRoutes.getProfile)).companies).toEqual([]);
+});
+
+it("changes only the fields that the request names", async () => {
+  const user = await createTestUser(server, { displayName: "Sam Carter" });
+  await user.call(profileRoutes.updateProfile, { body: { locale: "ar" } });
+
+  const profile = await user.call(profileRoutes.updateProfile, { body: { theme: "dark" } });
+
+  expect(profile.user).toMatchObject({ displayName: "Sam Carter", locale: "ar", theme: "dark" });
+});
