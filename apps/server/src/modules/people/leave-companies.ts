@@ -1,0 +1,38 @@
+import { ApiError } from "@ridgeboard/domain/errors/api-error";
+
+import type { TransactionContext } from "../../platform/database/run-transaction";
+import { lockCompany } from "./lock-company";
+import { countOtherMembers } from "./members/count-other-members";
+
+/**
+ * Ends every membership of an account that is being deleted. Throws `last_admin` when a company
+ * would keep active members but no admin. A company with no other active member closes.
+ */
+export async function leaveCompanies(context: TransactionContext, userId: string): Promise<void> {
+  const memberships = await context.transaction
+    .selectFrom("memberships")
+    .select("companyId")
+    .where("userId", "=", userId)
+    .orderBy("companyId")
+    .execute();
+  for (const { companyId } of memberships) await leaveCompany(context, companyId, userId);
+}
+
+async function leaveCompany(
+  { transaction, publishChange }: TransactionContext,
+  companyId: string,
+  userId: string,
+): Promise<void> {
+  const company = await lockCompany(transaction, companyId);
+  const { memberCount, adminCount } = await countOtherMembers(transaction, companyId, userId);
+  if (memberCount > 0 && adminCount === 0) {
+    throw new ApiError("last_admin", { values: { companyName: company.name } });
+  }
+  await transaction
+    .updateTable("memberships")
+    .set({ active: false })
+    .where("companyId", "=", companyId)
+    .where("userId", "=", userId)
+    .execute();
+  publishChange({ topics: ["people", "jobs", "equipment"], companyId });
+}
