@@ -20,7 +20,7 @@ const CONTENT_TONES: Readonly<Record<ButtonVariant, TextTone>> = {
 const getButtonClasses = tva({
   base: "max-w-full flex-row items-center justify-center gap-2 rounded-xl py-2 web:focus-visible:outline-offset-2",
   variants: {
-    size: { medium: "px-5", compact: "px-3" },
+    size: { medium: "px-5", compact: "px-3.5" },
     variant: {
       primary: "bg-accent active:bg-accent-pressed active:opacity-90 web:hover:bg-accent-pressed",
       secondary: "border border-border bg-surface active:bg-border web:hover:border-control",

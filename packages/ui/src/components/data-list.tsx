@@ -1,6 +1,6 @@
 import { LegendList, type LegendListRenderItemProps } from "@legendapp/list/react-native";
 import type { ReactElement, ReactNode } from "react";
-import { View } from "react-native";
+import { Platform, View, type ScrollViewProps } from "react-native";
 
 import {
   PAGE_WIDTH_CLASSES,
@@ -8,6 +8,8 @@ import {
   PageFrame,
   type PageWidth,
 } from "../internal/page-frame";
+import { PageScrollView } from "../internal/page-scroll-view";
+import { SCROLL_PROPS } from "../internal/scroll-props";
 import { TableHeader, TableRow, type Column, type Sort, type SortProps } from "../internal/table";
 import { useRefreshControl, type RefreshProps } from "../internal/use-refresh-control";
 import { useIsWide } from "../theme/layout";
@@ -118,13 +120,18 @@ export function DataList<Item>({
           refreshControl={refreshControl}
           contentInsetAdjustmentBehavior="automatic"
           keyboardDismissMode="on-drag"
-          keyboardShouldPersistTaps="handled"
+          {...SCROLL_PROPS}
+          renderScrollComponent={Platform.OS === "web" ? undefined : renderPageScrollView}
           style={LIST_STYLE}
         />
       </View>
       {isTable && statusRow}
     </PageFrame>
   );
+}
+
+function renderPageScrollView(props: ScrollViewProps): ReactElement<ScrollViewProps> {
+  return <PageScrollView {...props} />;
 }
 
 /** The list's containers are not flex boxes in a browser, so centring needs the outer View. */

@@ -15,13 +15,12 @@ const getPanelClasses = tva({
 });
 
 const styles = StyleSheet.create({
-  keyboardArea: { flex: 1, pointerEvents: "box-none" },
+  keyboardArea: { flex: 1 },
   safeArea: {
     flex: 1,
     alignItems: "center",
     justifyContent: "center",
     padding: 16,
-    pointerEvents: "box-none",
   },
 });
 
@@ -61,8 +60,8 @@ export function Dialog({
       onRequestClose={requestClose}
       onBackdropPress={handleBackdropPress}
     >
-      <KeyboardAvoidingView behavior="padding" style={styles.keyboardArea}>
-        <SafeAreaView style={styles.safeArea}>
+      <KeyboardAvoidingView pointerEvents="box-none" behavior="padding" style={styles.keyboardArea}>
+        <SafeAreaView pointerEvents="box-none" style={styles.safeArea}>
           <View className={getPanelClasses({ size, hasToolbar: Boolean(headerProps.toolbar) })}>
             <OverlayHeader {...headerProps} />
             <ScrollView

@@ -49,13 +49,14 @@ export function FilterChips<Value extends string | null | undefined>({
 
   if (isWide) return chips;
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      className="-mx-4 shrink-0 grow-0"
-    >
-      {chips}
-    </ScrollView>
+    <View className="-mx-4">
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+      >
+        {chips}
+      </ScrollView>
+    </View>
   );
 }

@@ -1,19 +1,16 @@
 import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
-import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 
 import {
   PAGE_WIDTH_CLASSES,
   PageBottomSpacer,
   PageFrame,
-  useFooterHeight,
   type PageWidth,
 } from "../internal/page-frame";
+import { PageScrollView } from "../internal/page-scroll-view";
 import { SCROLL_PROPS } from "../internal/scroll-props";
 import { useRefreshControl, type RefreshProps } from "../internal/use-refresh-control";
 
-/** The space kept under the caret, so that a field's error stays visible above the keyboard. */
-const CARET_MARGIN = 56;
 const CONTENT_CONTAINER_STYLE = { flexGrow: 1 };
 
 export interface ScreenProps extends RefreshProps {
@@ -34,32 +31,19 @@ export function Screen({
   onRefresh,
   children,
 }: ScreenProps): ReactElement {
-  return (
-    <PageFrame width={width} hasHeader={hasHeader} footer={footer}>
-      <PageScrollView onRefresh={onRefresh}>
-        <View className={`grow gap-6 py-4 ${PAGE_WIDTH_CLASSES[width]}`}>{children}</View>
-      </PageScrollView>
-    </PageFrame>
-  );
-}
-
-function PageScrollView({
-  onRefresh,
-  children,
-}: Pick<ScreenProps, "children" | "onRefresh">): ReactElement {
-  const footerHeight = useFooterHeight();
   const refreshControl = useRefreshControl(onRefresh);
 
   return (
-    <KeyboardAwareScrollView
-      {...SCROLL_PROPS}
-      bottomOffset={footerHeight + CARET_MARGIN}
-      contentInsetAdjustmentBehavior="automatic"
-      contentContainerStyle={CONTENT_CONTAINER_STYLE}
-      refreshControl={refreshControl}
-    >
-      {children}
-      <PageBottomSpacer />
-    </KeyboardAwareScrollView>
+    <PageFrame width={width} hasHeader={hasHeader} footer={footer}>
+      <PageScrollView
+        {...SCROLL_PROPS}
+        contentInsetAdjustmentBehavior="automatic"
+        contentContainerStyle={CONTENT_CONTAINER_STYLE}
+        refreshControl={refreshControl}
+      >
+        <View className={`grow gap-6 py-4 ${PAGE_WIDTH_CLASSES[width]}`}>{children}</View>
+        <PageBottomSpacer />
+      </PageScrollView>
+    </PageFrame>
   );
 }

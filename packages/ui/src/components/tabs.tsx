@@ -16,33 +16,34 @@ export function Tabs<Value extends string>({
   const isWide = useIsWide();
 
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      className="shrink-0 grow-0"
-      contentContainerClassName="grow"
-    >
-      <View role="tablist" aria-label={label} className="grow flex-row border-b border-border">
-        {options.map((option) => {
-          const isSelected = option.value === value;
-          return (
-            <Pressable
-              key={option.value}
-              role="tab"
-              aria-selected={isSelected}
-              onPress={() => onChange(option.value)}
-              className={`justify-center rounded-t-lg ${isWide ? "px-6" : "grow px-2"}`}
-            >
-              <Text variant="strong" tone={isSelected ? "accent" : "muted"} align="center">
-                {option.label}
-              </Text>
-              {isSelected && (
-                <View className="absolute -bottom-px end-0 start-0 h-0.75 rounded-full bg-accent-text" />
-              )}
-            </Pressable>
-          );
-        })}
-      </View>
-    </ScrollView>
+    <View>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        contentContainerClassName="grow"
+      >
+        <View role="tablist" aria-label={label} className="grow flex-row border-b border-border">
+          {options.map((option) => {
+            const isSelected = option.value === value;
+            return (
+              <Pressable
+                key={option.value}
+                role="tab"
+                aria-selected={isSelected}
+                onPress={() => onChange(option.value)}
+                className={`justify-center rounded-t-lg ${isWide ? "px-6" : "grow px-2"}`}
+              >
+                <Text variant="strong" tone={isSelected ? "accent" : "muted"} align="center">
+                  {option.label}
+                </Text>
+                {isSelected && (
+                  <View className="absolute -bottom-px end-0 start-0 h-0.75 rounded-full bg-accent-text" />
+                )}
+              </Pressable>
+            );
+          })}
+        </View>
+      </ScrollView>
+    </View>
   );
 }

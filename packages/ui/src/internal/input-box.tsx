@@ -15,7 +15,7 @@ const getInputClasses = tva({
   variants: {
     isArabic: { true: "font-arabic-body" },
     isRtl: { true: "text-right" },
-    isMultiline: { true: "min-h-28 py-3" },
+    isMultiline: { true: "min-h-28 py-3 web:resize-none" },
     appearance: {
       text: "",
       quantity: "text-center text-[1.125rem] tabular-nums",

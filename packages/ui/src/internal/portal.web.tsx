@@ -47,6 +47,8 @@ export function Portal({ label, isTopmost, onRequestClose, children }: PortalPro
     onRequestClose();
   }
 
+  // The dialog clips its children itself: focusing a field would scroll a sheet's overflow-hidden
+  // container and displace the sheet.
   return createPortal(
     <dialog
       ref={dialogRef}
@@ -54,7 +56,7 @@ export function Portal({ label, isTopmost, onRequestClose, children }: PortalPro
       dir={isRtl ? "rtl" : "ltr"}
       onClose={handleClose}
       onClick={(event) => event.stopPropagation()}
-      className="fixed inset-0 size-full max-h-none max-w-none flex-col overflow-clip bg-transparent outline-none backdrop:bg-transparent open:flex motion-safe:transition-opacity motion-safe:duration-160 web:starting:opacity-0"
+      className="fixed inset-0 size-full max-h-none max-w-none flex-col overflow-clip bg-transparent outline-none backdrop:bg-transparent open:flex motion-safe:transition-opacity motion-safe:duration-160 web:starting:opacity-0 web:*:overflow-visible!"
     >
       {isShown && children}
     </dialog>,
