@@ -48,3 +48,8 @@ export function canAttachToJob(viewer: Viewer, job: JobAccessFields): boolean {
     hasPermission(viewer.role, "jobs", "edit")
   );
 }
+
+/** The server also requires that no material is still out on the job. */
+export function canDeleteJob(role: RoleRights, job: JobAccessFields): boolean {
+  return hasPermission(role, "jobs", "delete") && job.status !== "completed";
+}

@@ -1,1 +1,5 @@
-export const qc = { errors: {} };
+export const qc = {
+  errors: {
+    rejection_notes_required: "Tell the crew what to fix, in at least {{min, integer}} characters.",
+  },
+};

@@ -17,22 +17,30 @@ export interface VisibleJob extends JobAccessFields {
   readonly version: number;
 }
 
+type MemberKey = Pick<CompanyActor, "companyId" | "userId">;
+
 /** A condition on the `jobs` table: the company's, not archived, and visible to `actor`. */
 export function isJobVisibleTo(actor: CompanyActor): Expression<SqlBool> {
   const isLive = sql`jobs.company_id = ${actor.companyId} and not jobs.archived`;
-  const isAssigned = sql`jobs.id in (
-    select job_id from job_members where company_id = ${actor.companyId} and user_id = ${actor.userId}
-  )`;
   switch (getJobVisibility(actor.role)) {
     case "none":
       return sql.lit(false);
     case "assigned":
-      return sql`(${isLive} and ${isAssigned})`;
+      return sql`(${isLive} and ${isJobAssignedTo(actor)})`;
     case "assigned_or_created":
-      return sql`(${isLive} and (${isAssigned} or jobs.created_by = ${actor.userId}))`;
+      return sql`(${isLive} and jobs.id in (
+        ${selectAssignedJobIds(actor)}
+        union all
+        select id from jobs where company_id = ${actor.companyId} and created_by = ${actor.userId}
+      ))`;
     case "all":
       return sql`(${isLive})`;
   }
+}
+
+/** A condition on the `jobs` table: `member` is on the job's team. */
+export function isJobAssignedTo(member: MemberKey): Expression<SqlBool> {
+  return sql`jobs.id in (${selectAssignedJobIds(member)})`;
 }
 
 /** Throws the same `not_found` for a missing, foreign, deleted or hidden job. */
@@ -50,6 +58,14 @@ export function lockVisibleJob(
   jobId: string,
 ): Promise<VisibleJob> {
   return readVisibleJob(transaction, actor, jobId, sql`for no key update`);
+}
+
+export function assertJobVersion(job: VisibleJob, expectedVersion: number): void {
+  if (job.version !== expectedVersion) throw new ApiError("version_conflict");
+}
+
+function selectAssignedJobIds({ companyId, userId }: MemberKey): RawBuilder<unknown> {
+  return sql`select job_id from job_members where company_id = ${companyId} and user_id = ${userId}`;
 }
 
 async function readVisibleJob(

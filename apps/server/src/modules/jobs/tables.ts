@@ -1,3 +1,4 @@
+import type { JobEvent } from "@ridgeboard/domain/jobs/job-activity";
 import type { JobStatus } from "@ridgeboard/domain/jobs/job-rules";
 import type { Generated, GeneratedAlways } from "kysely";
 
@@ -12,6 +13,7 @@ export interface JobsTables {
     customerPhone: Generated<string>;
     plannedStart: string;
     status: Generated<JobStatus>;
+    wasRejected: Generated<boolean>;
     warehouseIds: string[];
     memberIds: string[];
     exactCost: GeneratedAlways<string>;
@@ -24,4 +26,20 @@ export interface JobsTables {
     updatedAt: Generated<string>;
   };
   jobMembers: { companyId: string; jobId: string; userId: string };
+  jobActivity: {
+    id: GeneratedAlways<string>;
+    companyId: string;
+    jobId: string;
+    actorId: string;
+    kind: JobEvent["kind"];
+    payload: JobEvent["payload"];
+    at: Generated<string>;
+  };
+  jobTotals: {
+    companyId: string;
+    shard: number;
+    jobCount: number;
+    completedCount: number;
+    cost: string;
+  };
 }

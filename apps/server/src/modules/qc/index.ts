@@ -1,3 +1,9 @@
-import type { ServerModule } from "../../platform/server-module";
+import { qcRoutes } from "@ridgeboard/domain/qc/qc-routes";
 
-export const qcModule: ServerModule = { endpoints: [] };
+import { implementCommand } from "../../platform/http/command";
+import type { ServerModule } from "../../platform/server-module";
+import { createQcReview } from "./create-qc-review";
+
+export const qcModule: ServerModule = {
+  endpoints: [implementCommand(qcRoutes.createQcReview, createQcReview)],
+};

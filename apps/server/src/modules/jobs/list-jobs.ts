@@ -1,0 +1,55 @@
+import type { Page } from "@ridgeboard/domain/api/pagination";
+import type { jobRoutes, JobSortKey, JobSummary } from "@ridgeboard/domain/jobs/job-routes";
+import type { JobStatus } from "@ridgeboard/domain/jobs/job-rules";
+import { parseJobNumber } from "@ridgeboard/domain/jobs/job-search";
+import { type Expression, type SelectQueryBuilder, sql, type SqlBool } from "kysely";
+
+import { matchesSearchWords } from "../../platform/database/conditions";
+import type { Database } from "../../platform/database/create-database";
+import { fetchPage } from "../../platform/database/fetch-page";
+import type { CompanyActor } from "../../platform/http/authenticate";
+import type { RequestContext } from "../../platform/http/endpoint";
+import type { DatabaseSchema } from "../database-schema";
+import { isJobAssignedTo, isJobVisibleTo } from "./job-access";
+
+const SORT_EXPRESSIONS: Readonly<Record<JobSortKey, Expression<unknown>>> = {
+  number: sql`jobs.number`,
+  // Matches jobs_by_title, which indexes a prefix because an index entry has a size limit.
+  title: sql`left(jobs.search_text, 100)`,
+  plannedStart: sql`jobs.planned_start`,
+  cost: sql`jobs.cost`,
+};
+
+export function listJobs({
+  database,
+  actor,
+  query,
+}: RequestContext<typeof jobRoutes.listJobs>): Promise<Page<JobSummary>> {
+  let jobs = selectVisibleJobs(database, actor).where(matchesJobSearch(query.q));
+  if (query.status) jobs = jobs.where(hasJobStatus(query.status));
+  if (query.memberId) {
+    jobs = jobs.where(isJobAssignedTo({ companyId: actor.companyId, userId: query.memberId }));
+  }
+  jobs = jobs.orderBy(SORT_EXPRESSIONS[query.sort], query.order).orderBy("number", query.order);
+  return fetchPage(jobs, query);
+}
+
+export function selectVisibleJobs(
+  database: Database,
+  actor: CompanyActor,
+): SelectQueryBuilder<DatabaseSchema, "jobs", JobSummary> {
+  return database.selectFrom("jobs").selectAll().where(isJobVisibleTo(actor));
+}
+
+/** The status is a literal in the statement, so that the partial indexes apply. */
+export function hasJobStatus(status: JobStatus | "active"): Expression<SqlBool> {
+  return status === "active"
+    ? sql`jobs.status <> 'completed'`
+    : sql`jobs.status = ${sql.lit(status)}`;
+}
+
+function matchesJobSearch(query: string): Expression<SqlBool> {
+  const matchesText = matchesSearchWords("jobs.searchText", query);
+  const jobNumber = parseJobNumber(query);
+  return jobNumber === null ? matchesText : sql`(jobs.number = ${jobNumber} or ${matchesText})`;
+}

@@ -1,0 +1,33 @@
+import type { Page } from "@ridgeboard/domain/api/pagination";
+import type { jobRoutes, TeamMember } from "@ridgeboard/domain/jobs/job-routes";
+import { sql } from "kysely";
+
+import { matchesSearchWords } from "../../platform/database/conditions";
+import { fetchPage } from "../../platform/database/fetch-page";
+import type { RequestContext } from "../../platform/http/endpoint";
+
+export function listTeamOptions({
+  database,
+  actor,
+  query,
+}: RequestContext<typeof jobRoutes.listTeamOptions>): Promise<Page<TeamMember>> {
+  const members = database
+    .selectFrom("memberships")
+    .innerJoin("users", "users.id", "memberships.userId")
+    .innerJoin("roles", "roles.id", "memberships.roleId")
+    .select([
+      "users.id",
+      "users.displayName",
+      "roles.kind as roleKind",
+      "roles.name as roleName",
+      "memberships.active",
+    ])
+    .where("memberships.companyId", "=", actor.companyId)
+    .where("roles.companyId", "=", actor.companyId)
+    .where("memberships.active", "=", sql.lit(true))
+    .where(sql<boolean>`(roles.permissions -> 'jobs' -> 'view')::boolean`)
+    .where(matchesSearchWords("users.searchText", query.q))
+    .orderBy("users.searchText")
+    .orderBy("users.id");
+  return fetchPage(members, query);
+}

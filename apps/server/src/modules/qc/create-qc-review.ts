@@ -1,0 +1,41 @@
+import { ApiError } from "@ridgeboard/domain/errors/api-error";
+import type { QcReview, qcRoutes } from "@ridgeboard/domain/qc/qc-routes";
+import { STATUS_AFTER_REVIEW } from "@ridgeboard/domain/qc/qc-rules";
+
+import type { CommandContext } from "../../platform/http/command";
+import { assertJobVersion, lockVisibleJob } from "../jobs/job-access";
+import { saveJobChange } from "../jobs/save-job-change";
+import { createNotifications } from "../notifications/create-notifications";
+
+export async function createQcReview(
+  context: CommandContext<typeof qcRoutes.createQcReview>,
+): Promise<QcReview> {
+  const { transaction, actor } = context;
+  const { decision, notes, version } = context.body;
+  const job = await lockVisibleJob(context, context.params.id);
+  assertJobVersion(job, version);
+  if (job.status !== "qc") throw new ApiError("invalid_state");
+
+  const event = `qc_${decision}` as const;
+  await saveJobChange(context, job.id, {
+    columns: { status: STATUS_AFTER_REVIEW[decision], wasRejected: decision === "rejected" },
+    event: { kind: event, payload: { notes } },
+  });
+  await createNotifications(context, {
+    event,
+    targetId: job.id,
+    payload: { targetName: job.title, notes },
+    recipients: { userIds: job.memberIds },
+  });
+  return transaction
+    .insertInto("qcReviews")
+    .values({
+      companyId: actor.companyId,
+      jobId: job.id,
+      reviewerId: actor.userId,
+      decision,
+      notes,
+    })
+    .returningAll()
+    .executeTakeFirstOrThrow();
+}
