@@ -14,15 +14,15 @@ export function Logo({ size = 48 }: { readonly size?: number }): ReactElement {
       height={size}
       viewBox={`0 0 ${LOGO_SHAPE.size} ${LOGO_SHAPE.size}`}
     >
+      <Path d={LOGO_SHAPE.slopePath} fill={colors.accent} />
       <Path
-        d={LOGO_SHAPE.raftersPath}
+        d={LOGO_SHAPE.outlinePath}
         fill="none"
         stroke={colors.foreground}
         strokeWidth={LOGO_SHAPE.strokeWidth}
         strokeLinejoin="round"
         strokeLinecap="round"
       />
-      <Path d={LOGO_SHAPE.ridgePath} fill={colors.accent} />
     </Svg>
   );
 }
