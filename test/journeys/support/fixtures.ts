@@ -39,7 +39,9 @@ export const test = baseTest.extend({
   signIn: ({ server, page }, provide) =>
     provide(async (member, path = "/", targetPage = page) => {
       const { refreshToken } = await createSession(server.database, member.id);
-      await targetPage.goto("about:blank");
+      // Leaves the app and drops what an earlier user of this page stored.
+      await targetPage.goto(`${server.url}/api/health`);
+      await targetPage.evaluate(() => localStorage.clear());
       await targetPage.request.post(`${server.url}/api/auth/refresh`, {
         headers: { [TOKEN_TRANSPORT_HEADER]: "cookie" },
         data: { refreshToken },

@@ -1,4 +1,16 @@
-import type { settings as english } from "../en/settings";
 import type { ArabicCatalog } from "../catalog-types";
+import type { settings as english } from "../en/settings";
 
-export const settings: ArabicCatalog<typeof english> = {};
+export const settings: ArabicCatalog<typeof english> = {
+  companyGroup: "الشركة",
+  settingsGroup: "الإعدادات",
+  accountGroup: "الحساب",
+  language: "اللغة",
+  languages: { en: "English", ar: "العربية" },
+  theme: "المظهر",
+  themes: { system: "حسب الجهاز", light: "فاتح", dark: "داكن" },
+  signOut: "تسجيل الخروج",
+  signOutTitle: "هل تريد الخروج من هذا الجهاز؟",
+  signOutMessage:
+    "ستُحذف من الجهاز البيانات المحفوظة والمسودات غير المكتملة، وستحتاج إلى اتصال لتسجيل الدخول من جديد.",
+};

@@ -2,6 +2,24 @@ import type { warehouses as english } from "../en/warehouses";
 import type { ArabicCatalog } from "../catalog-types";
 
 export const warehouses: ArabicCatalog<typeof english> = {
+  name: "الاسم",
+  location: "الموقع",
+  locationHint: "اختياري. اكتب العنوان أو رقم الشاحنة.",
+  actions: "الإجراءات",
+  search: "ابحث في المستودعات",
+  add: "إضافة مستودع",
+  addFirst: "أضف أول مستودع",
+  added: "أُضيف المستودع",
+  edit: "تعديل المستودع",
+  editNamed: "تعديل {{name, isolate}}",
+  saved: "حُفظ المستودع",
+  archive: "أرشفة",
+  archiveNamed: "أرشفة {{name, isolate}}",
+  archiveTitle: "هل تريد أرشفة {{name, isolate}}؟",
+  archiveMessage: "لن يمكن اختياره للمخزون أو المشاريع بعد الآن، وسيبقى اسمه في السجلات السابقة.",
+  archived: "نُقل المستودع إلى الأرشيف",
+  emptyTitle: "لا توجد مستودعات بعد",
+  emptyMessage: "أضف كل ساحة أو ورشة أو شاحنة تخزّن فيها المواد.",
   errors: {
     warehouse_has_stock: "ما زال في المستودع مخزون. حوّله إلى مستودع آخر أولًا.",
     warehouse_has_returnable_stock:

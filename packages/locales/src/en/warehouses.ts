@@ -1,4 +1,22 @@
 export const warehouses = {
+  name: "Name",
+  location: "Location",
+  locationHint: "Optional. An address, or the truck it is on.",
+  actions: "Actions",
+  search: "Search warehouses",
+  add: "Add warehouse",
+  addFirst: "Add your first warehouse",
+  added: "Warehouse added",
+  edit: "Edit warehouse",
+  editNamed: "Edit {{name, isolate}}",
+  saved: "Warehouse saved",
+  archive: "Archive",
+  archiveNamed: "Archive {{name, isolate}}",
+  archiveTitle: "Archive {{name, isolate}}?",
+  archiveMessage: "It can no longer be chosen for stock or jobs. Past records keep its name.",
+  archived: "Warehouse archived",
+  emptyTitle: "No warehouses yet",
+  emptyMessage: "Add each yard, shop or truck where you keep materials.",
   errors: {
     warehouse_has_stock: "This warehouse still holds stock. Transfer it out first.",
     warehouse_has_returnable_stock:

@@ -1,0 +1,6 @@
+@import "tailwindcss";
+@import "uniwind";
+@import "../../packages/ui/src/theme/theme.css";
+
+@source "./app";
+@source "./src";

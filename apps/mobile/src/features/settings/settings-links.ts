@@ -1,0 +1,24 @@
+import { type CompanyAccess, requirePermission } from "@ridgeboard/domain/api/access";
+import type { IconName } from "@ridgeboard/ui/components/icon";
+import type { Href } from "expo-router";
+import type { ParseKeys } from "i18next";
+
+export interface SettingsLink {
+  readonly group: "company" | "account";
+  readonly titleKey: ParseKeys;
+  readonly icon: IconName;
+  readonly href: Href;
+  /** Omitted when every member sees the row. */
+  readonly access?: CompanyAccess;
+}
+
+/** The rows of the More screen that open another screen, in display order. */
+export const SETTINGS_LINKS: readonly SettingsLink[] = [
+  {
+    group: "company",
+    titleKey: "common.navigation.warehouses",
+    icon: "map-pin",
+    href: "/settings/warehouses",
+    access: requirePermission("warehouses", "view"),
+  },
+];

@@ -1,0 +1,66 @@
+import { ConfirmDialog } from "@ridgeboard/ui/components/confirm-dialog";
+import { Screen } from "@ridgeboard/ui/components/screen";
+import { SettingsGroup } from "@ridgeboard/ui/components/settings-group";
+import { SettingsRow } from "@ridgeboard/ui/components/settings-row";
+import { router } from "expo-router";
+import { type ReactElement, useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { ScreenHeader } from "../../navigation/screen-header";
+import { useCompany, useProfile, useSession } from "../../state/use-session";
+import { AccountCard } from "./components/account-card";
+import { LanguageRow, ThemeRow } from "./components/preference-rows";
+import { SETTINGS_LINKS, type SettingsLink } from "./settings-links";
+
+export function SettingsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { signOut } = useSession();
+  const { user } = useProfile();
+  const company = useCompany();
+  const [isConfirmingSignOut, setIsConfirmingSignOut] = useState(false);
+  const links = SETTINGS_LINKS.filter(({ access }) => access?.isAllowed(company.role) ?? true);
+
+  function renderLinks(group: SettingsLink["group"]): ReactElement[] {
+    return links
+      .filter((link) => link.group === group)
+      .map(({ titleKey, icon, href }) => (
+        <SettingsRow
+          key={titleKey}
+          icon={icon}
+          title={t(titleKey)}
+          onPress={() => router.navigate(href)}
+        />
+      ));
+  }
+
+  return (
+    <Screen>
+      <ScreenHeader title={t("common.navigation.settings")} />
+      <AccountCard user={user} company={company} />
+      <SettingsGroup title={t("settings.companyGroup")}>{renderLinks("company")}</SettingsGroup>
+      <SettingsGroup title={t("settings.settingsGroup")}>
+        <LanguageRow />
+        <ThemeRow />
+      </SettingsGroup>
+      <SettingsGroup title={t("settings.accountGroup")}>
+        {renderLinks("account")}
+        <SettingsRow
+          icon="log-out"
+          tone="danger"
+          title={t("settings.signOut")}
+          onPress={() => setIsConfirmingSignOut(true)}
+        />
+      </SettingsGroup>
+      {isConfirmingSignOut && (
+        <ConfirmDialog
+          title={t("settings.signOutTitle")}
+          message={t("settings.signOutMessage")}
+          confirmLabel={t("settings.signOut")}
+          isDestructive
+          onConfirm={() => void signOut()}
+          onClose={() => setIsConfirmingSignOut(false)}
+        />
+      )}
+    </Screen>
+  );
+}

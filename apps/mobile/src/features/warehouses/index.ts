@@ -1,0 +1,1 @@
+export { AddWarehouseDialog } from "./components/warehouse-form-dialogs";

@@ -1,0 +1,35 @@
+import { useNavigation } from "expo-router";
+import { type NavigationAction, usePreventRemove } from "expo-router/react-navigation";
+import { type ReactElement, useEffect, useState } from "react";
+import { Platform } from "react-native";
+
+import { DiscardDialog } from "./discard-dialog";
+
+/** Asks before the user leaves a screen with unsaved input. FormDialog does so by itself. */
+export function UnsavedChangesGuard({
+  isDirty,
+}: {
+  readonly isDirty: boolean;
+}): ReactElement | null {
+  const navigation = useNavigation();
+  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
+  usePreventRemove(isDirty, ({ data }) => setBlockedAction(data.action));
+
+  useEffect(() => {
+    if (!isDirty || Platform.OS !== "web") return;
+    const requestConfirmation = (event: Event): void => event.preventDefault();
+    window.addEventListener("beforeunload", requestConfirmation);
+    return () => window.removeEventListener("beforeunload", requestConfirmation);
+  }, [isDirty]);
+
+  if (blockedAction === null) return null;
+  return (
+    <DiscardDialog
+      onDiscard={() => {
+        setBlockedAction(null);
+        navigation.dispatch(blockedAction);
+      }}
+      onKeepEditing={() => setBlockedAction(null)}
+    />
+  );
+}

@@ -1,0 +1,41 @@
+import { useIsDark, useThemeColors } from "@ridgeboard/ui/theme";
+import { DefaultTheme, Stack, type Theme, ThemeProvider } from "expo-router";
+import { StatusBar } from "expo-status-bar";
+import type { ReactElement } from "react";
+
+import { useLayoutDirection } from "../i18n/use-layout-direction";
+import { CrashScreen } from "./crash-screen";
+import { RouteGuard } from "./route-guard";
+import { useStackOptions } from "./use-stack-options";
+
+export function RootStack(): ReactElement {
+  useLayoutDirection();
+  const colors = useThemeColors();
+  const isDark = useIsDark();
+  const getStackOptions = useStackOptions((routeName) => /sign-in|companies/.test(routeName));
+  const theme: Theme = {
+    dark: isDark,
+    fonts: DefaultTheme.fonts,
+    colors: {
+      primary: colors.accentText,
+      background: colors.page,
+      card: colors.page,
+      text: colors.foreground,
+      border: colors.border,
+      notification: colors.danger,
+    },
+  };
+
+  return (
+    <ThemeProvider value={theme}>
+      <Stack
+        screenOptions={(entry) => ({ ...getStackOptions(entry), headerShown: false })}
+        screenLayout={({ route, children }) => (
+          <RouteGuard routeName={route.name}>{children}</RouteGuard>
+        )}
+        unstable_screenErrorBoundary={CrashScreen}
+      />
+      <StatusBar style={isDark ? "light" : "dark"} />
+    </ThemeProvider>
+  );
+}

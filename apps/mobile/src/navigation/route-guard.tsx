@@ -1,0 +1,57 @@
+import { type Href, router, useIsFocused, useNavigation, useUnstableGlobalHref } from "expo-router";
+import { type ReactNode, useEffect, useEffectEvent, useState } from "react";
+
+import { useServices } from "../state/services-context";
+import { useSessionState } from "../state/use-session";
+import { decideRoute, getRouteAccess, type RedirectDecision } from "./route-decision";
+
+interface RouteGuardProps {
+  readonly routeName: string;
+  readonly children: ReactNode;
+}
+
+/** Wraps each screen of the root stack, so no screen renders without the session that it needs. */
+export function RouteGuard({ routeName, children }: RouteGuardProps): ReactNode {
+  const { setReturnPath } = useServices().session;
+  const session = useSessionState((state) => state);
+  const [mountedVersion] = useState(session.navigationVersion);
+  const [wasAllowed, setWasAllowed] = useState(false);
+
+  const decision = decideRoute(routeName, {
+    isRestored: session.isRestored,
+    isSignedIn: session.profile !== null,
+    hasCompany: session.company !== null,
+    signOutReason: session.signOutReason,
+    returnPath: session.returnPath,
+    isOutdated: mountedVersion !== session.navigationVersion,
+    wasAllowed,
+  });
+  if (decision.kind === "allow" && !wasAllowed) setWasAllowed(true);
+
+  const isDestination = wasAllowed && ["company", "public"].includes(getRouteAccess(routeName));
+  useEffect(() => {
+    if (isDestination) setReturnPath(null);
+  }, [isDestination, setReturnPath]);
+
+  if (decision.kind === "redirect") return <StackRedirect {...decision} />;
+  return decision.kind === "allow" ? children : null;
+}
+
+/** Replaces the whole root stack, so Back cannot return to a screen that would redirect again. */
+function StackRedirect({ path, remembersUrl }: RedirectDecision): null {
+  const { setReturnPath } = useServices().session;
+  const navigation = useNavigation();
+  const requestedUrl = useUnstableGlobalHref();
+  const isFocused = useIsFocused();
+
+  const replaceStack = useEffectEvent(() => {
+    if (remembersUrl) setReturnPath(requestedUrl);
+    if (navigation.getState()?.index) router.dismissAll();
+    router.replace(path as Href);
+  });
+  useEffect(() => {
+    if (isFocused) replaceStack();
+  }, [isFocused]);
+
+  return null;
+}

@@ -1,0 +1,34 @@
+import { Stack, useIsFocused } from "expo-router";
+import { type ReactElement, type ReactNode, useState } from "react";
+import { createStore } from "zustand";
+
+import { FetchTimeContext, type FetchTimeStore } from "../api/data-age";
+import { useIsOnline } from "../api/use-is-online";
+import { OfflineBanner } from "../components/offline-banner";
+import { useStackOptions } from "./use-stack-options";
+
+/** Puts the tab's first screen under a deep link, so that the system back gesture has a target. */
+export const TAB_STACK_SETTINGS = { anchor: "index" };
+
+/** The layout of every tab. It lists no screens: each sets its own header with ScreenHeader. */
+export function TabStack(): ReactElement {
+  const getStackOptions = useStackOptions((routeName) => routeName === "index");
+  return (
+    <Stack
+      screenOptions={getStackOptions}
+      screenLayout={({ children }) => <ScreenFrame>{children}</ScreenFrame>}
+    />
+  );
+}
+
+function ScreenFrame({ children }: { readonly children: ReactNode }): ReactElement {
+  const [fetchTimes] = useState<FetchTimeStore>(() => createStore(() => ({})));
+  const isOnline = useIsOnline();
+  const isFocused = useIsFocused();
+  return (
+    <FetchTimeContext value={fetchTimes}>
+      {isFocused && !isOnline && <OfflineBanner fetchTimes={fetchTimes} />}
+      {children}
+    </FetchTimeContext>
+  );
+}

@@ -1,0 +1,47 @@
+import Feather from "@expo/vector-icons/Feather";
+import { useFontNames, useThemeColors } from "@ridgeboard/ui/theme";
+import { usePathname } from "expo-router";
+import { NativeTabs } from "expo-router/unstable-native-tabs";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { useCompany } from "../state/use-session";
+import { canViewSection, TABS } from "./sections";
+
+export function TabsLayout(): ReactElement {
+  const { t } = useTranslation();
+  const { role } = useCompany();
+  const colors = useThemeColors();
+  const fonts = useFontNames();
+  const pathname = usePathname();
+
+  return (
+    <NativeTabs
+      backgroundColor={colors.surface}
+      iconColor={{ default: colors.muted, selected: colors.accentText }}
+      indicatorColor={colors.accentTint}
+      labelStyle={{
+        default: { fontFamily: fonts.strong, color: colors.muted },
+        selected: { fontFamily: fonts.strong, color: colors.accentText },
+      }}
+      labelVisibilityMode="labeled"
+      tintColor={colors.accentText}
+      disableTransparentOnScrollEdge
+    >
+      {TABS.map((tab) => (
+        <NativeTabs.Trigger
+          key={tab.name}
+          name={tab.name}
+          // A hidden tab cannot be focused, so one that a link opened stays until the user leaves.
+          hidden={!canViewSection(role, tab) && !pathname.startsWith(tab.path)}
+        >
+          <NativeTabs.Trigger.Label>{t(`common.navigation.${tab.name}`)}</NativeTabs.Trigger.Label>
+          <NativeTabs.Trigger.Icon
+            sf={tab.sfSymbol}
+            src={<NativeTabs.Trigger.VectorIcon family={Feather} name={tab.icon} />}
+          />
+        </NativeTabs.Trigger>
+      ))}
+    </NativeTabs>
+  );
+}

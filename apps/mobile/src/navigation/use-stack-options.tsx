@@ -1,0 +1,42 @@
+import { useFontNames, useThemeColors } from "@ridgeboard/ui/theme";
+import type { NativeStackNavigationOptions } from "expo-router";
+import type { ReactNode } from "react";
+import { Platform } from "react-native";
+
+import { BackButton } from "./back-button";
+
+interface StackEntry {
+  readonly route: { readonly key: string; readonly name: string };
+  readonly navigation: {
+    readonly getState: () => { readonly routes: readonly { readonly key: string }[] };
+  };
+}
+
+/** The `screenOptions` of a stack. A start screen has no back button of its own. */
+export function useStackOptions(
+  isStartScreen: (routeName: string) => boolean,
+): (entry: StackEntry) => NativeStackNavigationOptions {
+  const colors = useThemeColors();
+  const fonts = useFontNames();
+
+  return ({ route, navigation }) => {
+    const hasPreviousScreen = navigation.getState().routes[0]?.key !== route.key;
+    // The web header's built-in back button is neither translated nor mirrored.
+    const hasNativeBackButton = hasPreviousScreen && Platform.OS !== "web";
+    const renderBackButton = (): ReactNode =>
+      isStartScreen(route.name) ? null : <BackButton hasPreviousScreen={hasPreviousScreen} />;
+    return {
+      title: "",
+      headerBackButtonDisplayMode: "minimal",
+      headerLeft: hasNativeBackButton ? undefined : renderBackButton,
+      headerShadowVisible: false,
+      headerTintColor: colors.accentText,
+      headerTitleStyle: {
+        fontFamily: fonts.title,
+        fontSize: 18,
+        fontWeight: "normal",
+        color: colors.foreground,
+      },
+    };
+  };
+}

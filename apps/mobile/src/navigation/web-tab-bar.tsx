@@ -1,0 +1,85 @@
+import { Divider } from "@ridgeboard/ui/components/divider";
+import { Logo } from "@ridgeboard/ui/components/logo";
+import { Text } from "@ridgeboard/ui/components/text";
+import { useIsWide } from "@ridgeboard/ui/theme";
+import { type Href, router, usePathname } from "expo-router";
+import type { BottomTabBarProps } from "expo-router/js-tabs";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { ScrollView, View } from "react-native";
+
+import { useCompany } from "../state/use-session";
+import { SectionLink } from "./section-link";
+import { canViewSection, OFFICE_SECTIONS, type Section, TABS } from "./sections";
+
+/** A bottom bar on narrow pages and a sidebar on wide ones. */
+export function WebTabBar({ state, navigation }: BottomTabBarProps): ReactElement {
+  const { t } = useTranslation();
+  const company = useCompany();
+  const isWide = useIsWide();
+  const pathname = usePathname();
+  const tabs = TABS.filter((tab) => canViewSection(company.role, tab));
+  const officeSections = OFFICE_SECTIONS.filter(
+    (section) => isWide && canViewSection(company.role, section),
+  );
+  const currentSection = [...officeSections, ...tabs].find(({ path }) => pathname.startsWith(path));
+
+  /** Returns to a section's screen when its stack holds one, instead of pushing a second copy. */
+  function openSection({ path }: Section): void {
+    const [, tabName = "", screenName = "index"] = path.split("/");
+    const stack = state.routes.find((route) => route.name === tabName)?.state;
+    const openRoute = stack?.routes.find(({ name }) =>
+      [screenName, `${screenName}/index`].includes(name),
+    );
+    if (!openRoute) router.navigate(path as Href);
+    else if (pathname.startsWith(`/${tabName}`)) router.dismissTo(path as Href);
+    else navigation.navigate(tabName, { screen: openRoute.name, pop: true });
+  }
+
+  function renderLink(section: Section): ReactElement {
+    return (
+      <SectionLink
+        key={section.name}
+        section={section}
+        isCurrent={section === currentSection}
+        onOpen={openSection}
+      />
+    );
+  }
+
+  if (!isWide) {
+    return (
+      <View
+        role="navigation"
+        aria-label={t("common.navigation.label")}
+        className="flex-row border-t border-border bg-surface"
+      >
+        {tabs.map(renderLink)}
+      </View>
+    );
+  }
+  return (
+    <View
+      role="navigation"
+      aria-label={t("common.navigation.label")}
+      className="w-60 border-e border-border bg-surface"
+    >
+      <ScrollView contentContainerClassName="gap-1 p-3">
+        <View className="flex-row items-center gap-3 px-2 pb-4 pt-1">
+          <Logo size={36} />
+          <View className="flex-1">
+            <Text variant="rowTitle">{t("common.appName")}</Text>
+            <Text variant="caption" tone="muted" numberOfLines={2}>
+              {company.name}
+            </Text>
+          </View>
+        </View>
+        {tabs.slice(0, -1).map(renderLink)}
+        <View className="py-2">
+          <Divider />
+        </View>
+        {[...officeSections, ...tabs.slice(-1)].map(renderLink)}
+      </ScrollView>
+    </View>
+  );
+}
