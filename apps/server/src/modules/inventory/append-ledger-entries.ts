@@ -1,8 +1,9 @@
-import type { LedgerEntryType } from "@ridgeboard/domain/inventory/ledger";
+import type { LedgerEntryType, StockKey } from "@ridgeboard/domain/inventory/ledger";
 import { sql } from "kysely";
 
 import type { CompanyTransactionContext } from "../../platform/http/command";
 import type { LockedStockLevel } from "./lock-stock-levels";
+import { notifyLowStock } from "./notify-low-stock";
 
 export interface NewLedgerEntry {
   readonly type: LedgerEntryType;
@@ -15,8 +16,9 @@ export interface NewLedgerEntry {
   readonly note?: string;
 }
 
-export interface AppendedLedgerEntry {
+export interface AppendedLedgerEntry extends StockKey {
   readonly id: string;
+  readonly quantityChange: string;
   readonly balanceAfter: string;
   readonly at: string;
 }
@@ -26,10 +28,11 @@ export interface AppendedLedgerEntry {
  * has locked the job and the levels, and checked its rules. Results are in the order of `entries`.
  */
 export async function appendLedgerEntries(
-  { transaction, actor }: CompanyTransactionContext,
+  context: CompanyTransactionContext,
   entries: readonly NewLedgerEntry[],
 ): Promise<AppendedLedgerEntry[]> {
   if (entries.length === 0) return [];
+  const { transaction, actor } = context;
   const { rows } = await sql<AppendedLedgerEntry>`
     insert into ledger_entries (
       company_id, performed_by,
@@ -45,7 +48,12 @@ export async function appendLedgerEntries(
       ${entries.map((entry) => entry.unitPrice ?? entry.level.unitPrice)}::numeric[],
       ${entries.map((entry) => entry.note ?? "")}::text[]
     ) as entry
-    returning id, balance_after, at
+    returning id, material_id, warehouse_id, quantity_change, balance_after, at
   `.execute(transaction);
+  await notifyLowStock(
+    context,
+    entries.map((entry) => entry.level),
+    rows,
+  );
   return rows;
 }

@@ -1,6 +1,7 @@
 import { isPositive } from "@ridgeboard/domain/numbers/decimal";
 
 import type { CompanyTransactionContext } from "../../platform/http/command";
+import { lockAllStockLevels } from "./lock-stock-levels";
 
 export type RemainingStock = "in_warehouse" | "returnable" | "none";
 
@@ -9,18 +10,12 @@ export type RemainingStock = "in_warehouse" | "returnable" | "none";
  * so that a pull or return in flight is counted.
  */
 export async function findRemainingStock(
-  { transaction, actor }: CompanyTransactionContext,
+  context: CompanyTransactionContext,
   column: "materialId" | "warehouseId",
   id: string,
 ): Promise<RemainingStock> {
-  const levels = await transaction
-    .selectFrom("stockLevels")
-    .select("quantity")
-    .where(column, "=", id)
-    .orderBy("materialId")
-    .orderBy("warehouseId")
-    .forNoKeyUpdate()
-    .execute();
+  const { transaction, actor } = context;
+  const levels = await lockAllStockLevels(context, column, id);
   if (levels.some((level) => isPositive(level.quantity))) return "in_warehouse";
 
   const returnableLine = await transaction

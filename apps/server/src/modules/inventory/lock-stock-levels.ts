@@ -9,6 +9,7 @@ import type { CompanyTransactionContext } from "../../platform/http/command";
 
 export interface LockedStockLevel extends StockKey {
   readonly quantity: string;
+  readonly minimumQuantity: string;
   readonly materialName: string;
   readonly sku: string;
   readonly unit: string;
@@ -26,6 +27,7 @@ export async function lockStockLevels(
 ): Promise<LockedStockLevels> {
   const { rows } = await sql<LockedStockLevel>`
     select level.material_id, level.warehouse_id, trim_scale(level.quantity) as quantity,
+      level.minimum_quantity,
       material.name as material_name, material.sku, material.unit, material.unit_price,
       warehouse.name as warehouse_name
     from unnest(${keys.map((key) => key.materialId)}::uuid[],
@@ -38,6 +40,22 @@ export async function lockStockLevels(
     for no key update of level
   `.execute(transaction);
   return new Map(rows.map((row) => [serializeStockKey(row), row]));
+}
+
+/** Locks every stock level of one material or one warehouse. */
+export function lockAllStockLevels(
+  { transaction }: CompanyTransactionContext,
+  column: keyof StockKey,
+  id: string,
+): Promise<{ quantity: string }[]> {
+  return transaction
+    .selectFrom("stockLevels")
+    .select("quantity")
+    .where(column, "=", id)
+    .orderBy("materialId")
+    .orderBy("warehouseId")
+    .forNoKeyUpdate()
+    .execute();
 }
 
 /**
@@ -60,6 +78,23 @@ export async function createAndLockStockLevels(
     on conflict do nothing
   `.execute(context.transaction);
   return lockStockLevels(context, keys);
+}
+
+/** Runs `createAndLockStockLevels`, and returns each of `lines` with its level. */
+export async function attachLockedLevels<Line extends StockKey>(
+  context: CompanyTransactionContext,
+  lines: readonly Line[],
+): Promise<(Line & { readonly level: LockedStockLevel })[]> {
+  if (lines.length === 0) return [];
+  const levels = await createAndLockStockLevels(context, lines);
+  return lines.map((line) => ({ ...line, level: getLockedLevel(levels, line) }));
+}
+
+/** `key` must be one of the keys that were passed to `createAndLockStockLevels`. */
+export function getLockedLevel(levels: LockedStockLevels, key: StockKey): LockedStockLevel {
+  const level = levels.get(serializeStockKey(key));
+  if (!level) throw new Error(`Stock level ${serializeStockKey(key)} is not locked`);
+  return level;
 }
 
 /**

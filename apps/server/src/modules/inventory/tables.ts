@@ -17,6 +17,8 @@ export interface InventoryTables {
     materialId: string;
     warehouseId: string;
     quantity: GeneratedAlways<string>;
+    minimumQuantity: Generated<string>;
+    isLow: GeneratedAlways<boolean>;
   };
   ledgerEntries: {
     id: GeneratedAlways<string>;

@@ -22,6 +22,7 @@ create table materials (
 );
 create unique index materials_sku_unique on materials (company_id, lower(sku)) where not archived;
 create index materials_by_name on materials (company_id, search_text, id) where not archived;
+create index materials_by_price on materials (company_id, unit_price, id) where not archived;
 create index materials_search on materials using gin (company_id, search_text gin_trgm_ops)
   where not archived;
 
@@ -31,9 +32,14 @@ create table stock_levels (
   material_id uuid not null,
   warehouse_id uuid not null,
   quantity numeric(18, 3) not null default 0 constraint stock_not_negative check (quantity >= 0),
+  minimum_quantity numeric(18, 3) not null default 0
+    constraint stock_minimum_not_negative check (minimum_quantity >= 0),
+  is_low boolean not null generated always as (quantity < minimum_quantity) stored,
   primary key (material_id, warehouse_id, company_id),
   foreign key (company_id, material_id) references materials (company_id, id),
   foreign key (company_id, warehouse_id) references warehouses (company_id, id)
 ) with (fillfactor = 85);
-create index stock_levels_by_warehouse on stock_levels (warehouse_id);
+create index stock_levels_by_warehouse on stock_levels (warehouse_id, material_id);
+-- The predicate names is_low instead of quantity, so that most pulls stay heap-only updates.
+create index stock_levels_low on stock_levels (company_id, material_id) where is_low;
 `;
