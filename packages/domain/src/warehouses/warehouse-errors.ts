@@ -6,4 +6,5 @@ export const warehouseErrors = {
     status: 422,
     message: "An unfinished job can still return material to the warehouse",
   },
+  warehouse_has_equipment: { status: 422, message: "Live equipment belongs to the warehouse" },
 } satisfies ErrorDefinitions;

@@ -22,6 +22,7 @@ export const warehouses: ArabicCatalog<typeof english> = {
   emptyMessage: "أضف كل ساحة أو ورشة أو شاحنة تخزّن فيها المواد.",
   errors: {
     warehouse_has_stock: "ما زال في المستودع مخزون. حوّله إلى مستودع آخر أولًا.",
+    warehouse_has_equipment: "ما زالت في المستودع معدات. انقلها إلى مستودع آخر أولًا.",
     warehouse_has_returnable_stock:
       "هناك مشروع غير مكتمل قد يُرجع مواد إلى هذا المستودع. أرجع المواد أو أكمل المشروع أولًا.",
   },

@@ -19,6 +19,7 @@ export const warehouses = {
   emptyMessage: "Add each yard, shop or truck where you keep materials.",
   errors: {
     warehouse_has_stock: "This warehouse still holds stock. Transfer it out first.",
+    warehouse_has_equipment: "Equipment is still kept here. Move it to another warehouse first.",
     warehouse_has_returnable_stock:
       "An unfinished job can still return material here. Return it or finish the job first.",
   },

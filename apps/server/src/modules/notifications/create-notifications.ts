@@ -33,6 +33,8 @@ interface NewNotification {
     readonly userIds?: readonly string[];
     readonly roleKind?: RoleKind;
     readonly editors?: boolean;
+    /** The holder of the target equipment, who needs no view permission. */
+    readonly holderId?: string;
   };
 }
 
@@ -51,9 +53,13 @@ export async function createNotifications(
     where membership.company_id = ${actor.companyId}
       and membership.active
       and membership.user_id is distinct from ${actor.userId ?? null}
-      and (role.permissions -> ${module}::text -> 'view')::boolean
+      and (
+        (role.permissions -> ${module}::text -> 'view')::boolean
+        or membership.user_id = ${recipients.holderId ?? null}
+      )
       and (
         membership.user_id = any(${recipients.userIds ?? []})
+        or membership.user_id = ${recipients.holderId ?? null}
         or role.kind = ${recipients.roleKind ?? null}
         or (${recipients.editors ?? false} and (role.permissions -> ${module}::text -> 'edit')::boolean)
       )

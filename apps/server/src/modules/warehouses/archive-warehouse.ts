@@ -2,6 +2,7 @@ import { ApiError } from "@ridgeboard/domain/errors/api-error";
 import type { Warehouse, warehouseRoutes } from "@ridgeboard/domain/warehouses/warehouse-routes";
 
 import type { CommandContext } from "../../platform/http/command";
+import { hasLiveEquipment } from "../equipment/equipment-queries";
 import { clearMinimumQuantities } from "../inventory/clear-minimum-quantities";
 import { findRemainingStock } from "../inventory/find-remaining-stock";
 import { lockWarehouse } from "./lock-warehouse";
@@ -13,6 +14,9 @@ export async function archiveWarehouse(
   const remainingStock = await findRemainingStock(context, "warehouseId", warehouse.id);
   if (remainingStock === "in_warehouse") throw new ApiError("warehouse_has_stock");
   if (remainingStock === "returnable") throw new ApiError("warehouse_has_returnable_stock");
+  if (await hasLiveEquipment(context.transaction, warehouse.id)) {
+    throw new ApiError("warehouse_has_equipment");
+  }
   await clearMinimumQuantities(context, "warehouseId", warehouse.id);
   return context.transaction
     .updateTable("warehouses")

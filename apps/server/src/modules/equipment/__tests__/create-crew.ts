@@ -1,0 +1,30 @@
+import { createEquipment } from "@ridgeboard/test/support/equipment-fixtures";
+import { createTestCompany } from "@ridgeboard/test/support/test-company";
+
+/** A company with a manager, two workers and one available welder. */
+export async function createCrew(server, companyFields = {}) {
+  const company = await createTestCompany(server, companyFields);
+  const manager = await company.addMember("warehouse_manager");
+  const worker = await company.addMember("worker");
+  const coworker = await company.addMember("worker", { displayName: "Luis Ortega" });
+  return { company, manager, worker, coworker, welder: await createEquipment(manager) };
+}
+
+export async function listNotificationEvents(server, member) {
+  const notifications = await server.database
+    .selectFrom("notifications")
+    .select("event")
+    .where("userId", "=", member.id)
+    .orderBy("at")
+    .execute();
+  return notifications.map((notification) => notification.event);
+}
+
+/** The QC role has no equipment permission. */
+export async function revokeEquipmentAccess(server, company, member) {
+  await server.database
+    .updateTable("memberships")
+    .set({ roleId: await company.getRoleId("qc") })
+    .where("userId", "=", member.id)
+    .execute();
+}

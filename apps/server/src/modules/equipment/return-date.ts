@@ -1,0 +1,26 @@
+import { getToday } from "@ridgeboard/domain/dates/calendar-date";
+import type { equipmentRoutes } from "@ridgeboard/domain/equipment/equipment-routes";
+import { isOverdue } from "@ridgeboard/domain/equipment/equipment-rules";
+import type { Usage } from "@ridgeboard/domain/equipment/equipment-schemas";
+import { ApiError, createFieldError } from "@ridgeboard/domain/errors/api-error";
+
+import type { CommandContext } from "../../platform/http/command";
+import { lockUsage } from "./lock-equipment";
+import { getUsage } from "./usage-queries";
+
+export async function changeReturnDate(
+  context: CommandContext<typeof equipmentRoutes.changeReturnDate>,
+): Promise<Usage> {
+  const { transaction, actor, params, body } = context;
+  const { usage } = await lockUsage(context, params.id);
+  if (usage.state !== "approved") throw new ApiError("invalid_state");
+  validateReturnDate(body.expectedReturn, actor.timeZone);
+  await transaction.updateTable("equipmentUsages").set(body).where("id", "=", usage.id).execute();
+  return getUsage(transaction, usage.id);
+}
+
+export function validateReturnDate(expectedReturn: string, timeZone: string): void {
+  if (isOverdue(expectedReturn, getToday(timeZone))) {
+    throw createFieldError("expectedReturn", "return_date_past");
+  }
+}
