@@ -1,8 +1,5 @@
-import { ApiError } from "../errors/api-error";
-import type { ErrorCode } from "../errors/error-catalog";
-import type { ErrorValues } from "../errors/error-definition";
-import type { FieldError } from "../errors/field-errors";
 import { compareDecimals, sumDecimals } from "../numbers/decimal";
+import { assertLines, type FieldPathGetter, getLineFieldPath } from "./assert-lines";
 import type { Material, StockLevel } from "./material-routes";
 
 type MaterialStock = Pick<Material, "stock">;
@@ -21,12 +18,13 @@ export function isBelowMinimum(level: Pick<StockLevel, "quantity" | "minimumQuan
   return compareDecimals(level.quantity, level.minimumQuantity) < 0;
 }
 
-/** Throws `insufficient_stock`, with `available` on `lines.<index>.quantity` of each short line. */
+/** Throws `insufficient_stock`, with `available` on the field of each short line. */
 export function assertStockAvailable<Line extends { readonly quantity: string }>(
   lines: readonly Line[],
   getCurrentQuantity: (line: Line) => string,
+  getFieldPath: FieldPathGetter<Line> = getLineFieldPath,
 ): void {
-  assertLines("insufficient_stock", "lines", lines, (line) => {
+  assertLines("insufficient_stock", getFieldPath, lines, (line) => {
     const available = getCurrentQuantity(line);
     return compareDecimals(line.quantity, available) > 0 ? { available } : null;
   });
@@ -39,7 +37,8 @@ export function assertStockAvailable<Line extends { readonly quantity: string }>
 export function assertStockUnchanged<
   Line extends { readonly quantity?: string; readonly expectedQuantity: string },
 >(arrayPath: string, lines: readonly Line[], getCurrentQuantity: (line: Line) => string): void {
-  assertLines("stock_changed", arrayPath, lines, (line) => {
+  const getFieldPath: FieldPathGetter<Line> = (_line, index) => `${arrayPath}.${index}.quantity`;
+  assertLines("stock_changed", getFieldPath, lines, (line) => {
     if (line.quantity === undefined) return null;
     const current = getCurrentQuantity(line);
     return compareDecimals(line.expectedQuantity, current) === 0 ? null : { current };
@@ -49,19 +48,4 @@ export function assertStockUnchanged<
 function filterLevels({ stock }: MaterialStock, warehouseId?: string): readonly StockLevel[] {
   if (warehouseId === undefined) return stock;
   return stock.filter((level) => level.warehouseId === warehouseId);
-}
-
-function assertLines<Line>(
-  code: ErrorCode,
-  arrayPath: string,
-  lines: readonly Line[],
-  findViolation: (line: Line) => ErrorValues | null,
-): void {
-  const fields: Record<string, FieldError> = {};
-  for (const [index, line] of lines.entries()) {
-    const values = findViolation(line);
-    if (values) fields[`${arrayPath}.${index}.quantity`] = { code, values };
-  }
-  const [firstError] = Object.values(fields);
-  if (firstError) throw new ApiError(code, { fields, values: firstError.values });
 }

@@ -42,6 +42,7 @@ export const jobActivitySchema = z.discriminatedUnion("kind", [
   entrySchema.extend({ kind: z.literal("job_deleted"), payload: emptyPayload }),
   entrySchema.extend({ kind: z.literal("qc_approved"), payload: reviewPayload }),
   entrySchema.extend({ kind: z.literal("qc_rejected"), payload: reviewPayload }),
+  entrySchema.extend({ kind: z.literal("plan_updated"), payload: emptyPayload }),
   entrySchema.extend({ kind: z.literal("material_pulled"), payload: movementPayload }),
   entrySchema.extend({ kind: z.literal("material_returned"), payload: movementPayload }),
 ]);

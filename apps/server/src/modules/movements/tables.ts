@@ -1,1 +1,10 @@
-export type MovementsTables = Record<never, never>;
+export interface MovementsTables {
+  jobPlanLines: {
+    companyId: string;
+    jobId: string;
+    materialId: string;
+    warehouseId: string;
+    quantity: string;
+    unitPrice: string;
+  };
+}

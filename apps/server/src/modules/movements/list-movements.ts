@@ -1,0 +1,34 @@
+import type { Page } from "@ridgeboard/domain/api/pagination";
+import type { movementRoutes } from "@ridgeboard/domain/movements/movement-routes";
+import type { Movement, MovementType } from "@ridgeboard/domain/movements/movement-schemas";
+import { sql } from "kysely";
+
+import { fetchPage } from "../../platform/database/fetch-page";
+import type { RequestContext } from "../../platform/http/endpoint";
+import { getVisibleJob } from "../jobs/job-access";
+
+export async function listMovements({
+  database,
+  actor,
+  params,
+  query,
+}: RequestContext<typeof movementRoutes.listMovements>): Promise<Page<Movement>> {
+  const job = await getVisibleJob(database, actor, params.id);
+  const movements = database
+    .selectFrom("ledgerEntries as entry")
+    .innerJoin("materials", "materials.id", "entry.materialId")
+    .innerJoin("warehouses", "warehouses.id", "entry.warehouseId")
+    .innerJoin("users", "users.id", "entry.performedBy")
+    .selectAll("entry")
+    .select([
+      sql<string>`abs(entry.quantity_change)`.as("quantity"),
+      "materials.name as materialName",
+      "materials.unit",
+      "warehouses.name as warehouseName",
+      "users.displayName as performerName",
+    ])
+    .where("entry.jobId", "=", job.id)
+    .orderBy("entry.id", "desc")
+    .$narrowType<{ jobId: string; type: MovementType }>();
+  return fetchPage(movements, query);
+}

@@ -1,0 +1,114 @@
+import { z } from "zod";
+
+import { requirePermission } from "../api/access";
+import { createPageSchema, pageQuery } from "../api/pagination";
+import {
+  idField,
+  idParams,
+  positiveQuantityField,
+  quantityField,
+  versionField,
+} from "../api/request-fields";
+import { defineRoute } from "../api/route";
+import { createIssue } from "../errors/field-errors";
+import { serializeStockKey, type StockKey } from "../inventory/ledger";
+import { MAX_STOCK_LINES } from "../inventory/material-fields";
+import {
+  jobMaterialsSchema,
+  MOVEMENT_TYPES,
+  movementResultSchema,
+  movementSchema,
+} from "./movement-schemas";
+
+const VIEW_ACCESS = requirePermission("jobs", "view");
+
+const lineFields = z.object({
+  materialId: idField,
+  warehouseId: idField,
+  quantity: positiveQuantityField,
+});
+
+const checkedLineFields = lineFields.extend({
+  expectedNetQuantity: quantityField
+    .optional()
+    .describe("The line's net quantity as the caller saw it; any other current figure gives 409"),
+});
+
+const movementsSchema = z.object({ movements: z.array(movementSchema) });
+
+export const movementRoutes = {
+  listMovements: defineRoute({
+    method: "GET",
+    path: "/jobs/:id/movements",
+    summary: "List a job's pulls and returns, newest first",
+    access: VIEW_ACCESS,
+    topics: ["jobs"],
+    params: idParams,
+    query: pageQuery,
+    response: createPageSchema(movementSchema),
+  }),
+  getJobMaterials: defineRoute({
+    method: "GET",
+    path: "/jobs/:id/materials",
+    summary: "Get a job's net lines, with planned against used",
+    access: VIEW_ACCESS,
+    topics: ["jobs", "inventory"],
+    params: idParams,
+    response: jobMaterialsSchema,
+  }),
+  createMovement: defineRoute({
+    method: "POST",
+    path: "/jobs/:id/movements",
+    summary: "Pull or return material (inventory.view, and on the team or inventory.edit)",
+    access: VIEW_ACCESS,
+    topics: ["jobs", "inventory"],
+    params: idParams,
+    body: lineFields.extend({ type: z.enum(MOVEMENT_TYPES) }),
+    response: movementResultSchema,
+  }),
+  createLoad: defineRoute({
+    method: "POST",
+    path: "/jobs/:id/loads",
+    summary: "Pull several lines, all or none",
+    access: VIEW_ACCESS,
+    topics: ["jobs", "inventory"],
+    params: idParams,
+    body: z.object({ lines: createLinesField(checkedLineFields).min(1) }),
+    response: movementsSchema,
+  }),
+  returnLeftovers: defineRoute({
+    method: "POST",
+    path: "/jobs/:id/leftovers",
+    summary: "Return unused material and send the job to QC, both or neither",
+    access: VIEW_ACCESS,
+    topics: ["jobs", "inventory"],
+    params: idParams,
+    body: z.object({ lines: createLinesField(checkedLineFields), version: versionField }),
+    response: movementsSchema,
+  }),
+  replacePlan: defineRoute({
+    method: "PUT",
+    path: "/jobs/:id/plan",
+    summary: "Replace a job's material plan",
+    access: requirePermission("jobs", "edit"),
+    topics: ["jobs"],
+    params: idParams,
+    body: z.object({
+      lines: createLinesField(lineFields),
+      expectedLines: createLinesField(lineFields)
+        .optional()
+        .describe("The plan as the caller saw it; any other current plan gives 409"),
+    }),
+    response: jobMaterialsSchema,
+  }),
+};
+
+function createLinesField<Line extends z.ZodType<StockKey>>(lineSchema: Line): z.ZodArray<Line> {
+  return z
+    .array(lineSchema)
+    .max(MAX_STOCK_LINES)
+    .refine(
+      (lines) => new Set(lines.map(serializeStockKey)).size === lines.length,
+      createIssue("duplicate_items"),
+    );
+}
