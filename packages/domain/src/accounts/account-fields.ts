@@ -1,6 +1,6 @@
 import { createStringField } from "../api/request-fields";
 import { createIssue } from "../errors/field-errors";
-import { normalizeDigits } from "../text/digits";
+import { normalizeDigits, removeFormatCharacters } from "../text/digits";
 
 const MIN_PASSWORD_LENGTH = 8;
 const MAX_PASSWORD_LENGTH = 256;
@@ -13,3 +13,14 @@ export const passwordField = currentPasswordField.refine(
   (password) => [...password].length >= MIN_PASSWORD_LENGTH && /\d/.test(normalizeDigits(password)),
   createIssue("weak_password"),
 );
+
+/** A one-time code of either length. A code of the other length counts as a wrong code. */
+export const codeField = createStringField(100)
+  .overwrite(normalizeCode)
+  .min(1, { abort: true })
+  .refine((code) => /^(\d{6}|\d{8})$/.test(code), createIssue("incomplete_code"));
+
+/** Accepts Arabic-Indic and Persian digits, and the separators of a pasted code. */
+export function normalizeCode(text: string): string {
+  return normalizeDigits(removeFormatCharacters(text)).replace(/[\s-]/g, "");
+}

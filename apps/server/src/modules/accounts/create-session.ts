@@ -9,7 +9,7 @@ export interface SessionDevice {
   readonly isBrowser: boolean;
 }
 
-interface SessionKey {
+export interface SessionKey {
   readonly sessionId: string;
   readonly userId: string;
 }

@@ -1,23 +1,54 @@
+import { passwordRoutes } from "@ridgeboard/domain/accounts/password-routes";
 import { profileRoutes } from "@ridgeboard/domain/accounts/profile-routes";
+import { sessionRoutes } from "@ridgeboard/domain/accounts/session-routes";
+import { signInRoutes } from "@ridgeboard/domain/accounts/sign-in-routes";
 import { tokenRoutes } from "@ridgeboard/domain/accounts/token-routes";
 
 import { implementCommand } from "../../platform/http/command";
 import { implementRoute } from "../../platform/http/endpoint";
 import { deleteExpiredRateCountersTask } from "../../platform/rate-limit";
 import type { ServerModule } from "../../platform/server-module";
+import { sendCodeMailTask } from "./challenges/send-code-mail";
+import { changePassword } from "./change-password";
+import { deleteAccount } from "./delete-account";
+import { deleteExpiredCredentialsTask } from "./delete-expired-credentials";
 import { getProfile } from "./get-profile";
 import { refreshTokens } from "./refresh-tokens";
+import { registerCompany } from "./register-company";
+import { resendCode } from "./resend-code";
+import { requestPasswordReset, resetPassword } from "./reset-password";
+import { revokeSession } from "./revoke-session";
+import { listSessions } from "./session-queries";
+import { signIn } from "./sign-in";
 import { signOut } from "./sign-out";
 import { updateProfile } from "./update-profile";
+import { verifyCode } from "./verify-code";
+import { createWebLink, redeemWebLink } from "./web-links";
 
+/** Handlers whose counters must commit on a refusal manage their own transactions. */
 export const accountsModule: ServerModule = {
   endpoints: [
+    implementRoute(signInRoutes.getSignInOptions, async ({ services }) => ({
+      isSignUpAllowed: services.settings.ALLOW_SIGN_UP,
+    })),
+    implementRoute(signInRoutes.register, registerCompany),
+    implementRoute(signInRoutes.signIn, signIn),
+    implementRoute(signInRoutes.verifyCode, verifyCode),
+    implementRoute(signInRoutes.resendCode, resendCode),
     implementRoute(tokenRoutes.refreshTokens, refreshTokens),
     implementCommand(tokenRoutes.signOut, signOut),
+    implementRoute(passwordRoutes.requestPasswordReset, requestPasswordReset),
+    implementRoute(passwordRoutes.resetPassword, resetPassword),
+    implementRoute(passwordRoutes.changePassword, changePassword),
+    implementRoute(passwordRoutes.deleteAccount, deleteAccount),
     implementRoute(profileRoutes.getProfile, ({ database, actor }) =>
       getProfile(database, actor.userId),
     ),
     implementCommand(profileRoutes.updateProfile, updateProfile),
+    implementRoute(sessionRoutes.listSessions, listSessions),
+    implementCommand(sessionRoutes.revokeSession, revokeSession),
+    implementCommand(sessionRoutes.createWebLink, createWebLink),
+    implementCommand(sessionRoutes.redeemWebLink, redeemWebLink),
   ],
-  tasks: [deleteExpiredRateCountersTask],
+  tasks: [deleteExpiredCredentialsTask, deleteExpiredRateCountersTask, sendCodeMailTask],
 };

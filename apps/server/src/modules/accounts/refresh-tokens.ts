@@ -17,7 +17,7 @@ export async function refreshTokens(
   if (!refreshToken) throw new ApiError("unauthenticated");
 
   const tokens = await runTransaction(context.services, (transactionContext) =>
-    exchangeRefreshToken(transactionContext, computeHash(refreshToken)),
+    exchangeRefreshToken(transactionContext, refreshToken),
   );
   if (!tokens) throw new ApiError("unauthenticated");
   return deliverTokens(context, tokens);
@@ -28,11 +28,12 @@ export async function refreshTokens(
  * successors. Any other token of the session has been copied, so the session ends. A refusal
  * returns null instead of throwing, so that the deletion commits.
  */
-async function exchangeRefreshToken(
+export async function exchangeRefreshToken(
   context: TransactionContext,
-  tokenHash: Buffer,
+  refreshToken: string,
 ): Promise<Required<Tokens> | null> {
   const { transaction } = context;
+  const tokenHash = computeHash(refreshToken);
   const session = await transaction
     .selectFrom("refreshTokens")
     .innerJoin("sessions", "sessions.id", "refreshTokens.sessionId")

@@ -7,7 +7,7 @@ import { SESSION_IDLE_TIMEOUT_SECONDS } from "./lifetimes";
 
 const COOKIE_NAME = "ridgeboard_refresh_token";
 
-interface HttpContext {
+export interface HttpContext {
   readonly request: FastifyRequest;
   readonly reply: FastifyReply;
   readonly services: Services;

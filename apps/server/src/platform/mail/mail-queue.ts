@@ -19,16 +19,7 @@ export const sendMailTask: BackgroundTask<{ encryptedMessage: string }> = {
   name: "send_mail",
   async run({ settings }, { encryptedMessage }) {
     const message: MailMessage = JSON.parse(decryptText(settings.APP_SECRET, encryptedMessage));
-    const isLoopback = LOOPBACK_HOST.test(new URL(settings.SMTP_URL).hostname);
-    const transport = createTransport({
-      url: settings.SMTP_URL,
-      requireTLS: !isLoopback,
-      ignoreTLS: isLoopback,
-      connectionTimeout: SMTP_TIMEOUT_MS,
-      greetingTimeout: SMTP_TIMEOUT_MS,
-      socketTimeout: SMTP_TIMEOUT_MS,
-    });
-    await transport.sendMail({ ...message, from: settings.MAIL_FROM });
+    await sendMail(settings, message);
   },
 };
 
@@ -40,4 +31,18 @@ export async function queueMail(
 ): Promise<void> {
   const encryptedMessage = encryptText(settings.APP_SECRET, JSON.stringify(message));
   await enqueueTask(database, sendMailTask, { encryptedMessage });
+}
+
+/** For background tasks only, so that no request waits for the mail server or fails with it. */
+export async function sendMail(settings: Settings, message: MailMessage): Promise<void> {
+  const isLoopback = LOOPBACK_HOST.test(new URL(settings.SMTP_URL).hostname);
+  const transport = createTransport({
+    url: settings.SMTP_URL,
+    requireTLS: !isLoopback,
+    ignoreTLS: isLoopback,
+    connectionTimeout: SMTP_TIMEOUT_MS,
+    greetingTimeout: SMTP_TIMEOUT_MS,
+    socketTimeout: SMTP_TIMEOUT_MS,
+  });
+  await transport.sendMail({ ...message, from: settings.MAIL_FROM });
 }

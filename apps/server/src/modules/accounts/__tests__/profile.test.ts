@@ -1,11 +1,11 @@
 import { profileRoutes } from "@ridgeboard/domain/accounts/profile-routes";
 import { createTestCompany, createTestUser } from "@ridgeboard/test/support/test-company";
 import { setUpTestServer } from "@ridgeboard/test/support/test-server";
-import { expect, it } from "vitest";
+import { expect, test } from "vitest";
 
 const server = setUpTestServer();
 
-it("lists each active company with the caller's role in it", async () => {
+test("lists each active company with the caller's role in it", async () => {
   const { admin } = await createTestCompany(server, { name: "Apex" });
   const secondCompany = await createTestCompany(server, { name: "Zenith" });
   await secondCompany.addMember("worker", admin);
@@ -18,7 +18,7 @@ it("lists each active company with the caller's role in it", async () => {
   ]);
 });
 
-it("leaves out a company in which the caller is deactivated", async () => {
+test("leaves out a company in which the caller is deactivated", async () => {
   const company = await createTestCompany(server);
   const worker = await company.addMember("worker");
   await server.database
@@ -30,7 +30,7 @@ it("leaves out a company in which the caller is deactivated", async () => {
   expect((await worker.call(profileRoutes.getProfile)).companies).toEqual([]);
 });
 
-it("changes only the fields that the request names", async () => {
+test("changes only the fields that the request names", async () => {
   const user = await createTestUser(server, { displayName: "Sam Carter" });
   await user.call(profileRoutes.updateProfile, { body: { locale: "ar" } });
 
