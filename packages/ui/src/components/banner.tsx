@@ -5,6 +5,7 @@ import { View } from "react-native";
 import { TINT_CLASSES } from "../internal/tones";
 import { useAnnouncement } from "../internal/use-announcement";
 import type { Tone } from "../theme/colors";
+import { useHasLargeText } from "../theme/layout";
 import { Button, type ButtonProps } from "./button";
 import { Icon, type IconName } from "./icon";
 import { Text } from "./text";
@@ -38,11 +39,14 @@ export function Banner({
   icon,
   action,
 }: BannerProps): ReactElement {
+  const hasLargeText = useHasLargeText();
   useAnnouncement(message);
 
   return (
     <View role="alert" className={getBannerClasses({ tone })}>
-      <View className="shrink grow basis-48 flex-row items-center gap-3 p-2">
+      <View
+        className={`shrink grow flex-row items-center gap-3 p-2 ${hasLargeText ? "basis-full" : "basis-[12rem]"}`}
+      >
         <Icon name={icon ?? DEFAULT_ICONS[tone]} tone={tone} />
         <View className="flex-1">
           {title ? (

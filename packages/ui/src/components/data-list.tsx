@@ -121,6 +121,7 @@ export function DataList<Item>({
           contentInsetAdjustmentBehavior="automatic"
           keyboardDismissMode="on-drag"
           {...SCROLL_PROPS}
+          role={hasTableRows ? "rowgroup" : undefined}
           renderScrollComponent={Platform.OS === "web" ? undefined : renderPageScrollView}
           style={LIST_STYLE}
         />

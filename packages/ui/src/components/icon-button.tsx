@@ -46,7 +46,7 @@ export function IconButton({
             tone="onFill"
             align="center"
             maxFontSizeMultiplier={1.2}
-            className="shrink-0"
+            className="shrink-0 web:text-[12px]"
           >
             {badge}
           </Text>

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 
 import { OptionalPressable } from "../internal/optional-pressable";
+import { useHasLargeText } from "../theme/layout";
 import { Card } from "./card";
 import { Icon } from "./icon";
 import { Text, type TextTone } from "./text";
@@ -38,6 +39,8 @@ export function ListRow({
   children,
   testID,
 }: ListRowProps): ReactElement {
+  const hasLargeText = useHasLargeText();
+
   return (
     <Card
       role="group"
@@ -47,11 +50,11 @@ export function ListRow({
     >
       <OptionalPressable
         onPress={onPress}
-        className="min-h-16 shrink grow basis-52 flex-row items-center gap-3 rounded-2xl px-4 py-3"
+        className={`min-h-16 shrink grow flex-row items-center gap-3 rounded-2xl px-4 py-3 ${hasLargeText ? "basis-full" : "basis-[13rem]"}`}
       >
         {leading}
         <View className="flex-1 flex-row flex-wrap items-center gap-x-3 gap-y-1">
-          <View className="shrink grow basis-28 gap-0.5">
+          <View className={`shrink grow gap-0.5 ${hasLargeText ? "basis-full" : "basis-[7rem]"}`}>
             <Text variant="rowTitle" numberOfLines={3}>
               {title}
             </Text>
@@ -66,7 +69,7 @@ export function ListRow({
             ) : null}
           </View>
           {value ? (
-            <View className="max-w-full">
+            <View className="ms-auto max-w-full">
               <Text variant="strong" tone={valueTone} align="end" isTabular>
                 {value}
               </Text>

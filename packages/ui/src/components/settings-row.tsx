@@ -1,7 +1,9 @@
 import type { ReactElement } from "react";
+import { View } from "react-native";
 
 import { OptionalPressable } from "../internal/optional-pressable";
 import { RowLabel } from "../internal/row-label";
+import { useHasLargeText } from "../theme/layout";
 import { Icon, type IconName } from "./icon";
 import type { PressStateProps } from "./pressable";
 import { Spinner } from "./spinner";
@@ -25,6 +27,7 @@ export function SettingsRow({
   tone = "neutral",
   ...props
 }: SettingsRowProps): ReactElement {
+  const hasLargeText = useHasLargeText();
   const hasChevron = props.onPress !== undefined && tone === "neutral" && !props.isBusy;
 
   return (
@@ -33,12 +36,12 @@ export function SettingsRow({
       className="min-h-16 flex-row items-center gap-3 px-4 py-2 web:focus-visible:rounded-2xl"
     >
       {icon && <Icon name={icon} tone={tone === "danger" ? "danger" : "accent"} />}
-      <RowLabel label={title} description={description} tone={tone} />
-      {value ? (
-        <Text tone="muted" align="end" className="max-w-[40%]">
-          {value}
-        </Text>
-      ) : null}
+      <View className="flex-1 flex-row flex-wrap items-center gap-x-3">
+        <View className={`shrink grow flex-row ${hasLargeText ? "basis-full" : "basis-[7rem]"}`}>
+          <RowLabel label={title} description={description} tone={tone} />
+        </View>
+        {value ? <Text tone="muted">{value}</Text> : null}
+      </View>
       {props.isBusy && <Spinner isDecorative />}
       {hasChevron && <Icon name="chevron-right" tone="muted" />}
     </OptionalPressable>

@@ -1,12 +1,15 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
+import { Platform, View } from "react-native";
 
 import type { Tone } from "../theme/colors";
-import { useIsWide } from "../theme/layout";
+import { useHasLargeText, useIsWide } from "../theme/layout";
 import { Card } from "./card";
 import type { IconName } from "./icon";
 import { IconTile } from "./icon-tile";
 import { Text, type TextVariant } from "./text";
+
+// Phones shrink a figure to fit one line. Browsers cannot, so there it wraps.
+const FIGURE_LINE_LIMIT = Platform.OS === "web" ? undefined : 1;
 
 interface StatTileProps {
   readonly label: string;
@@ -28,18 +31,25 @@ export function StatTile({
   testID,
 }: StatTileProps): ReactElement {
   const isWide = useIsWide();
+  const phoneBasis = useHasLargeText() ? "basis-full" : "min-w-[8rem] basis-[40%]";
 
   return (
     <View
       role="group"
       aria-label={label}
       testID={testID}
-      className={isWide ? "grow basis-36" : "min-w-32 grow basis-[40%]"}
+      className={`grow ${isWide ? "basis-[9rem]" : phoneBasis}`}
     >
       <Card onPress={onPress} className="grow">
         <IconTile icon={icon} tone={tone} />
         <View className="grow justify-end">
-          <Text role="none" variant={getFigureVariant(value, isWide)} isTabular>
+          <Text
+            role="none"
+            variant={getFigureVariant(value, isWide)}
+            isTabular
+            adjustsFontSizeToFit
+            numberOfLines={FIGURE_LINE_LIMIT}
+          >
             {value}
           </Text>
           <Text variant="caption" tone="muted">

@@ -57,7 +57,8 @@ export function StepTrack({
             variant="badge"
             tone={index === currentIndex ? tone : "muted"}
             align="center"
-            maxFontSizeMultiplier={1.3}
+            maxFontSizeMultiplier={1.25}
+            className="web:text-[min(0.75rem,15px)]"
           >
             {step}
           </Text>

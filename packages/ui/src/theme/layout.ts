@@ -4,6 +4,7 @@ import { Dimensions } from "react-native";
 export type Direction = "ltr" | "rtl";
 
 const WIDE_MIN_WIDTH = 900;
+const LARGE_TEXT_MIN_SCALE = 1.2;
 
 export const DirectionContext = createContext<Direction>("ltr");
 
@@ -14,6 +15,15 @@ export function useIsRtl(): boolean {
 /** Returns true from 900 points wide, and re-renders only when that threshold is crossed. */
 export function useIsWide(): boolean {
   return useSyncExternalStore(subscribeToDimensions, isWindowWide);
+}
+
+/** Returns true when the phone's text size is large enough that rows should stack their parts. */
+export function useHasLargeText(): boolean {
+  return useSyncExternalStore(subscribeToDimensions, isFontScaleLarge);
+}
+
+function isFontScaleLarge(): boolean {
+  return Dimensions.get("window").fontScale >= LARGE_TEXT_MIN_SCALE;
 }
 
 function subscribeToDimensions(listener: () => void): () => void {

@@ -1,5 +1,15 @@
 @source "..";
 
+/* In points, so that a larger browser font enlarges text and not padding, as on phones. */
+@theme {
+  --spacing: 4px;
+  --radius-md: 6px;
+  --radius-lg: 8px;
+  --radius-xl: 12px;
+  --radius-2xl: 16px;
+  --radius-3xl: 24px;
+}
+
 /* Each weight is its own family because React Native does not select weights of a loaded font. */
 @theme {
   --font-body: "SourceSans3_400Regular";
