@@ -3,7 +3,7 @@ import type { NavigationProp, ParamListBase } from "expo-router/react-navigation
 import { useEffect, useEffectEvent, useState } from "react";
 import type { z } from "zod";
 
-const SEARCH_DEBOUNCE_MS = 300;
+import { SEARCH_DEBOUNCE_MS } from "../api/use-debounced-search";
 
 type Filters<Schema extends z.ZodObject> = Partial<Omit<z.output<Schema>, "page" | "limit">>;
 

@@ -1,0 +1,78 @@
+import { Card } from "@ridgeboard/ui/components/card";
+import { IconButton } from "@ridgeboard/ui/components/icon-button";
+import { Text } from "@ridgeboard/ui/components/text";
+import type { ReactElement, ReactNode } from "react";
+import type { FieldValues } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { FormNumberField } from "../../../forms/form-fields";
+import type { FormFieldProps } from "../../../forms/use-form-field";
+
+interface MaterialLineProps<Values extends FieldValues> extends FormFieldProps<Values> {
+  readonly material: { readonly name: string; readonly unit: string };
+  /** A second line, such as the SKU and the stock. */
+  readonly description?: string;
+  /** The quantity field's label. Defaults to "Quantity". */
+  readonly label?: string;
+  readonly hint?: string;
+  readonly stepperMaximum?: string;
+  readonly badge?: ReactNode;
+  readonly onRemove?: () => void;
+  /** A second field, beside the quantity where there is room. */
+  readonly children?: ReactNode;
+}
+
+/** One material of a form with many lines. `name` is the path of the line's quantity. */
+export function MaterialLine<Values extends FieldValues>({
+  material,
+  description,
+  label,
+  badge,
+  onRemove,
+  children,
+  ...fieldProps
+}: MaterialLineProps<Values>): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Card role="group" aria-label={material.name} className="gap-3">
+      <View className="flex-row items-start gap-2">
+        <View className="flex-1 gap-0.5">
+          <Text variant="rowTitle">{material.name}</Text>
+          <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
+            {description ? (
+              <Text variant="caption" tone="muted">
+                {description}
+              </Text>
+            ) : null}
+            {badge}
+          </View>
+        </View>
+        {onRemove && (
+          <View className="-m-2">
+            <IconButton
+              icon="x"
+              tone="muted"
+              label={t("inventory.removeNamed", { name: material.name })}
+              isDisabled={fieldProps.form.isSubmitting}
+              onPress={onRemove}
+            />
+          </View>
+        )}
+      </View>
+      <View className="flex-row flex-wrap gap-3">
+        <View className="shrink grow basis-64">
+          {/* Enter must not submit the form while other lines are still to be typed. */}
+          <FormNumberField
+            {...fieldProps}
+            label={label ?? t("inventory.quantity")}
+            unit={material.unit}
+            hasStepper
+            onSubmitEditing={undefined}
+          />
+        </View>
+        {children ? <View className="shrink grow basis-64">{children}</View> : null}
+      </View>
+    </Card>
+  );
+}

@@ -1,0 +1,2 @@
+export { MaterialLine } from "./components/material-line";
+export { MaterialPicker } from "./components/material-picker";
