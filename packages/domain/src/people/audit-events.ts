@@ -15,9 +15,10 @@ export const auditEventSchema = z.discriminatedUnion("kind", [
     payload: z.object({ email: z.string(), role: roleSnapshot }),
   }),
   z.object({
-    kind: z.enum(["member_joined", "member_left", "role_deleted"]),
+    kind: z.enum(["member_joined", "role_deleted"]),
     payload: z.object({ role: roleSnapshot }),
   }),
+  z.object({ kind: z.literal("member_left"), payload: z.object({}) }),
   z.object({
     kind: z.enum(["member_deactivated", "member_reactivated"]),
     payload: z.object({ memberName: z.string() }),

@@ -11,6 +11,7 @@ export const peopleErrors = {
   member_deactivated: { status: 409, message: "The address belongs to a deactivated member" },
   duplicate_role_name: { status: 409, message: "The company has another role with this name" },
   role_in_use: { status: 409, message: "A member or a pending invitation has the role" },
+  too_many_roles: { status: 422, message: "The company already has `max` roles" },
   role_built_in: { status: 422, message: "A built-in role cannot be renamed or deleted" },
   admin_role_locked: { status: 422, message: "The admin role always has every permission" },
   last_admin: { status: 422, message: "`companyName` would have no active admin" },

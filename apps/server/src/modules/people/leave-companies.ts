@@ -1,6 +1,9 @@
 import { ApiError } from "@ridgeboard/domain/errors/api-error";
 
 import type { TransactionContext } from "../../platform/database/run-transaction";
+import { declineOpenRequests } from "../equipment/decline-open-requests";
+import { revokeUnauthorizedInvitations } from "./invitations/revoke-invitations";
+import { recordAuditEntries } from "./record-audit-entries";
 import { lockCompany } from "./lock-company";
 import { countOtherMembers } from "./members/count-other-members";
 
@@ -28,11 +31,23 @@ async function leaveCompany(
   if (memberCount > 0 && adminCount === 0) {
     throw new ApiError("last_admin", { values: { companyName: company.name } });
   }
+
+  // The membership remains for the history. On a custom role it would block that role's deletion.
+  const workerRoleId = transaction
+    .selectFrom("roles")
+    .select("id")
+    .where("companyId", "=", companyId)
+    .where("kind", "=", "worker");
   await transaction
     .updateTable("memberships")
-    .set({ active: false })
+    .set({ active: false, roleId: workerRoleId })
     .where("companyId", "=", companyId)
     .where("userId", "=", userId)
     .execute();
+
+  const context = { transaction, publishChange, actor: { companyId, userId } };
+  await recordAuditEntries(context, [{ kind: "member_left", payload: {} }]);
+  await revokeUnauthorizedInvitations(context);
+  await declineOpenRequests(context, { companyId, userId });
   publishChange({ topics: ["people", "jobs", "equipment"], companyId });
 }

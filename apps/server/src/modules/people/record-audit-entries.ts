@@ -3,7 +3,7 @@ import { sql } from "kysely";
 
 import type { DatabaseTransaction } from "../../platform/database/create-database";
 
-interface AuditContext {
+export interface AuditContext {
   readonly transaction: DatabaseTransaction;
   readonly actor: { readonly companyId: string; readonly userId: string };
 }

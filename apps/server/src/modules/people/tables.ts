@@ -1,5 +1,8 @@
+import type { Locale } from "@ridgeboard/domain/accounts/preferences";
+import type { AuditEvent } from "@ridgeboard/domain/people/audit-events";
+import type { AuditCategory } from "@ridgeboard/domain/people/audit-routes";
 import type { PermissionGrid, RoleKind } from "@ridgeboard/domain/permissions/permissions";
-import type { Generated } from "kysely";
+import type { Generated, GeneratedAlways } from "kysely";
 
 export interface PeopleTables {
   companies: {
@@ -22,5 +25,24 @@ export interface PeopleTables {
     roleId: string;
     active: Generated<boolean>;
     createdAt: Generated<string>;
+  };
+  invitations: {
+    id: Generated<string>;
+    companyId: string;
+    email: string;
+    roleId: string;
+    locale: Locale;
+    invitedBy: string;
+    tokenHash: Buffer;
+    expiresAt: string;
+  };
+  auditEntries: {
+    id: GeneratedAlways<string>;
+    companyId: string;
+    actorId: string;
+    kind: AuditEvent["kind"];
+    category: GeneratedAlways<AuditCategory>;
+    payload: AuditEvent["payload"];
+    at: Generated<string>;
   };
 }

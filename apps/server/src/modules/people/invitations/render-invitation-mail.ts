@@ -1,0 +1,27 @@
+import type { Locale } from "@ridgeboard/domain/accounts/preferences";
+import { getTranslator } from "@ridgeboard/locales/create-i18n";
+
+import type { MailMessage } from "../../../platform/mail/mail-queue";
+import { renderMail } from "../../../platform/mail/render-mail";
+import type { InvitationRow } from "./invitation-queries";
+
+export function renderInvitationMail(
+  { email, companyName, inviterName, role }: InvitationRow,
+  url: string,
+  locale: Locale,
+): MailMessage {
+  const t = getTranslator(locale);
+  const roleName = role.kind === "custom" ? role.name : t(`common.roleKinds.${role.kind}`);
+  return renderMail({
+    to: email,
+    locale,
+    subject: t("people.mail.subject", { companyName }),
+    heading: t("people.accept.heading", { companyName }),
+    paragraphs: [
+      t("people.accept.summary", { inviterName, companyName, roleName }),
+      t("people.mail.about"),
+    ],
+    action: { label: t("people.accept.submit"), url },
+    notes: [t("people.mail.expiry")],
+  });
+}

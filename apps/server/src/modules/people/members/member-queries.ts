@@ -1,0 +1,61 @@
+import type { Page } from "@ridgeboard/domain/api/pagination";
+import { ApiError } from "@ridgeboard/domain/errors/api-error";
+import type { Member, memberRoutes } from "@ridgeboard/domain/people/member-routes";
+import type { NotNull, SelectQueryBuilder } from "kysely";
+
+import { matchesSearchWords } from "../../../platform/database/conditions";
+import type { Database } from "../../../platform/database/create-database";
+import { fetchPage } from "../../../platform/database/fetch-page";
+import type { RequestContext } from "../../../platform/http/endpoint";
+import type { DatabaseSchema } from "../../database-schema";
+import { ROLE_COLUMN } from "../roles/role-queries";
+
+export function listMembers({
+  database,
+  actor,
+  query,
+}: RequestContext<typeof memberRoutes.listMembers>): Promise<Page<Member>> {
+  let members = selectMembers(database, actor.companyId)
+    .where(matchesSearchWords("users.searchText", query.q))
+    .orderBy("users.searchText")
+    .orderBy("users.id");
+  if (query.status) members = members.where("memberships.active", "=", query.status === "active");
+  return fetchPage(members, query);
+}
+
+export function getMember(database: Database, companyId: string, userId: string): Promise<Member> {
+  return selectMembers(database, companyId)
+    .where("users.id", "=", userId)
+    .executeTakeFirstOrThrow(() => new ApiError("not_found"));
+}
+
+export function findMemberByEmail(
+  database: Database,
+  companyId: string,
+  email: string,
+): Promise<Member | undefined> {
+  return selectMembers(database, companyId).where("users.email", "=", email).executeTakeFirst();
+}
+
+/** Leaves out deleted accounts, whose memberships remain only for the company's history. */
+function selectMembers(
+  database: Database,
+  companyId: string,
+): SelectQueryBuilder<DatabaseSchema, "memberships" | "users" | "roles", Member> {
+  return database
+    .selectFrom("memberships")
+    .innerJoin("users", "users.id", "memberships.userId")
+    .innerJoin("roles", "roles.id", "memberships.roleId")
+    .select([
+      "users.id",
+      "users.email",
+      "users.displayName",
+      "memberships.active",
+      "memberships.roleId",
+      "memberships.createdAt as joinedAt",
+      ROLE_COLUMN,
+    ])
+    .where("memberships.companyId", "=", companyId)
+    .where("users.email", "is not", null)
+    .$narrowType<{ email: NotNull }>();
+}

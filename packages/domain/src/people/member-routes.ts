@@ -1,0 +1,52 @@
+import { z } from "zod";
+
+import { roleSchema } from "../accounts/profile-routes";
+import { requirePermission } from "../api/access";
+import { createPageSchema, searchPageQuery } from "../api/pagination";
+import { idField, idParams } from "../api/request-fields";
+import { idValue, instantValue } from "../api/response-fields";
+import { defineRoute } from "../api/route";
+
+/** A user as one company sees them: the role and `active` belong to the membership. */
+const memberSchema = z.object({
+  id: idValue,
+  email: z.string(),
+  displayName: z.string(),
+  active: z.boolean(),
+  roleId: idValue,
+  role: roleSchema,
+  joinedAt: instantValue,
+});
+
+export type Member = z.infer<typeof memberSchema>;
+
+export const memberRoutes = {
+  listMembers: defineRoute({
+    method: "GET",
+    path: "/users",
+    summary: "List the company's members by name",
+    access: requirePermission("users", "view"),
+    topics: ["people"],
+    query: searchPageQuery.extend({ status: z.enum(["active", "deactivated"]).optional() }),
+    response: createPageSchema(memberSchema),
+  }),
+  getMember: defineRoute({
+    method: "GET",
+    path: "/users/:id",
+    summary: "Get a member",
+    access: requirePermission("users", "view"),
+    topics: ["people"],
+    params: idParams,
+    response: memberSchema,
+  }),
+  updateMember: defineRoute({
+    method: "PATCH",
+    path: "/users/:id",
+    summary: "Deactivate or reactivate a member or, as an admin, change their role",
+    access: requirePermission("users", "edit"),
+    topics: ["account", "people", "jobs", "equipment"],
+    params: idParams,
+    body: z.object({ roleId: idField, active: z.boolean() }).partial(),
+    response: memberSchema,
+  }),
+};
