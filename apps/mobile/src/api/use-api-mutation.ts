@@ -27,6 +27,8 @@ interface ApiMutationOptions<Route extends WriteRoute> {
   readonly onError?: (error: Error, input: RouteInput<Route>) => void;
   /** A failure is a toast by default. With "inline" the screen shows `error` in an ErrorBanner. */
   readonly errorDisplay?: "toast" | "inline";
+  /** The key that a draft stores, so that a write stays single even across a restart. */
+  readonly idempotencyKey?: string;
 }
 
 export interface ApiMutation<Route extends WriteRoute> {
@@ -52,7 +54,7 @@ interface Attempt<Input> extends WriteRequest {
  */
 export function useApiMutation<Route extends WriteRoute>(
   route: Route,
-  { onSuccess, onError, errorDisplay = "toast" }: ApiMutationOptions<Route> = {},
+  { onSuccess, onError, errorDisplay = "toast", idempotencyKey }: ApiMutationOptions<Route> = {},
 ): ApiMutation<Route> {
   type RouteAttempt = Attempt<RouteInput<Route>>;
   const { t } = useTranslation();
@@ -76,7 +78,7 @@ export function useApiMutation<Route extends WriteRoute>(
     startAttempt(attempt);
     let refetch: Promise<void> | undefined;
     const data = await api
-      .send(route, input, { idempotencyKey: acquireKey(attempt) })
+      .send(route, input, { idempotencyKey: idempotencyKey ?? acquireKey(attempt) })
       .then(async (reply) => {
         scope.idempotencyKeys.releaseKeys(attempt.endpoint);
         refetch = invalidateTopics(route.topics);

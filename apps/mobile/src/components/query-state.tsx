@@ -8,6 +8,7 @@ import { useTranslation } from "react-i18next";
 import type { QueryStatus } from "../api/use-api-query";
 import { useIsOnline } from "../api/use-is-online";
 import { getErrorText } from "../i18n/error-text";
+import { ForbiddenState } from "./permission-gate";
 
 interface QueryPlaceholderProps {
   readonly query: QueryStatus;
@@ -60,18 +61,7 @@ export function QueryPlaceholder({
     );
   }
   if (error === null) return skeleton ?? <SkeletonList />;
-  if (hasErrorCode(error, "forbidden")) {
-    return (
-      unavailable ?? (
-        <EmptyState
-          icon="lock"
-          tone="neutral"
-          title={t("common.states.forbiddenTitle")}
-          message={getErrorText(t, error)}
-        />
-      )
-    );
-  }
+  if (hasErrorCode(error, "forbidden")) return unavailable ?? <ForbiddenState />;
   // A link with a malformed id fails validation instead of the lookup.
   const isMalformedId = hasErrorCode(error, "invalid_input") && error.fields?.id !== undefined;
   if (isMalformedId || hasErrorCode(error, "not_found")) {

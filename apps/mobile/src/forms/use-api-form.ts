@@ -20,6 +20,10 @@ interface ApiFormOptions<Route extends FormRoute, Values> {
   /** The form stays busy until a returned promise settles, and shows its rejection. */
   readonly onSuccess: (data: RouteOutput<Route>, values: Values) => unknown;
   readonly onError?: (error: Error) => void;
+  /** Validates the body in place of the route's schema, where the app asks more than the API. */
+  readonly schema?: z.ZodType;
+  /** See useApiMutation. */
+  readonly idempotencyKey?: string;
 }
 
 export interface ApiForm<Values extends FieldValues> extends Form<Values> {
@@ -30,18 +34,26 @@ export interface ApiForm<Values extends FieldValues> extends Form<Values> {
 /** A form that is validated by the route's own body schema and submitted to that route. */
 export function useApiForm<Route extends FormRoute, Values extends FieldValues>(
   route: Route,
-  { defaultValues, toInput, onSuccess, onError }: ApiFormOptions<Route, Values>,
+  {
+    defaultValues,
+    toInput,
+    onSuccess,
+    onError,
+    schema = route.body,
+    idempotencyKey,
+  }: ApiFormOptions<Route, Values>,
 ): ApiForm<Values> {
   // The form and the mutation refer to each other, which the React Compiler cannot order.
   "use no memo";
   const { t } = useTranslation();
-  const form: Form<Values> = useSchemaForm(route.body, {
+  const form: Form<Values> = useSchemaForm(schema, {
     defaultValues,
     toSchemaInput: (values) => (toInput(values) as { readonly body?: unknown }).body,
     onSubmit: (values) => mutation.send(toInput(values)),
   });
   const mutation = useApiMutation(route, {
     errorDisplay: "inline",
+    idempotencyKey,
     onSuccess: (data) => {
       const values = form.getValues();
       // Marks the values as saved, so that leaving the screen asks no question.
