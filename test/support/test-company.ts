@@ -1,20 +1,12 @@
 import { randomUUID } from "node:crypto";
 
-import { EMPTY_GRID } from "@ridgeboard/domain/permissions/default-grids";
 import { createSession } from "@ridgeboard/server/modules/accounts/create-session";
 import { insertUser } from "@ridgeboard/server/modules/accounts/insert-user";
 import { hashPassword } from "@ridgeboard/server/modules/accounts/passwords";
 import { insertCompany } from "@ridgeboard/server/modules/people/insert-company";
 
 import { createTestClient } from "./test-client";
-
-const DISPLAY_NAMES = {
-  admin: "Dana Whitfield",
-  worker: "Omar Haddad",
-  qc: "Priya Nair",
-  warehouse_manager: "Marcus Bell",
-  custom: "Lena Fischer",
-};
+import { buildPermissionGrid, DISPLAY_NAMES } from "./test-roles";
 
 const password = `${randomUUID()}1`;
 const passwordHash = hashPassword(password);
@@ -63,11 +55,7 @@ export async function createTestCompany(server, companyFields = {}) {
   }
 
   async function insertCustomRole(permissionNames) {
-    const permissions = { ...EMPTY_GRID };
-    for (const permissionName of permissionNames) {
-      const [module, action] = permissionName.split(".");
-      permissions[module] = { ...permissions[module], view: true, [action]: true };
-    }
+    const permissions = buildPermissionGrid(permissionNames);
     const name = `Custom ${randomUUID().slice(0, 8)}`;
     const role = await server.database
       .insertInto("roles")

@@ -1,0 +1,55 @@
+/* eslint-disable @typescript-eslint/no-require-imports -- A jest.mock factory cannot use imports. */
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { I18nManager } from "react-native";
+import "react-native-gesture-handler/jestSetup";
+
+import { secureStoreItems } from "./secure-store-items";
+
+jest.mock("@react-native-async-storage/async-storage", () =>
+  require("@react-native-async-storage/async-storage/jest/async-storage-mock"),
+);
+jest.mock("react-native-keyboard-controller", () =>
+  require("react-native-keyboard-controller/jest"),
+);
+jest.mock(
+  "react-native-safe-area-context",
+  () => require("react-native-safe-area-context/jest/mock").default,
+);
+jest.mock("@gorhom/bottom-sheet", () => ({
+  __esModule: true,
+  ...require("@gorhom/bottom-sheet/mock"),
+}));
+
+jest.mock("expo", () => ({ ...jest.requireActual("expo"), reloadAppAsync: jest.fn() }));
+jest.mock("expo-crypto", () => ({
+  getRandomBytes: require("node:crypto").randomBytes,
+  randomUUID: require("node:crypto").randomUUID,
+}));
+jest.mock("expo-network", () => ({ addNetworkStateListener: () => ({ remove() {} }) }));
+jest.mock("expo-secure-store", () => {
+  const { secureStoreItems: items } = require("./secure-store-items");
+  return {
+    getItemAsync: async (key) => items.get(key) ?? null,
+    setItemAsync: async (key, value) => void items.set(key, value),
+    deleteItemAsync: async (key) => void items.delete(key),
+  };
+});
+
+// Metro compiles the theme's CSS, so under Jest there are no variables to resolve.
+jest.mock("uniwind", () => ({
+  ...jest.requireActual("uniwind"),
+  useCSSVariable: (names) => (Array.isArray(names) ? names.map(() => "#808080") : "#808080"),
+}));
+
+// Legend List renders no row until native layout events arrive.
+jest.mock("@legendapp/list/react-native", () => {
+  const { FlatList } = require("react-native");
+  return { LegendList: (props) => <FlatList {...props} initialNumToRender={100} /> };
+});
+
+beforeEach(async () => {
+  secureStoreItems.clear();
+  await AsyncStorage.clear();
+  I18nManager.isRTL = false;
+  jest.clearAllMocks();
+});

@@ -1,0 +1,37 @@
+import path from "node:path";
+
+import { createServices } from "@ridgeboard/mobile/src/state/services";
+import { ServicesContext } from "@ridgeboard/mobile/src/state/services-context";
+import { act } from "@testing-library/react-native";
+import { renderRouter } from "expo-router/testing-library";
+
+const APP_DIRECTORY = path.resolve(__dirname, "../../apps/mobile/app");
+
+/** The app's services as after a cold start, without a screen. `member` is then signed in. */
+export async function createTestServices(server, member?) {
+  const services = createServices({ serverUrl: server.url, fetch: server.fetch });
+  await services.restore();
+  if (member) await services.session.signIn(member);
+  return services;
+}
+
+/**
+ * Cold-starts the real routes against a fake server. Storage lasts for the whole test, so
+ * `unmount()` followed by a call without `member` is a restart. Jest's fake timers are on.
+ */
+export async function renderApp(server, { member, url = "/" } = {}) {
+  jest.useFakeTimers();
+  const services = member
+    ? await createTestServices(server, member)
+    : createServices({ serverUrl: server.url, fetch: server.fetch });
+  const view = renderRouter(APP_DIRECTORY, {
+    initialUrl: url,
+    wrapper: ({ children }) => <ServicesContext value={services}>{children}</ServicesContext>,
+  });
+  await advanceTime(0);
+  return Object.assign(view, { services });
+}
+
+export function advanceTime(durationMs) {
+  return act(() => jest.advanceTimersByTimeAsync(durationMs));
+}

@@ -1,0 +1,2 @@
+/** The contents of the mocked keychain. */
+export const secureStoreItems = new Map();

@@ -1,0 +1,5 @@
+import { sessionHandlers } from "./session-handlers";
+import { warehouseHandlers } from "./warehouse-handlers";
+
+/** The first match wins, so list a fixed path before a parameter that would also match it. */
+export const FAKE_HANDLERS = [...sessionHandlers, ...warehouseHandlers];
