@@ -1,9 +1,7 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 
-import { ScreenHeader } from "../src/navigation/screen-header";
+import { SignInScreen } from "../src/features/accounts/sign-in-screen";
 
 export default function SignInRoute(): ReactElement {
-  const { t } = useTranslation();
-  return <ScreenHeader title={t("common.appName")} />;
+  return <SignInScreen />;
 }

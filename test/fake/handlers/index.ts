@@ -1,5 +1,6 @@
 import { sessionHandlers } from "./session-handlers";
+import { signInHandlers } from "./sign-in-handlers";
 import { warehouseHandlers } from "./warehouse-handlers";
 
 /** The first match wins, so list a fixed path before a parameter that would also match it. */
-export const FAKE_HANDLERS = [...sessionHandlers, ...warehouseHandlers];
+export const FAKE_HANDLERS = [...sessionHandlers, ...signInHandlers, ...warehouseHandlers];

@@ -3,7 +3,7 @@ import { DateField, type DateFieldProps } from "@ridgeboard/ui/components/date-f
 import { SelectField, type SelectFieldProps } from "@ridgeboard/ui/components/select-field";
 import { TextField, type TextFieldProps } from "@ridgeboard/ui/components/text-field";
 import type { ReactElement } from "react";
-import type { FieldValues } from "react-hook-form";
+import type { FieldPath, FieldValues } from "react-hook-form";
 
 import { usePreferences } from "../state/use-preferences";
 import { NumberField, type NumberFieldProps } from "./number-field";
@@ -12,16 +12,23 @@ import { type FormFieldProps, useFormField } from "./use-form-field";
 type BoundProps<Values extends FieldValues, Props> = FormFieldProps<Values> &
   Omit<Props, "value" | "onChange" | "onChangeText" | "error" | "ref" | "formatValue">;
 
-/** Enter submits the form, except in a multiline field. */
+/** Enter focuses `nextField` or else submits the form, except in a multiline field. */
 export function FormTextField<Values extends FieldValues>({
   form,
   name,
+  nextField,
   ...props
-}: BoundProps<Values, TextFieldProps>): ReactElement {
+}: BoundProps<Values, TextFieldProps> & { readonly nextField?: FieldPath<Values> }): ReactElement {
   const { value, onChange, error, registerInput } = useFormField(form, name);
+  const nextFieldProps: Partial<TextFieldProps> | undefined = nextField && {
+    enterKeyHint: "next",
+    submitBehavior: "submit",
+    onSubmitEditing: () => form.setFocus(nextField),
+  };
   return (
     <TextField
       onSubmitEditing={props.isMultiline ? undefined : form.submit}
+      {...nextFieldProps}
       {...props}
       ref={registerInput}
       value={value}

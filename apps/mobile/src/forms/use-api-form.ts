@@ -29,6 +29,7 @@ interface ApiFormOptions<Route extends FormRoute, Values> {
 export interface ApiForm<Values extends FieldValues> extends Form<Values> {
   /** The last failure, for a screen that treats an error code specially. */
   readonly error: Error | null;
+  readonly clearError: () => void;
 }
 
 /** A form that is validated by the route's own body schema and submitted to that route. */
@@ -71,6 +72,7 @@ export function useApiForm<Route extends FormRoute, Values extends FieldValues>(
   return {
     ...form,
     error,
+    clearError: mutation.clearError,
     isSubmitting: mutation.isPending,
     errorText: form.errorText ?? (isFormLevelError ? getErrorText(t, error) : null),
     canRetry: isRetryableError(error),

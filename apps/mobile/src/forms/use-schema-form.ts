@@ -14,7 +14,14 @@ import type { z } from "zod";
 import { buildFieldMessages, UNMATCHED_ERROR_KEY } from "./field-messages";
 
 type FormMethod =
-  "control" | "getValues" | "setValue" | "setError" | "reset" | "trigger" | "subscribe";
+  | "control"
+  | "getValues"
+  | "setValue"
+  | "setError"
+  | "setFocus"
+  | "reset"
+  | "trigger"
+  | "subscribe";
 
 export interface FormStatus {
   readonly submit: () => void;
@@ -64,7 +71,7 @@ export function useSchemaForm<Values extends FieldValues>(
       return { values: {}, errors };
     },
   });
-  const { control, getValues, setValue, setError, reset, trigger, subscribe } = form;
+  const { control, getValues, setValue, setError, setFocus, reset, trigger, subscribe } = form;
   const { errors, isDirty, isSubmitting } = form.formState;
 
   function showFieldErrors(fieldErrors: FieldErrors): void {
@@ -82,6 +89,7 @@ export function useSchemaForm<Values extends FieldValues>(
     getValues,
     setValue,
     setError,
+    setFocus,
     reset,
     trigger,
     subscribe,

@@ -21,4 +21,17 @@ export const SETTINGS_LINKS: readonly SettingsLink[] = [
     href: "/settings/warehouses",
     access: requirePermission("warehouses", "view"),
   },
+  { group: "account", titleKey: "accounts.profile.title", icon: "user", href: "/settings/profile" },
+  {
+    group: "account",
+    titleKey: "accounts.changePassword.title",
+    icon: "lock",
+    href: "/settings/password",
+  },
+  {
+    group: "account",
+    titleKey: "accounts.devices.title",
+    icon: "smartphone",
+    href: "/settings/devices",
+  },
 ];

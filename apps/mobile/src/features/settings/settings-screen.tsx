@@ -1,3 +1,4 @@
+import { sessionRoutes } from "@ridgeboard/domain/accounts/session-routes";
 import { ConfirmDialog } from "@ridgeboard/ui/components/confirm-dialog";
 import { Screen } from "@ridgeboard/ui/components/screen";
 import { SettingsGroup } from "@ridgeboard/ui/components/settings-group";
@@ -7,7 +8,8 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { ScreenHeader } from "../../navigation/screen-header";
-import { useCompany, useProfile, useSession } from "../../state/use-session";
+import { useCanCall, useCompany, useProfile, useSession } from "../../state/use-session";
+import { WebOverviewRow } from "../accounts";
 import { AccountCard } from "./components/account-card";
 import { LanguageRow, ThemeRow } from "./components/preference-rows";
 import { SETTINGS_LINKS, type SettingsLink } from "./settings-links";
@@ -17,6 +19,7 @@ export function SettingsScreen(): ReactElement {
   const { signOut } = useSession();
   const { user } = useProfile();
   const company = useCompany();
+  const canOpenWebOverview = useCanCall(sessionRoutes.createWebLink);
   const [isConfirmingSignOut, setIsConfirmingSignOut] = useState(false);
   const links = SETTINGS_LINKS.filter(({ access }) => access?.isAllowed(company.role) ?? true);
 
@@ -37,7 +40,10 @@ export function SettingsScreen(): ReactElement {
     <Screen>
       <ScreenHeader title={t("common.navigation.settings")} />
       <AccountCard user={user} company={company} />
-      <SettingsGroup title={t("settings.companyGroup")}>{renderLinks("company")}</SettingsGroup>
+      <SettingsGroup title={t("settings.companyGroup")}>
+        {renderLinks("company")}
+        {canOpenWebOverview && <WebOverviewRow />}
+      </SettingsGroup>
       <SettingsGroup title={t("settings.settingsGroup")}>
         <LanguageRow />
         <ThemeRow />

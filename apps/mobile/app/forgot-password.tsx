@@ -1,0 +1,7 @@
+import type { ReactElement } from "react";
+
+import { ForgotPasswordScreen } from "../src/features/accounts/forgot-password-screen";
+
+export default function ForgotPasswordRoute(): ReactElement {
+  return <ForgotPasswordScreen />;
+}
