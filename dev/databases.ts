@@ -2,10 +2,8 @@ import { getConnectionConfig } from "@ridgeboard/server/platform/database/create
 import { StartupError } from "@ridgeboard/server/platform/startup-error";
 import pg from "pg";
 
-const DEFAULT_DATABASE_URL = "postgres://127.0.0.1:5432/postgres";
-
-/** Development, tests and benchmarks create their own databases on this server. */
-const postgresUrl = process.env.DATABASE_URL || DEFAULT_DATABASE_URL;
+/** Development, tests and benchmarks create databases of their own on this server. */
+const POSTGRES_URL = process.env.DATABASE_URL || "postgres://127.0.0.1:5432";
 
 /** Creates the database unless it exists, and returns its URL. */
 export async function ensureDatabase(databaseName: string): Promise<string> {
@@ -17,21 +15,39 @@ export async function ensureDatabase(databaseName: string): Promise<string> {
       `create database ${pg.escapeIdentifier(databaseName)} template template0 encoding 'UTF8'`,
     );
   }
-  const databaseUrl = new URL(postgresUrl);
-  databaseUrl.pathname = `/${databaseName}`;
-  return databaseUrl.href;
+  return buildDatabaseUrl(databaseName);
 }
 
 export async function dropDatabase(databaseName: string): Promise<void> {
   await executeStatement(`drop database if exists ${pg.escapeIdentifier(databaseName)} (force)`);
 }
 
+/** A comment is set once seeding has finished, so that an interrupted seed can be told apart. */
+export async function getDatabaseComment(databaseName: string): Promise<string | null> {
+  const { rows } = await executeStatement(
+    "select shobj_description(oid, 'pg_database') as comment from pg_database where datname = $1",
+    [databaseName],
+  );
+  return rows[0]?.comment ?? null;
+}
+
+export async function setDatabaseComment(databaseName: string, comment: string): Promise<void> {
+  await executeStatement(
+    `comment on database ${pg.escapeIdentifier(databaseName)} is ${pg.escapeLiteral(comment)}`,
+  );
+}
+
+/** The URL class rejects socket addresses such as postgres://user@/name?host=/run/postgresql. */
+function buildDatabaseUrl(databaseName: string): string {
+  return POSTGRES_URL.replace(/^(\w+:\/\/[^/?]*)[^?]*/, `$1/${databaseName}`);
+}
+
 async function executeStatement(text: string, values: string[] = []): Promise<pg.QueryResult> {
-  const client = new pg.Client(getConnectionConfig(postgresUrl));
+  const client = new pg.Client(getConnectionConfig(buildDatabaseUrl("postgres")));
   await client.connect().catch((error: NodeJS.ErrnoException) => {
     throw new StartupError(
       `Cannot connect to PostgreSQL at ${client.host}:${client.port} (${error.message || error.code}). ` +
-        "Start it, or set DATABASE_URL=postgres://user:password@host:5432/postgres",
+        "Start it, or set DATABASE_URL=postgres://user:password@host:5432",
     );
   });
   try {

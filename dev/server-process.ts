@@ -12,12 +12,13 @@ export interface ServerProcess {
   readonly stop: (signal?: NodeJS.Signals) => Promise<void>;
 }
 
-/** Runs the output of `npm run build` as a child process, and waits until it is healthy. */
+/** Starts the server, by default the output of `npm run build`, and waits until it is healthy. */
 export async function startServerProcess(
   settings: Readonly<Record<string, string>>,
+  nodeArguments: readonly string[] = [SERVER_ENTRY_PATH],
 ): Promise<ServerProcess> {
   const url = `http://127.0.0.1:${settings.PORT}`;
-  const childProcess = spawn(process.execPath, [SERVER_ENTRY_PATH], {
+  const childProcess = spawn(process.execPath, nodeArguments, {
     env: { ...process.env, ...settings },
     stdio: ["ignore", "inherit", "inherit"],
   });
@@ -35,5 +36,5 @@ export async function startServerProcess(
     await setTimeout(50);
   }
   await stop("SIGKILL");
-  throw new Error(`The server at ${url} did not become healthy. Run "npm run build" first.`);
+  throw new Error(`"node ${nodeArguments.join(" ")}" did not become healthy at ${url}`);
 }

@@ -1,6 +1,7 @@
 import { once } from "node:events";
 import { setTimeout } from "node:timers/promises";
 
+import { findCode } from "@ridgeboard/dev/mail-content";
 import { simpleParser } from "mailparser";
 import { SMTPServer } from "smtp-server";
 
@@ -38,7 +39,7 @@ export async function startTestInbox(port = 0) {
 
   async function takeCode(address) {
     const { text } = await takeMessage(address);
-    return /^\s*(\d{6}|\d{8})\s*$/m.exec(text)[1];
+    return findCode(text);
   }
 
   return {

@@ -1,0 +1,12 @@
+import type { SampleServer, SampleTeam } from "./sample-context";
+import { seedInventory } from "./seed-inventory";
+import { seedJobs } from "./seed-jobs";
+import { seedPeople } from "./seed-people";
+
+/** Fills an empty server through its HTTP API, as users would. */
+export async function seedSampleCompany(server: SampleServer): Promise<SampleTeam> {
+  const team = await seedPeople(server);
+  const inventory = await seedInventory(team);
+  await seedJobs(team, inventory);
+  return team;
+}
