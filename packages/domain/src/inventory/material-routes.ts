@@ -18,7 +18,6 @@ import {
 } from "../api/response-fields";
 import { defineRoute } from "../api/route";
 import { createIssue } from "../errors/field-errors";
-import { JOB_STATUSES } from "../jobs/job-rules";
 import { LEDGER_ENTRY_TYPES } from "./ledger";
 import { materialNameField, MAX_STOCK_LINES, skuField, unitField } from "./material-fields";
 
@@ -43,12 +42,9 @@ export const materialSchema = z.object({
 
 const materialDetailSchema = materialSchema.extend({ isUnitFixed: z.boolean() });
 
-const jobReferenceSchema = z.object({ id: idValue, number: z.number(), title: z.string() });
+const jobReferenceSchema = z.object({ id: idValue, title: z.string() });
 
-const materialJobSchema = jobReferenceSchema.extend({
-  status: z.enum(JOB_STATUSES),
-  quantity: quantityValue,
-});
+const materialJobSchema = jobReferenceSchema.extend({ quantity: quantityValue });
 
 const historyEntrySchema = z.object({
   id: idValue,
@@ -81,12 +77,11 @@ const materialFields = z.object({
 
 const openingStockFields = z.object({
   warehouseId: idField,
-  quantity: quantityField,
+  quantity: quantityField.optional(),
   minimumQuantity: quantityField.optional().describe("Stock below it is low; 0 sets no minimum"),
 });
 
 const stockEditFields = openingStockFields.extend({
-  quantity: quantityField.optional(),
   expectedQuantity: quantityField
     .default("0")
     .describe("The stock that `quantity` replaces; any other current figure gives 409"),

@@ -1,4 +1,5 @@
-import { compareDecimals, sumDecimals } from "../numbers/decimal";
+import { ApiError } from "../errors/api-error";
+import { compareDecimals, multiplyDecimals, sumDecimals } from "../numbers/decimal";
 import { assertLines, type FieldPathGetter, getLineFieldPath } from "./assert-lines";
 import type { Material, StockLevel } from "./material-routes";
 
@@ -9,6 +10,14 @@ export function getStockQuantity(material: MaterialStock, warehouseId?: string):
   return sumDecimals(filterLevels(material, warehouseId).map((level) => level.quantity));
 }
 
+/** The stock at today's price, unrounded. */
+export function getStockValue(
+  material: Pick<Material, "stock" | "unitPrice">,
+  warehouseId?: string,
+): string {
+  return multiplyDecimals(getStockQuantity(material, warehouseId), material.unitPrice);
+}
+
 /** Whether one warehouse, or any of them without `warehouseId`, is below its minimum. */
 export function hasLowStock(material: MaterialStock, warehouseId?: string): boolean {
   return filterLevels(material, warehouseId).some(isBelowMinimum);
@@ -16,6 +25,13 @@ export function hasLowStock(material: MaterialStock, warehouseId?: string): bool
 
 export function isBelowMinimum(level: Pick<StockLevel, "quantity" | "minimumQuantity">): boolean {
   return compareDecimals(level.quantity, level.minimumQuantity) < 0;
+}
+
+/** An entry of a material's `stock` that gives neither figure leaves its warehouse untouched. */
+export function hasStockFigures(
+  entry: Partial<Pick<StockLevel, "quantity" | "minimumQuantity">>,
+): boolean {
+  return entry.quantity !== undefined || entry.minimumQuantity !== undefined;
 }
 
 /** Throws `insufficient_stock`, with `available` on the field of each short line. */
@@ -42,6 +58,15 @@ export function assertStockUnchanged<
     if (line.quantity === undefined) return null;
     const current = getCurrentQuantity(line);
     return compareDecimals(line.expectedQuantity, current) === 0 ? null : { current };
+  });
+}
+
+/** The stock that an error of the two assertions above reports, with the index of each line. */
+export function readReportedStock(error: unknown): { index: number; quantity: string }[] {
+  if (!(error instanceof ApiError)) return [];
+  return Object.entries(error.fields ?? {}).flatMap(([path, { values }]) => {
+    const quantity = values?.current ?? values?.available;
+    return typeof quantity === "string" ? { index: Number(path.split(".")[1]), quantity } : [];
   });
 }
 

@@ -7,6 +7,7 @@ export const inventory: ArabicCatalog<typeof english> = {
   unit: "الوحدة",
   unitPrice: "سعر الوحدة",
   quantity: "الكمية",
+  increase: "\u061c+{{quantity}}",
   inStock: "الرصيد",
   stockValue: "قيمة المخزون",
   lowStock: "مخزون منخفض",
@@ -25,7 +26,7 @@ export const inventory: ArabicCatalog<typeof english> = {
     emptyWarehouse: "لا أصناف في هذا المستودع",
   },
   list: {
-    actions: "عمليات المخزون",
+    actions: "العمليات",
     status: "الحالة",
     emptyTitle: "لا أصناف بعد",
     emptyMessage: "لفائف العزل والقرميد والمسامير: كل ما يُصرف للمشاريع تجده هنا.",
@@ -76,7 +77,7 @@ export const inventory: ArabicCatalog<typeof english> = {
     types: {
       opening: "رصيد افتتاحي",
       adjustment: "تعديل يدوي",
-      receipt: "توريد",
+      receipt: "توريد بسعر {{price}}",
       transfer_out: "تحويل صادر",
       transfer_in: "تحويل وارد",
       count: "جرد",

@@ -1,4 +1,58 @@
-import type { stock as english } from "../en/stock";
 import type { ArabicCatalog } from "../catalog-types";
+import type { stock as english } from "../en/stock";
 
-export const stock: ArabicCatalog<typeof english> = {};
+export const stock: ArabicCatalog<typeof english> = {
+  items: "الأصناف",
+  addItems: "إضافة أصناف",
+  chooseWarehouse: "اختر مستودعًا",
+  lineDescription: "الرصيد {{quantity}} | {{sku, isolate}}",
+  draftRestored: "تتابع الآن من حيث توقفت.",
+  startOver: "البدء من جديد",
+  receive: {
+    title: "توريد مواد",
+    description: "أضف ما وصل من المورّد",
+    action: "توريد",
+    emptyLines: "أضف الأصناف الواردة في سند التسليم.",
+    reference: "مرجع المورّد (اختياري)",
+    referenceHint: "اسم المورّد ورقم سند التسليم أو الفاتورة",
+    pricePerUnit: "{{price}} لكل {{unit, isolate}}",
+    changePrice: "تغيير السعر",
+    newPrice: "سعر الوحدة الجديد",
+    newPriceHint: "يسري على الصرف الجديد بدلًا من {{price}}.",
+    value: "قيمة التوريد",
+    submit: "حفظ التوريد",
+    saved: "سُجّل التوريد",
+  },
+  transfer: {
+    title: "تحويل مخزون",
+    description: "انقل أصنافًا إلى مستودع آخر",
+    action: "تحويل",
+    emptyLines: "أضف الأصناف التي ستنقلها.",
+    needsTwoWarehouses: "يحتاج التحويل إلى مستودع ثانٍ.",
+    from: "من مستودع",
+    to: "إلى مستودع",
+    note: "ملاحظة (اختياري)",
+    submit: "حفظ التحويل",
+    saved: "سُجّل التحويل",
+  },
+  count: {
+    title: "جرد المخزون",
+    description: "طابق الأرصدة مع الموجود فعلًا",
+    action: "جرد",
+    emptyLines: "أضف الأصناف التي تجردها، ويبقى غيرها كما هو.",
+    counted: "الكمية الفعلية",
+    matches: "مطابق",
+    differences: "فروق الجرد",
+    netValue: "التغيّر في القيمة",
+    reason: "السبب",
+    reasonSuggestions: "أسباب شائعة",
+    reasons: {
+      routine: "جرد دوري",
+      damaged: "تلف",
+      lost: "فقد أو سرقة",
+      mistake: "خطأ في الإدخال",
+    },
+    submit: "حفظ الجرد",
+    saved: "حُفظ الجرد",
+  },
+};

@@ -4,6 +4,7 @@ export const inventory = {
   unit: "Unit",
   unitPrice: "Unit price",
   quantity: "Quantity",
+  increase: "+{{quantity}}",
   inStock: "In stock",
   stockValue: "Stock value",
   lowStock: "Low stock",
@@ -22,7 +23,7 @@ export const inventory = {
     emptyWarehouse: "Nothing is stocked in this warehouse",
   },
   list: {
-    actions: "Inventory actions",
+    actions: "Actions",
     status: "Status",
     emptyTitle: "No items yet",
     emptyMessage: "Shingles, membrane, nails: everything that jobs pull from stock is listed here.",
@@ -73,7 +74,7 @@ export const inventory = {
     types: {
       opening: "Opening stock",
       adjustment: "Edited by hand",
-      receipt: "Received",
+      receipt: "Received at {{price}}",
       transfer_out: "Transferred out",
       transfer_in: "Transferred in",
       count: "Counted",

@@ -1,9 +1,7 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 
-import { ScreenHeader } from "../../../src/navigation/screen-header";
+import { MaterialListScreen } from "../../../src/features/inventory/material-list-screen";
 
 export default function InventoryRoute(): ReactElement {
-  const { t } = useTranslation();
-  return <ScreenHeader title={t("common.navigation.inventory")} />;
+  return <MaterialListScreen />;
 }

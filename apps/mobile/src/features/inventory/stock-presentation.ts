@@ -1,6 +1,9 @@
 import type { Material } from "@ridgeboard/domain/inventory/material-routes";
 import { getStockQuantity, hasLowStock } from "@ridgeboard/domain/inventory/stock-rules";
-import { isZero } from "@ridgeboard/domain/numbers/decimal";
+import { isPositive, isZero } from "@ridgeboard/domain/numbers/decimal";
+import type { TFunction } from "i18next";
+
+import type { Formatters } from "../../i18n/use-format";
 
 export type StockAlert = "outOfStock" | "lowStock";
 
@@ -11,4 +14,15 @@ export function getStockAlert(
 ): StockAlert | null {
   if (isZero(getStockQuantity(material, warehouseId))) return "outOfStock";
   return hasLowStock(material, warehouseId) ? "lowStock" : null;
+}
+
+/** Gives an increase its plus sign. */
+export function formatQuantityChange(
+  t: TFunction,
+  { formatQuantity }: Formatters,
+  change: string,
+  unit: string,
+): string {
+  const quantity = formatQuantity(change, unit);
+  return isPositive(change) ? t("inventory.increase", { quantity }) : quantity;
 }

@@ -1,4 +1,5 @@
 import type { MaterialDetail, materialRoutes } from "@ridgeboard/domain/inventory/material-routes";
+import { hasStockFigures } from "@ridgeboard/domain/inventory/stock-rules";
 
 import { mapConstraintViolation } from "../../platform/database/database-errors";
 import type { CommandContext } from "../../platform/http/command";
@@ -20,7 +21,7 @@ export async function createMaterial(
     .catch(mapConstraintViolation("materials_sku_unique", "sku", "duplicate_sku"));
   const targets = await attachLockedLevels(
     context,
-    stock.map((line) => ({ ...line, materialId })),
+    stock.filter(hasStockFigures).map((line) => ({ ...line, materialId })),
   );
   await setStockLevels(context, "opening", targets);
   return getMaterial(transaction, actor.companyId, materialId);

@@ -18,7 +18,7 @@ export async function listMaterialHistory({
 }: RequestContext<typeof materialRoutes.listMaterialHistory>): Promise<Page<MaterialHistoryEntry>> {
   await assertMaterialExists(database, actor.companyId, params.id);
   const visibleJob = sql<MaterialHistoryEntry["job"]>`(
-    select json_build_object('id', jobs.id, 'number', jobs.number, 'title', jobs.title)
+    select json_build_object('id', jobs.id, 'title', jobs.title)
     from jobs where jobs.id = entry.job_id and ${isJobVisibleTo(actor)}
   )`;
   let entries = database

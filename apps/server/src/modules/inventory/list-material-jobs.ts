@@ -23,7 +23,7 @@ export async function listMaterialJobs({
 }: RequestContext<Route>): Promise<RouteOutput<Route>> {
   const { rows } = await sql<MaterialJobsRow>`
     with job_quantities as (
-      select jobs.id, jobs.number, jobs.title, jobs.status, sum(line.net_quantity) as quantity,
+      select jobs.id, jobs.number, jobs.title, sum(line.net_quantity) as quantity,
         ${isJobVisibleTo(actor)} as is_visible
       from job_lines line
       join jobs on jobs.id = line.job_id
@@ -31,7 +31,7 @@ export async function listMaterialJobs({
         and jobs.company_id = ${actor.companyId} and jobs.status <> 'completed' and not jobs.archived
       group by jobs.id
     ), page as (
-      select id, number, title, status, quantity::text from job_quantities where is_visible
+      select id, number, title, quantity::text from job_quantities where is_visible
       order by number desc limit ${query.limit + 1} offset ${getPageOffset(query)}
     )
     select

@@ -1,6 +1,6 @@
 import { createFieldError } from "@ridgeboard/domain/errors/api-error";
 import type { MaterialDetail, materialRoutes } from "@ridgeboard/domain/inventory/material-routes";
-import { assertStockUnchanged } from "@ridgeboard/domain/inventory/stock-rules";
+import { assertStockUnchanged, hasStockFigures } from "@ridgeboard/domain/inventory/stock-rules";
 
 import { mapConstraintViolation } from "../../platform/database/database-errors";
 import type { CommandContext, CompanyTransactionContext } from "../../platform/http/command";
@@ -16,10 +16,11 @@ export async function updateMaterial(
 ): Promise<MaterialDetail> {
   const { transaction, actor, body } = context;
   const materialId = context.params.id;
+  const stockEdits = body.stock.filter(hasStockFigures);
   await preventArchiving(
     context,
     "warehouses",
-    body.stock.map((line) => line.warehouseId),
+    stockEdits.map((line) => line.warehouseId),
   );
   const material = await lockMaterialExclusively(context, materialId);
   const { name = material.name, sku = material.sku, unit = material.unit } = body;
@@ -27,9 +28,10 @@ export async function updateMaterial(
 
   const targets = await attachLockedLevels(
     context,
-    body.stock.map((line) => ({ ...line, materialId })),
+    stockEdits.map((line) => ({ ...line, materialId })),
   );
-  assertStockUnchanged("stock", targets, (target) => target.level.quantity);
+  const quantities = new Map(targets.map(({ level }) => [level.warehouseId, level.quantity]));
+  assertStockUnchanged("stock", body.stock, (line) => quantities.get(line.warehouseId) ?? "0");
 
   await transaction
     .updateTable("materials")

@@ -1,0 +1,12 @@
+import { useLocalSearchParams } from "expo-router";
+import type { ReactElement } from "react";
+
+import {
+  type StockOperationParams,
+  StockOperationScreen,
+} from "../../../src/features/stock/stock-operation-screen";
+
+export default function ReceiveStockRoute(): ReactElement {
+  const params = useLocalSearchParams<StockOperationParams>();
+  return <StockOperationScreen {...params} operation="receive" />;
+}

@@ -1,0 +1,53 @@
+import { isPositive, isZero } from "@ridgeboard/domain/numbers/decimal";
+import { ListRow } from "@ridgeboard/ui/components/list-row";
+import { Section } from "@ridgeboard/ui/components/section";
+import { Text } from "@ridgeboard/ui/components/text";
+import { router } from "expo-router";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { ErrorBanner } from "../../../components/error-banner";
+import { useFormat } from "../../../i18n/use-format";
+import type { MaterialJobList } from "../use-material-detail-controller";
+import { ShowMoreButton } from "./show-more-button";
+
+interface MaterialJobsSectionProps {
+  readonly jobs: MaterialJobList;
+  readonly unit: string;
+}
+
+export function MaterialJobsSection({ jobs, unit }: MaterialJobsSectionProps): ReactElement | null {
+  const { t } = useTranslation();
+  const { formatQuantity } = useFormat();
+  if (!jobs.firstPage)
+    return <ErrorBanner error={jobs.error} onRetry={() => void jobs.refetch()} />;
+  const { totalQuantity, hiddenQuantity } = jobs.firstPage;
+  if (isZero(totalQuantity)) return null;
+
+  return (
+    <Section
+      title={t("inventory.detail.onJobs")}
+      action={
+        <Text variant="strong" tone="muted" isTabular>
+          {formatQuantity(totalQuantity, unit)}
+        </Text>
+      }
+    >
+      {jobs.data?.map((job) => (
+        <ListRow
+          key={job.id}
+          title={job.title}
+          value={formatQuantity(job.quantity, unit)}
+          onPress={() => router.push(`/jobs/${job.id}`, { withAnchor: true })}
+        />
+      ))}
+      <ShowMoreButton list={jobs} />
+      {isPositive(hiddenQuantity) && (
+        <ListRow
+          title={t("inventory.detail.otherJobs")}
+          value={formatQuantity(hiddenQuantity, unit)}
+        />
+      )}
+    </Section>
+  );
+}

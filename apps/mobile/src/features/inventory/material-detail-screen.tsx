@@ -1,0 +1,102 @@
+import { EmptyState } from "@ridgeboard/ui/components/empty-state";
+import { FilterChips } from "@ridgeboard/ui/components/filter-chips";
+import { Screen } from "@ridgeboard/ui/components/screen";
+import { Section } from "@ridgeboard/ui/components/section";
+import { router } from "expo-router";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { PagedList } from "../../components/paged-list";
+import { QueryPlaceholder } from "../../components/query-state";
+import { WriteIconButton } from "../../components/write-button";
+import { ScreenHeader } from "../../navigation/screen-header";
+import { DeleteMaterialButton } from "./components/delete-material-button";
+import { HistoryEntryRow } from "./components/history-entry-row";
+import { MaterialJobsSection } from "./components/material-jobs-section";
+import { MaterialSummary } from "./components/material-summary";
+import { StockLevelsSection } from "./components/stock-levels-section";
+import { StockOperationButtons } from "./components/stock-operation-buttons";
+import { useMaterialDetailController } from "./use-material-detail-controller";
+
+export function MaterialDetailScreen({
+  materialId,
+}: {
+  readonly materialId: string;
+}): ReactElement {
+  const { t } = useTranslation();
+  const controller = useMaterialDetailController(materialId);
+  const { materialQuery, canEdit, canDelete } = controller;
+  const material = materialQuery.data;
+
+  if (material === undefined) {
+    return (
+      <>
+        <ScreenHeader title={t("inventory.detail.title")} />
+        <Screen>
+          <QueryPlaceholder query={materialQuery} />
+        </Screen>
+      </>
+    );
+  }
+
+  const warehouseFilters = [
+    { value: undefined, label: t("inventory.allWarehouses") },
+    ...material.stock.map((level) => ({ value: level.warehouseId, label: level.warehouseName })),
+  ];
+
+  return (
+    <>
+      <ScreenHeader
+        title={t("inventory.detail.title")}
+        actions={
+          (canEdit || canDelete) && (
+            <>
+              {canDelete && <DeleteMaterialButton material={material} />}
+              {canEdit && (
+                <WriteIconButton
+                  icon="edit-2"
+                  tone="accent"
+                  label={t("inventory.edit")}
+                  onPress={() =>
+                    router.push({ pathname: "/inventory/[id]/edit", params: { id: materialId } })
+                  }
+                />
+              )}
+            </>
+          )
+        }
+      />
+      <PagedList
+        list={controller.history}
+        header={
+          <View className="gap-6">
+            <View className="gap-2">
+              <MaterialSummary material={material} />
+              {canEdit && (
+                <StockOperationButtons
+                  material={material}
+                  warehouseCount={controller.warehouseCount}
+                />
+              )}
+            </View>
+            <StockLevelsSection material={material} />
+            <MaterialJobsSection jobs={controller.jobs} unit={material.unit} />
+            <Section title={t("inventory.history.title")}>
+              {material.stock.length > 1 && (
+                <FilterChips
+                  label={t("inventory.warehouse")}
+                  options={warehouseFilters}
+                  value={controller.historyWarehouseId}
+                  onChange={controller.setHistoryWarehouseId}
+                />
+              )}
+            </Section>
+          </View>
+        }
+        renderCard={(entry) => <HistoryEntryRow entry={entry} unit={material.unit} />}
+        empty={<EmptyState title={t("inventory.history.empty")} />}
+      />
+    </>
+  );
+}

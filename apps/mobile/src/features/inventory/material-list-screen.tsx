@@ -1,0 +1,80 @@
+import { EmptyState } from "@ridgeboard/ui/components/empty-state";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { useWriteGuard } from "../../api/use-write-guard";
+import { PagedList } from "../../components/paged-list";
+import { WriteIconButton } from "../../components/write-button";
+import { ScreenHeader } from "../../navigation/screen-header";
+import { InventoryActionsMenu } from "./components/inventory-actions-menu";
+import { MaterialFilters } from "./components/material-filters";
+import { MaterialRow } from "./components/material-row";
+import { useInventoryActions } from "./use-inventory-actions";
+import { useMaterialColumns } from "./use-material-columns";
+import { useMaterialListController } from "./use-material-list-controller";
+
+export function MaterialListScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { getWriteProps } = useWriteGuard();
+  const controller = useMaterialListController();
+  const { filters, canAdd, openAddForm, openMaterial } = controller;
+  const actions = useInventoryActions(filters.warehouseId);
+  const columns = useMaterialColumns(filters.warehouseId);
+  const addAction = { label: t("inventory.list.addFirst"), ...getWriteProps(openAddForm) };
+
+  return (
+    <>
+      <ScreenHeader
+        title={t("common.navigation.inventory")}
+        actions={
+          (canAdd || actions.length > 0) && (
+            <>
+              <InventoryActionsMenu actions={actions} />
+              {canAdd && (
+                <WriteIconButton
+                  icon="plus"
+                  tone="accent"
+                  label={t("inventory.add")}
+                  onPress={openAddForm}
+                />
+              )}
+            </>
+          )
+        }
+      />
+      <PagedList
+        list={controller.list}
+        isFiltered={controller.isFiltered}
+        header={<MaterialFilters filters={filters} />}
+        columns={columns}
+        sort={controller.sort}
+        onSortChange={controller.setSort}
+        onRowPress={openMaterial}
+        renderCard={(material) => (
+          <MaterialRow
+            material={material}
+            warehouseId={filters.warehouseId}
+            onPress={() => openMaterial(material)}
+          />
+        )}
+        empty={
+          filters.isLowStockOnly ? (
+            <EmptyState
+              icon="check-circle"
+              tone="success"
+              title={t("inventory.list.noLowStockTitle")}
+              message={t("inventory.list.noLowStockMessage")}
+            />
+          ) : (
+            <EmptyState
+              icon="package"
+              title={t("inventory.list.emptyTitle")}
+              message={t("inventory.list.emptyMessage")}
+              action={canAdd ? addAction : undefined}
+            />
+          )
+        }
+      />
+    </>
+  );
+}

@@ -1,0 +1,58 @@
+import type { Material } from "@ridgeboard/domain/inventory/material-routes";
+import { getStockQuantity, getStockValue } from "@ridgeboard/domain/inventory/stock-rules";
+import type { Column } from "@ridgeboard/ui/components/data-list";
+import { useTranslation } from "react-i18next";
+
+import { useFormat } from "../../i18n/use-format";
+import { StockAlertBadge } from "./components/stock-alert-badge";
+import { getStockAlert } from "./stock-presentation";
+
+/** The figures are for `warehouseId`, or for all warehouses without it. */
+export function useMaterialColumns(warehouseId: string | undefined): Column<Material>[] {
+  const { t } = useTranslation();
+  const { formatMoney, formatQuantity } = useFormat();
+  return [
+    {
+      key: "name",
+      title: t("inventory.name"),
+      flex: 2.5,
+      isSortable: true,
+      render: ({ name }) => name,
+    },
+    {
+      key: "sku",
+      title: t("inventory.sku"),
+      flex: 1.2,
+      isSortable: true,
+      render: ({ sku }) => sku,
+    },
+    {
+      key: "status",
+      title: t("inventory.list.status"),
+      render: (material) => {
+        const alert = getStockAlert(material, warehouseId);
+        return alert && <StockAlertBadge alert={alert} />;
+      },
+    },
+    {
+      key: "quantity",
+      title: t("inventory.inStock"),
+      align: "end",
+      isSortable: true,
+      render: (material) => formatQuantity(getStockQuantity(material, warehouseId), material.unit),
+    },
+    {
+      key: "unitPrice",
+      title: t("inventory.unitPrice"),
+      align: "end",
+      isSortable: true,
+      render: ({ unitPrice }) => formatMoney(unitPrice),
+    },
+    {
+      key: "value",
+      title: t("inventory.stockValue"),
+      align: "end",
+      render: (material) => formatMoney(getStockValue(material, warehouseId)),
+    },
+  ];
+}

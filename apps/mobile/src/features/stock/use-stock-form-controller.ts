@@ -1,0 +1,143 @@
+import type { RouteInput } from "@ridgeboard/domain/api/route";
+import { hasErrorCode } from "@ridgeboard/domain/errors/api-error";
+import type { Material } from "@ridgeboard/domain/inventory/material-routes";
+import type { stockRoutes } from "@ridgeboard/domain/inventory/stock-routes";
+import { readReportedStock } from "@ridgeboard/domain/inventory/stock-rules";
+import { useToast } from "@ridgeboard/ui/components/toast";
+import { router } from "expo-router";
+import { useEffect, useEffectEvent, useState } from "react";
+import { useFieldArray, useWatch } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import type { z } from "zod";
+
+import { generateIdempotencyKey } from "../../api/idempotency-keys";
+import type { WarehouseOptions } from "../../api/use-warehouse-options";
+import { playSuccessHaptic } from "../../device/haptics";
+import { useApiForm } from "../../forms/use-api-form";
+import type { Form } from "../../forms/use-schema-form";
+import { useDraft } from "../../state/use-draft";
+import type { StockOperationName } from "../inventory";
+import {
+  buildEmptyValues,
+  buildLine,
+  hasUserInput,
+  includeMaterial,
+  type StockFormValues,
+} from "./stock-form";
+
+type StockRoute = (typeof stockRoutes)[keyof typeof stockRoutes];
+
+/** What a form starts from, once its screen has loaded it. */
+export interface StockFormProps {
+  readonly warehouses: WarehouseOptions["options"];
+  readonly initialWarehouseId?: string;
+  readonly initialMaterial?: Material;
+  readonly remountForm: () => void;
+}
+
+interface StockFormOptions<Route extends StockRoute> extends StockFormProps {
+  readonly operation: StockOperationName;
+  readonly toInput: (values: StockFormValues) => RouteInput<Route>;
+  readonly schema?: z.ZodType;
+}
+
+interface StockDraft {
+  readonly values: StockFormValues;
+  readonly idempotencyKey: string;
+}
+
+export interface StockFormController {
+  readonly operation: StockOperationName;
+  readonly form: Form<StockFormValues>;
+  readonly values: StockFormValues;
+  /** The warehouse whose stock the lines show; for a transfer, the source. Empty until chosen. */
+  readonly warehouseId: string;
+  readonly warehouseName: string | undefined;
+  /** True for a restored draft, and for one that was edited after an attempt had been saved. */
+  readonly offersStartOver: boolean;
+  readonly startOver: () => void;
+  readonly addMaterial: (material: Material) => void;
+  readonly removeLine: (index: number) => void;
+}
+
+export function useStockFormController<Route extends StockRoute>(
+  route: Route,
+  {
+    operation,
+    toInput,
+    schema,
+    warehouses,
+    initialWarehouseId,
+    initialMaterial,
+    remountForm,
+  }: StockFormOptions<Route>,
+): StockFormController {
+  const { t } = useTranslation();
+  const toast = useToast();
+  const { draft, saveDraft, clearDraft } = useDraft<StockDraft>(`stock.${operation}`);
+  const [isRestored] = useState(draft !== undefined);
+  const [isSaved, setIsSaved] = useState(false);
+  const [idempotencyKey] = useState(draft?.idempotencyKey ?? generateIdempotencyKey);
+  const emptyValues = buildEmptyValues(
+    warehouses.map(({ value }) => value),
+    initialWarehouseId,
+  );
+
+  const form = useApiForm(route, {
+    defaultValues: includeMaterial(draft?.values ?? emptyValues, initialMaterial),
+    toInput,
+    schema,
+    idempotencyKey,
+    onSuccess: () => {
+      setIsSaved(true);
+      clearDraft();
+      playSuccessHaptic();
+      toast.show({ tone: "success", message: t(`stock.${operation}.saved`) });
+    },
+  });
+  const { control, error } = form;
+  const { append, remove } = useFieldArray({ control, name: "lines" });
+  // Every field has a default, so the values are never partial.
+  const values = useWatch({ control }) as StockFormValues;
+  const warehouseId = operation === "transfer" ? values.fromWarehouseId : values.warehouseId;
+
+  const storeDraft = useEffectEvent((nextDraft: StockDraft) => {
+    if (!isSaved && hasUserInput(nextDraft.values, initialMaterial?.id)) saveDraft(nextDraft);
+    else clearDraft();
+  });
+  useEffect(() => storeDraft({ values, idempotencyKey }), [values, idempotencyKey]);
+
+  const showReportedStock = useEffectEvent((failure: Error | null) => {
+    for (const { index, quantity } of readReportedStock(failure)) {
+      form.setValue(`lines.${index}.knownStock.${warehouseId}`, quantity);
+    }
+  });
+  useEffect(() => showReportedStock(error), [error]);
+
+  // An effect, so that a reply that arrives after the user has left closes no other screen.
+  useEffect(() => {
+    if (isSaved) closeForm();
+  }, [isSaved]);
+
+  function startOver(): void {
+    clearDraft();
+    remountForm();
+  }
+
+  return {
+    operation,
+    form,
+    values,
+    warehouseId,
+    warehouseName: warehouses.find(({ value }) => value === warehouseId)?.label,
+    offersStartOver: isRestored || hasErrorCode(error, "idempotency_key_reused"),
+    startOver,
+    addMaterial: (material) => append(buildLine(material), { shouldFocus: false }),
+    removeLine: remove,
+  };
+}
+
+function closeForm(): void {
+  if (router.canDismiss()) router.dismiss();
+  else router.replace("/inventory");
+}
