@@ -17,6 +17,8 @@ interface ApiFormOptions<Route extends FormRoute, Values> {
   readonly defaultValues: Values;
   /** Runs before validation, so a number may still be text that is no decimal. */
   readonly toInput: (values: Values) => RouteInput<Route>;
+  /** An asynchronous step after validation. It fails by rejecting with a field error. */
+  readonly prepareInput?: (input: RouteInput<Route>) => Promise<RouteInput<Route>>;
   /** The form stays busy until a returned promise settles, and shows its rejection. */
   readonly onSuccess: (data: RouteOutput<Route>, values: Values) => unknown;
   readonly onError?: (error: Error) => void;
@@ -38,6 +40,7 @@ export function useApiForm<Route extends FormRoute, Values extends FieldValues>(
   {
     defaultValues,
     toInput,
+    prepareInput,
     onSuccess,
     onError,
     schema = route.body,
@@ -50,7 +53,12 @@ export function useApiForm<Route extends FormRoute, Values extends FieldValues>(
   const form: Form<Values> = useSchemaForm(schema, {
     defaultValues,
     toSchemaInput: (values) => (toInput(values) as { readonly body?: unknown }).body,
-    onSubmit: (values) => mutation.send(toInput(values)),
+    onSubmit: (values) => {
+      if (!prepareInput) return mutation.send(toInput(values));
+      return prepareInput(toInput(values)).then(mutation.send, (error: Error) =>
+        form.showFieldErrors(getFieldErrors(error)),
+      );
+    },
   });
   const mutation = useApiMutation(route, {
     errorDisplay: "inline",
@@ -73,7 +81,7 @@ export function useApiForm<Route extends FormRoute, Values extends FieldValues>(
     ...form,
     error,
     clearError: mutation.clearError,
-    isSubmitting: mutation.isPending,
+    isSubmitting: form.isSubmitting || mutation.isPending,
     errorText: form.errorText ?? (isFormLevelError ? getErrorText(t, error) : null),
     canRetry: isRetryableError(error),
   };

@@ -17,7 +17,6 @@ import {
   conditionSchema,
   EQUIPMENT_STATUSES,
   equipmentSchema,
-  equipmentSummarySchema,
   maintenanceEntrySchema,
   signatureSchema,
   usageSchema,
@@ -79,14 +78,6 @@ export const equipmentRoutes = {
     topics: ["equipment"],
     params: idParams,
     response: equipmentSchema,
-  }),
-  getEquipmentSummary: defineRoute({
-    method: "GET",
-    path: "/equipment-summary",
-    summary: "Get the requests and returns that are waiting for the caller",
-    access: MEMBER_ACCESS,
-    topics: ["equipment"],
-    response: equipmentSummarySchema,
   }),
   createEquipment: defineRoute({
     method: "POST",

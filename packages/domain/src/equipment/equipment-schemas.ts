@@ -40,7 +40,7 @@ export const usageSchema = z.object({
   decidedAt: instantValue.nullable(),
   decidedByName: z.string().nullable(),
   declineReason: z
-    .enum(["refused", "withdrawn", "assigned_to_other", "out_of_service", "requester_deactivated"])
+    .enum(["refused", "withdrawn", "assigned_elsewhere", "out_of_service", "requester_deactivated"])
     .nullable(),
   returnSignatureId: idValue.nullable(),
   conditionIn: conditionSchema.nullable(),
@@ -75,16 +75,6 @@ export const signatureSchema = z.object({
   at: instantValue,
 });
 
-export const equipmentSummarySchema = z.object({
-  /** Both counts are 0 without equipment.edit. */
-  openRequestCount: z.number(),
-  overdueCount: z.number(),
-  /** What the caller holds, the earliest due date first. */
-  heldEquipment: z.array(
-    z.object({ id: idValue, name: z.string(), expectedReturn: calendarDateValue }),
-  ),
-});
-
 export type EquipmentStatus = (typeof EQUIPMENT_STATUSES)[number];
 export type EquipmentCondition = (typeof EQUIPMENT_CONDITIONS)[number];
 export type Equipment = z.infer<typeof equipmentSchema>;
@@ -93,4 +83,3 @@ export type DeclineReason = NonNullable<Usage["declineReason"]>;
 export type CheckoutRequest = z.infer<typeof checkoutRequestSchema>;
 export type MaintenanceEntry = z.infer<typeof maintenanceEntrySchema>;
 export type Signature = z.infer<typeof signatureSchema>;
-export type EquipmentSummary = z.infer<typeof equipmentSummarySchema>;

@@ -16,6 +16,7 @@ export const common: ArabicCatalog<typeof english> = {
     hidePassword: "إخفاء كلمة المرور",
     increase: "زيادة",
     loading: "جارٍ التحميل",
+    moreActions: "إجراءات أخرى",
     next: "التالي",
     noResults: "لا توجد نتائج",
     remove: "إزالة",

@@ -13,6 +13,7 @@ export const common = {
     hidePassword: "Hide password",
     increase: "Increase",
     loading: "Loading",
+    moreActions: "More actions",
     next: "Next",
     noResults: "No results",
     remove: "Remove",

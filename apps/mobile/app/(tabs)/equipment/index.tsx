@@ -1,9 +1,7 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 
-import { ScreenHeader } from "../../../src/navigation/screen-header";
+import { EquipmentListScreen } from "../../../src/features/equipment/equipment-list-screen";
 
-export default function EquipmentRoute(): ReactElement {
-  const { t } = useTranslation();
-  return <ScreenHeader title={t("common.navigation.equipment")} />;
+export default function EquipmentListRoute(): ReactElement {
+  return <EquipmentListScreen />;
 }

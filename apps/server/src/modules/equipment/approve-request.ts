@@ -36,7 +36,7 @@ export async function approveRequest(
     .set({ status: "assigned", holderId: usage.requesterId })
     .where("id", "=", equipment.id)
     .execute();
-  await declineRequests(context, equipment, { reason: "assigned_to_other" });
+  await declineRequests(context, equipment, { reason: "assigned_elsewhere" });
 
   await createNotifications(context, {
     event: "equipment_approved",

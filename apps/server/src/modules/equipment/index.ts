@@ -8,7 +8,6 @@ import { archiveEquipment } from "./archive-equipment";
 import { createEquipment } from "./create-equipment";
 import { declineRequest, withdrawRequest } from "./decline-requests";
 import { getEquipment, listEquipment } from "./equipment-queries";
-import { getEquipmentSummary } from "./get-equipment-summary";
 import { finishMaintenance, listMaintenanceEntries, startMaintenance } from "./maintenance";
 import { requestCheckout } from "./request-checkout";
 import { changeReturnDate } from "./return-date";
@@ -24,7 +23,6 @@ export const equipmentModule: ServerModule = {
     implementRoute(equipmentRoutes.getEquipment, ({ database, actor, params }) =>
       getEquipment(database, actor, params.id),
     ),
-    implementRoute(equipmentRoutes.getEquipmentSummary, getEquipmentSummary),
     implementCommand(equipmentRoutes.createEquipment, createEquipment),
     implementCommand(equipmentRoutes.updateEquipment, updateEquipment),
     implementCommand(equipmentRoutes.archiveEquipment, archiveEquipment),

@@ -40,7 +40,7 @@ test("approval declines the other requests", async () => {
 
   expect(await listUsages(manager, welder)).toMatchObject([
     { requesterId: worker.id, state: "approved" },
-    { requesterId: coworker.id, state: "declined", declineReason: "assigned_to_other" },
+    { requesterId: coworker.id, state: "declined", declineReason: "assigned_elsewhere" },
   ]);
 });
 

@@ -1,0 +1,31 @@
+import { equipmentRoutes } from "@ridgeboard/domain/equipment/equipment-routes";
+import { EmptyState } from "@ridgeboard/ui/components/empty-state";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { useApiList } from "../../api/use-api-list";
+import { PagedList } from "../../components/paged-list";
+import { ScreenHeader } from "../../navigation/screen-header";
+import { RequestCard } from "./components/request-card";
+
+export function RequestQueueScreen(): ReactElement {
+  const { t } = useTranslation();
+  const list = useApiList(equipmentRoutes.listCheckoutRequests, { query: {} });
+  return (
+    <>
+      <ScreenHeader title={t("equipment.requests.title")} />
+      <PagedList
+        list={list}
+        renderCard={(request) => <RequestCard request={request} />}
+        empty={
+          <EmptyState
+            icon="check-circle"
+            tone="success"
+            title={t("equipment.requests.emptyTitle")}
+            message={t("equipment.requests.emptyMessage")}
+          />
+        }
+      />
+    </>
+  );
+}

@@ -1,0 +1,55 @@
+import { equipmentRoutes } from "@ridgeboard/domain/equipment/equipment-routes";
+import type {
+  Equipment,
+  MaintenanceEntry,
+  Usage,
+} from "@ridgeboard/domain/equipment/equipment-schemas";
+import { useState } from "react";
+
+import { type ApiList, useApiList } from "../../api/use-api-list";
+import { type QueryStatus, useApiQuery } from "../../api/use-api-query";
+import { useCanCall } from "../../state/use-session";
+
+export type HistoryTab = "usage" | "maintenance";
+
+export type EquipmentDialog =
+  | { readonly kind: "startMaintenance" | "finishMaintenance" | "archive" }
+  | { readonly kind: "extend" | "withdraw"; readonly usageId: string };
+
+interface EquipmentDetailController {
+  readonly query: QueryStatus<Equipment>;
+  readonly history: ApiList<Usage | MaintenanceEntry>;
+  readonly tabs: readonly HistoryTab[];
+  readonly tab: HistoryTab;
+  readonly setTab: (tab: HistoryTab) => void;
+  readonly canApprove: boolean;
+  readonly dialog: EquipmentDialog | null;
+  readonly setDialog: (dialog: EquipmentDialog | null) => void;
+}
+
+export function useEquipmentDetailController(equipmentId: string): EquipmentDetailController {
+  const params = { id: equipmentId };
+  const canApprove = useCanCall(equipmentRoutes.approveRequest);
+  const canViewMaintenance = useCanCall(equipmentRoutes.listMaintenanceEntries);
+  const [tab, setTab] = useState<HistoryTab>("usage");
+  const [dialog, setDialog] = useState<EquipmentDialog | null>(null);
+  const query = useApiQuery(equipmentRoutes.getEquipment, { params });
+  const usages = useApiList(equipmentRoutes.listUsages, { params, query: {} });
+  const maintenanceEntries = useApiList(
+    equipmentRoutes.listMaintenanceEntries,
+    { params, query: {} },
+    { enabled: tab === "maintenance" },
+  );
+  const history = tab === "usage" ? usages : maintenanceEntries;
+
+  return {
+    query,
+    history: { ...history, refetch: () => Promise.all([query.refetch(), history.refetch()]) },
+    tabs: canViewMaintenance ? ["usage", "maintenance"] : ["usage"],
+    tab,
+    setTab,
+    canApprove,
+    dialog,
+    setDialog,
+  };
+}

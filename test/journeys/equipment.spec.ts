@@ -1,0 +1,201 @@
+import { addDays, getToday } from "@ridgeboard/domain/dates/calendar-date";
+
+import {
+  assignEquipment,
+  createEquipment,
+  getEquipment,
+  listUsages,
+  requestCheckout,
+  setExpectedReturn,
+} from "../support/equipment-fixtures";
+import { expect, test } from "./support/fixtures";
+import { drawSignature, expectStoredStroke } from "./support/signature-pad";
+
+let manager, worker, welder;
+
+test.beforeEach(async ({ company }) => {
+  manager = await company.addMember("warehouse_manager");
+  worker = await company.addMember("worker");
+  welder = await createEquipment(manager, { serial: "HW-100" });
+});
+
+function clickButton(scope, name) {
+  return scope.getByRole("button", { name, exact: true }).click();
+}
+
+function getWelderCard(page) {
+  return page.getByRole("group", { name: welder.name });
+}
+
+test("Acceptance check 8: Checkout flow", async ({ page, signIn }) => {
+  const tomorrow = addDays(getToday("UTC"), 1);
+  await signIn(worker, "/equipment");
+  await getWelderCard(page).getByText("Available").click();
+  await clickButton(page, "Request checkout");
+
+  await clickButton(page, "Send request");
+  await expect(page.getByText("Sign in the box first.")).toBeVisible();
+  expect(await listUsages(manager, welder)).toEqual([]);
+
+  await page.getByLabel("Expected return date").fill(tomorrow);
+  await drawSignature(page);
+  await clickButton(page, "Send request");
+  await expect(page.getByText("Waiting for approval")).toBeVisible();
+
+  await signIn(manager, `/equipment/${welder.id}`);
+  await clickButton(page, "Approve");
+  await expect(getWelderCard(page)).toContainText("Assigned");
+  await expect(getWelderCard(page)).toContainText(worker.displayName);
+  const [usage] = await listUsages(manager, welder);
+  expect(usage.expectedReturn).toBe(tomorrow);
+  await expectStoredStroke(manager, usage.checkoutSignatureId);
+});
+
+test("Acceptance check 9: Damaged return", async ({ page, signIn }) => {
+  await assignEquipment(manager, worker, welder);
+  await signIn(worker, "/equipment");
+  await page.getByRole("radio", { name: "My equipment" }).click();
+  await getWelderCard(page).click();
+  await clickButton(page, "Return");
+
+  await page.getByLabel("Condition").click();
+  await page.getByRole("radio", { name: "Damaged" }).click();
+  await drawSignature(page);
+  await clickButton(page, "Confirm return");
+
+  await expect(getWelderCard(page)).toContainText("Under Maintenance");
+  await expect(page.getByRole("img", { name: "Checkout signature" })).toBeVisible();
+  await expect(page.getByRole("img", { name: "Return signature" })).toBeVisible();
+  const [usage] = await listUsages(manager, welder);
+  await expectStoredStroke(manager, usage.returnSignatureId);
+});
+
+test("a requester sees that someone else is waiting, and withdraws", async ({
+  page,
+  signIn,
+  company,
+}) => {
+  await requestCheckout(company.admin, welder);
+  await requestCheckout(worker, welder);
+  await signIn(worker, `/equipment/${welder.id}`);
+  await expect(page.getByText("1 other person is waiting for this tool.")).toBeVisible();
+
+  await clickButton(page, "Withdraw request");
+  await clickButton(page, "Withdraw");
+
+  await expect(page.getByRole("button", { name: "Request checkout" })).toBeVisible();
+});
+
+test("a manager declines from the queue, with a reason", async ({ page, signIn }) => {
+  await requestCheckout(worker, welder);
+  await signIn(manager, "/equipment");
+
+  await clickButton(page, "Review");
+  await clickButton(page, "Decline");
+  await page.getByLabel("Reason (optional)").fill("Booked for Monday");
+  await clickButton(page.getByRole("dialog"), "Decline");
+
+  await expect(page.getByText("No requests waiting")).toBeVisible();
+  expect(await listUsages(worker, welder)).toMatchObject([{ notes: "Booked for Monday" }]);
+});
+
+test("a manager finds an overdue tool and extends its date", async ({ page, signIn, server }) => {
+  await createEquipment(manager, { name: "Coil nailer" });
+  await setExpectedReturn(server, await assignEquipment(manager, worker, welder), "2020-01-01");
+  await signIn(manager, "/equipment");
+  await expect(getWelderCard(page)).toContainText("Overdue");
+
+  await page.getByRole("radio", { name: "Overdue" }).click();
+  await expect(page.getByText("Coil nailer")).toBeHidden();
+  await getWelderCard(page).click();
+  await clickButton(page, "Extend date");
+  await page.getByLabel("Expected return date").fill("2090-03-01");
+  await clickButton(page, "Save");
+
+  await expect(getWelderCard(page)).toContainText("Mar 1, 2090");
+  await expect(getWelderCard(page)).not.toContainText("Overdue");
+});
+
+test("a manager checks a tool in for its holder", async ({ page, signIn }) => {
+  await assignEquipment(manager, worker, welder);
+  await signIn(manager, `/equipment/${welder.id}`);
+
+  await clickButton(page, "Check in");
+  await page.getByLabel("Reason for checking in").fill("Left in the truck");
+  await drawSignature(page);
+  await clickButton(page, "Confirm check-in");
+
+  await expect(page.getByText(`Checked in by ${manager.displayName}`)).toBeVisible();
+  await expect(getWelderCard(page)).toContainText("Available");
+});
+
+test("maintenance notes are kept in the log", async ({ page, signIn }) => {
+  await signIn(manager, `/equipment/${welder.id}`);
+
+  await clickButton(page, "Set Under Maintenance");
+  await page.getByLabel("What needs doing?").fill("Element burnt out");
+  await clickButton(page, "Save");
+  await clickButton(page, "Back in service");
+  await page.getByLabel("What was done?").fill("New element fitted");
+  await clickButton(page, "Save");
+  await page.getByRole("tab", { name: "Maintenance log" }).click();
+
+  await expect(page.getByRole("group", { name: "Sent to maintenance" })).toContainText("burnt out");
+  await expect(page.getByRole("group", { name: "Back in service" })).toContainText("New element");
+});
+
+test("a manager adds, renames and archives a tool", async ({ page, signIn }) => {
+  await signIn(manager, "/equipment");
+
+  await clickButton(page, "Add equipment");
+  await page.getByLabel("Name", { exact: true }).fill("Coil nailer");
+  await page.getByLabel("Serial number").fill("hw-100");
+  await clickButton(page, "Save");
+  await expect(page.getByText("Another tool already has this serial number.")).toBeVisible();
+  await page.getByLabel("Serial number").fill("004410");
+  await clickButton(page, "Save");
+  await expect(page.getByText("Serial 004410")).toBeVisible();
+
+  await clickButton(page, "More actions");
+  await clickButton(page, "Edit");
+  await page.getByLabel("Name", { exact: true }).fill("Cap nailer");
+  await clickButton(page, "Save");
+  await expect(page.getByRole("heading", { name: "Cap nailer" })).toBeVisible();
+
+  await clickButton(page, "More actions");
+  await clickButton(page, "Archive");
+  await expect(page.getByText("Archive Cap nailer?")).toBeVisible();
+  await clickButton(page, "Archive");
+  await expect(getWelderCard(page)).toBeVisible();
+  await expect(page.getByRole("group", { name: "Cap nailer" })).toBeHidden();
+});
+
+test("a request whose date has passed is approved with a new date", async ({
+  page,
+  signIn,
+  server,
+}) => {
+  await setExpectedReturn(server, await requestCheckout(worker, welder), "2020-01-01");
+  await signIn(manager, "/equipment/requests");
+
+  await clickButton(page, "Approve");
+  await page.getByLabel("Expected return date").fill("2090-03-01");
+  await clickButton(page.getByRole("dialog"), "Approve");
+
+  await expect(page.getByText("No requests waiting")).toBeVisible();
+  expect(await getEquipment(worker, welder)).toMatchObject({ expectedReturn: "2090-03-01" });
+});
+
+test("the office table sorts by a column", async ({ page, signIn }) => {
+  await createEquipment(manager, { name: "Coil nailer", serial: "ZN-1" });
+  await page.setViewportSize({ width: 1280, height: 800 });
+  await signIn(manager, "/equipment");
+
+  await clickButton(page, "Serial number");
+
+  // The virtualized list positions its rows, so their order in the document means nothing.
+  const getRowTop = async (name) => (await page.getByRole("cell", { name }).boundingBox()).y;
+  await expect(async () => {
+    expect(await getRowTop(welder.name)).toBeLessThan(await getRowTop("Coil nailer"));
+  }).toPass();
+});
