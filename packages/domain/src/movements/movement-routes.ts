@@ -20,6 +20,8 @@ import {
   movementSchema,
 } from "./movement-schemas";
 
+/** A job can have more lines out than one load or plan holds. */
+const MAX_LEFTOVER_LINES = 5000;
 const VIEW_ACCESS = requirePermission("jobs", "view");
 
 const lineFields = z.object({
@@ -32,6 +34,10 @@ const checkedLineFields = lineFields.extend({
   expectedNetQuantity: quantityField
     .optional()
     .describe("The line's net quantity as the caller saw it; any other current figure gives 409"),
+});
+
+const leftoverLineFields = checkedLineFields.extend({
+  quantity: quantityField.describe("0 when the line was used up"),
 });
 
 const movementsSchema = z.object({ movements: z.array(movementSchema) });
@@ -83,7 +89,10 @@ export const movementRoutes = {
     access: VIEW_ACCESS,
     topics: ["jobs", "inventory"],
     params: idParams,
-    body: z.object({ lines: createLinesField(checkedLineFields), version: versionField }),
+    body: z.object({
+      lines: createLinesField(leftoverLineFields, MAX_LEFTOVER_LINES),
+      version: versionField,
+    }),
     response: movementsSchema,
   }),
   replacePlan: defineRoute({
@@ -103,10 +112,13 @@ export const movementRoutes = {
   }),
 };
 
-function createLinesField<Line extends z.ZodType<StockKey>>(lineSchema: Line): z.ZodArray<Line> {
+function createLinesField<Line extends z.ZodType<StockKey>>(
+  lineSchema: Line,
+  maxLineCount = MAX_STOCK_LINES,
+): z.ZodArray<Line> {
   return z
     .array(lineSchema)
-    .max(MAX_STOCK_LINES)
+    .max(maxLineCount)
     .refine(
       (lines) => new Set(lines.map(serializeStockKey)).size === lines.length,
       createIssue("duplicate_items"),

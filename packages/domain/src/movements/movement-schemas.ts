@@ -34,8 +34,9 @@ const jobLineSchema = lineNamesSchema.extend({
   netQuantity: quantityValue.describe("Pulled minus returned"),
   cost: moneyValue,
   plannedQuantity: quantityValue.nullable(),
-  plannedCost: moneyValue.nullable().describe("At the price of the day the line was planned"),
-  remainingQuantity: quantityValue.describe("Planned and not yet pulled"),
+  plannedUnitPrice: moneyValue.nullable().describe("The price when the line was first planned"),
+  plannedCost: moneyValue.nullable(),
+  remainingQuantity: quantityValue.describe("Planned and not yet pulled; 0 on a completed job"),
   overrunQuantity: quantityValue.describe("Pulled beyond the plan"),
   supply: z
     .object({
@@ -44,7 +45,7 @@ const jobLineSchema = lineNamesSchema.extend({
       shortageQuantity: quantityValue.describe("The part of `remainingQuantity` not available"),
     })
     .nullable()
-    .describe("Null without inventory.view, and on a completed job"),
+    .describe("Null without inventory.view"),
 });
 
 export const jobMaterialsSchema = z.object({

@@ -1,10 +1,16 @@
 import type { StockKey } from "../inventory/ledger";
-import { isPositive, roundMoney, subtractDecimals, sumDecimals } from "../numbers/decimal";
+import {
+  isPositive,
+  multiplyDecimals,
+  roundMoney,
+  subtractDecimals,
+  sumDecimals,
+} from "../numbers/decimal";
 import { hasPermission, type RoleRights } from "../permissions/permissions";
 import type { MovementJob } from "./movement-rules";
 import type { JobLine, JobMaterials } from "./movement-schemas";
 
-/** The stored figures of one line. Costs are unrounded. */
+/** The stored figures of one line. `exactCost` is unrounded. */
 export interface JobLineRecord extends StockKey {
   readonly materialName: string;
   readonly sku: string;
@@ -15,7 +21,7 @@ export interface JobLineRecord extends StockKey {
   readonly netQuantity: string;
   readonly exactCost: string;
   readonly plannedQuantity: string | null;
-  readonly exactPlannedCost: string | null;
+  readonly plannedUnitPrice: string | null;
 }
 
 /** Compares planned with used, for each line and for the cost. Totals are rounded once. */
@@ -24,7 +30,7 @@ export function summarizeJobMaterials(
   job: MovementJob,
   records: readonly JobLineRecord[],
 ): JobMaterials {
-  const plannedCosts = records.flatMap((record) => record.exactPlannedCost ?? []);
+  const plannedCosts = records.flatMap((record) => computePlannedCost(record) ?? []);
   return {
     items: records.map((record) => summarizeLine(role, job, record)),
     cost: roundMoney(sumDecimals(records.map((record) => record.exactCost))),
@@ -39,18 +45,26 @@ export function computeExcess(value: string, limit: string): string {
 }
 
 function summarizeLine(role: RoleRights, job: MovementJob, record: JobLineRecord): JobLine {
-  const { unitPrice, stockQuantity, exactCost, exactPlannedCost, ...line } = record;
+  const { unitPrice, stockQuantity, exactCost, ...line } = record;
   const { netQuantity, plannedQuantity } = line;
-  const remainingQuantity = computeExcess(plannedQuantity ?? "0", netQuantity);
+  const plannedCost = computePlannedCost(record);
+  const remainingQuantity =
+    job.status === "completed" ? "0" : computeExcess(plannedQuantity ?? "0", netQuantity);
   const availableQuantity = job.warehouseIds.includes(line.warehouseId) ? stockQuantity : "0";
   const shortageQuantity = computeExcess(remainingQuantity, availableQuantity);
-  const isSupplyVisible = job.status !== "completed" && hasPermission(role, "inventory", "view");
   return {
     ...line,
     cost: roundMoney(exactCost),
-    plannedCost: exactPlannedCost === null ? null : roundMoney(exactPlannedCost),
+    plannedCost: plannedCost === null ? null : roundMoney(plannedCost),
     remainingQuantity,
     overrunQuantity: plannedQuantity === null ? "0" : computeExcess(netQuantity, plannedQuantity),
-    supply: isSupplyVisible ? { unitPrice, availableQuantity, shortageQuantity } : null,
+    supply: hasPermission(role, "inventory", "view")
+      ? { unitPrice, availableQuantity, shortageQuantity }
+      : null,
   };
+}
+
+function computePlannedCost({ plannedQuantity, plannedUnitPrice }: JobLineRecord): string | null {
+  if (plannedQuantity === null || plannedUnitPrice === null) return null;
+  return multiplyDecimals(plannedQuantity, plannedUnitPrice);
 }

@@ -29,7 +29,7 @@ export async function readJobLines(database: Database, jobId: string): Promise<J
       coalesce(used.net_quantity, 0) as net_quantity,
       coalesce(used.exact_cost, 0) as exact_cost,
       planned.quantity as planned_quantity,
-      planned.quantity * planned.unit_price as exact_planned_cost
+      planned.unit_price as planned_unit_price
     from (select * from job_lines where job_id = ${jobId}) as used
     full join (select * from job_plan_lines where job_id = ${jobId}) as planned
       using (material_id, warehouse_id)

@@ -2,6 +2,7 @@ import { addFieldPaths, assertExpectedNets } from "@ridgeboard/domain/movements/
 import type { movementRoutes } from "@ridgeboard/domain/movements/movement-routes";
 import { assertCanMoveMaterials } from "@ridgeboard/domain/movements/movement-rules";
 import type { Movement } from "@ridgeboard/domain/movements/movement-schemas";
+import { isPositive } from "@ridgeboard/domain/numbers/decimal";
 
 import type { CommandContext } from "../../platform/http/command";
 import { lockVisibleJob } from "../jobs/job-access";
@@ -15,10 +16,10 @@ export async function returnLeftovers(
   const { transaction, actor, params, body } = context;
   const job = await lockVisibleJob(context, params.id);
   await applyTransition(context, job, { to: "qc", version: body.version });
-  if (body.lines.length === 0) return { movements: [] };
+  const lines = addFieldPaths(body.lines).filter((line) => isPositive(line.quantity));
+  if (lines.length === 0) return { movements: [] };
 
   assertCanMoveMaterials(actor, job);
-  const lines = addFieldPaths(body.lines);
   assertExpectedNets(lines, await readNetQuantities(transaction, job.id));
   return { movements: await returnLines(context, job, lines) };
 }

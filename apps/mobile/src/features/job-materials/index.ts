@@ -1,0 +1,3 @@
+export { OutstandingMaterials } from "./components/outstanding-materials";
+export { SendToQcDialog } from "./components/send-to-qc-dialog";
+export { JobMaterialsTab } from "./job-materials-tab";
