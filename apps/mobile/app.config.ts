@@ -11,12 +11,40 @@ const config: ExpoConfig = {
   scheme: "ridgeboard",
   version: "0.1.0",
   userInterfaceStyle: "automatic",
-  ios: { bundleIdentifier: identifier, buildNumber, supportsTablet: true },
-  android: { package: identifier, versionCode: Number(buildNumber), allowBackup: false },
-  web: { output: "single" },
+  icon: "./assets/icon.png",
+  ios: {
+    bundleIdentifier: identifier,
+    buildNumber,
+    supportsTablet: true,
+    icon: {
+      light: "./assets/icon.png",
+      dark: "./assets/icon-dark.png",
+      tinted: "./assets/icon-tinted.png",
+    },
+  },
+  android: {
+    package: identifier,
+    versionCode: Number(buildNumber),
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: "./assets/adaptive-icon.png",
+      monochromeImage: "./assets/monochrome-icon.png",
+      backgroundColor: "#FFFFFF",
+    },
+  },
+  web: { output: "single", favicon: "./assets/favicon.png" },
   plugins: [
     ["expo-router", { asyncRoutes: { web: "production" }, sitemap: false }],
-    "expo-secure-store",
+    ["expo-secure-store", { faceIDPermission: false }],
+    [
+      "expo-splash-screen",
+      {
+        image: "./assets/splash.png",
+        imageWidth: 200,
+        backgroundColor: "#FFFFFF",
+        dark: { image: "./assets/splash-dark.png", backgroundColor: "#131313" },
+      },
+    ],
     // `supportsRTL` stays unset: on iOS it resets forceRTL to the device's language at each start.
     ["expo-localization", { supportedLocales: ["en", "ar"] }],
   ],

@@ -1,5 +1,6 @@
 import path from "node:path";
 
+import { AppProviders } from "@ridgeboard/mobile/src/navigation/app-providers";
 import { createServices } from "@ridgeboard/mobile/src/state/services";
 import { ServicesContext } from "@ridgeboard/mobile/src/state/services-context";
 import { act } from "@testing-library/react-native";
@@ -20,7 +21,7 @@ export async function createTestServices(server, member?) {
  * `unmount()` followed by a call without `member` is a restart. Jest's fake timers are on.
  */
 export async function renderApp(server, { member, url = "/" } = {}) {
-  jest.useFakeTimers();
+  jest.useFakeTimers({ now: Date.now() });
   const services = member
     ? await createTestServices(server, member)
     : createServices({ serverUrl: server.url, fetch: server.fetch });
@@ -30,6 +31,17 @@ export async function renderApp(server, { member, url = "/" } = {}) {
   });
   await advanceTime(0);
   return Object.assign(view, { services });
+}
+
+/** The app's providers without its routes, as the `wrapper` of `render` or `renderHook`. */
+export function createAppWrapper(services) {
+  return function AppWrapper({ children }) {
+    return (
+      <ServicesContext value={services}>
+        <AppProviders>{children}</AppProviders>
+      </ServicesContext>
+    );
+  };
 }
 
 export function advanceTime(durationMs) {

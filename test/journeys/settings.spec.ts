@@ -45,3 +45,22 @@ test("signing out offline wipes the data and survives a reload", async ({
   await page.goto("/settings");
   await expect(page).toHaveURL("/sign-in");
 });
+
+test("browser tabs share one session and sign out together", async ({
+  page,
+  context,
+  company,
+  signIn,
+}) => {
+  await signIn(company.admin, "/settings");
+  await expect(page.getByText("Dana Whitfield")).toBeVisible();
+  const otherPages = [await context.newPage(), await context.newPage()];
+
+  await Promise.all(otherPages.map((otherPage) => otherPage.goto("/settings/warehouses")));
+  for (const otherPage of otherPages)
+    await expect(otherPage.getByText("No warehouses yet")).toBeVisible();
+
+  await page.getByRole("button", { name: "Sign out" }).click();
+  await page.getByRole("dialog").getByRole("button", { name: "Sign out" }).click();
+  for (const otherPage of otherPages) await expect(otherPage).toHaveURL("/sign-in");
+});

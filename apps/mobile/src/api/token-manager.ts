@@ -8,6 +8,7 @@ import type { TokenStorage } from "./token-storage-types";
 export interface TokenManager {
   /** Resolves to false when the device is signed out. */
   readonly restoreTokens: () => Promise<boolean>;
+  readonly hasTokens: () => boolean;
   readonly saveTokens: (tokens: Tokens) => Promise<void>;
   readonly clearTokens: () => Promise<void>;
   /** Ends the session on the server. Never rejects: signing out must work offline. */
@@ -16,7 +17,11 @@ export interface TokenManager {
   readonly getAccessToken: (rejectedToken?: string) => Promise<string>;
 }
 
-export function createTokenManager(server: ServerConnection, storage: TokenStorage): TokenManager {
+export function createTokenManager(
+  server: ServerConnection,
+  storage: TokenStorage,
+  onTokenReplaced: () => void,
+): TokenManager {
   const requestOptions = { ...server, headers: storage.transportHeaders };
   let tokens: Partial<Tokens> | null = null;
   let pendingRefresh: Promise<string> | null = null;
@@ -39,7 +44,9 @@ export function createTokenManager(server: ServerConnection, storage: TokenStora
     pendingRefresh =
       storage.sharing?.runExclusively(() => refreshTokens(signal)) ?? refreshTokens(signal);
     try {
-      return await pendingRefresh;
+      const accessToken = await pendingRefresh;
+      if (rejectedToken !== undefined) onTokenReplaced();
+      return accessToken;
     } finally {
       if (!signal.aborted) pendingRefresh = null;
     }
@@ -58,6 +65,7 @@ export function createTokenManager(server: ServerConnection, storage: TokenStora
 
   return {
     getAccessToken,
+    hasTokens: () => tokens?.accessToken !== undefined,
     async restoreTokens() {
       replaceTokens(await storage.readTokens());
       return tokens !== null;

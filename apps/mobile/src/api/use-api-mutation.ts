@@ -46,6 +46,7 @@ export interface ApiMutation<Route extends WriteRoute> {
 
 interface Attempt<Input> extends WriteRequest {
   readonly input: Input;
+  readonly key: string | undefined;
 }
 
 /**
@@ -68,17 +69,21 @@ export function useApiMutation<Route extends WriteRoute>(
   const unansweredAttempts = useRef(new Set<RouteAttempt>());
   const latestPendingAttempt = useRef<RouteAttempt | null>(null);
 
-  async function send(input: RouteInput<Route>): Promise<RouteOutput<Route> | null> {
-    const attempt = createAttempt(route, input);
+  async function send(
+    input: RouteInput<Route>,
+    retriedKey?: string,
+  ): Promise<RouteOutput<Route> | null> {
+    const request = describeRequest(route, input);
     const activeAttempts = [...unansweredAttempts.current, latestPendingAttempt.current];
-    const isRepeatedTap = activeAttempts.some((active) => active && isSameRequest(active, attempt));
+    const isRepeatedTap = activeAttempts.some((active) => active && isSameRequest(active, request));
     // A toast's Retry can outlive a sign-out or a company switch.
     if (isRepeatedTap || scope.signal.aborted || !checkOnline()) return null;
 
+    const attempt = { ...request, input, key: retriedKey ?? idempotencyKey ?? acquireKey(request) };
     startAttempt(attempt);
     let refetch: Promise<void> | undefined;
     const data = await api
-      .send(route, input, { idempotencyKey: idempotencyKey ?? acquireKey(attempt) })
+      .send(route, input, { idempotencyKey: attempt.key })
       .then(async (reply) => {
         scope.idempotencyKeys.releaseKeys(attempt.endpoint);
         refetch = invalidateTopics(route.topics);
@@ -95,11 +100,12 @@ export function useApiMutation<Route extends WriteRoute>(
     return data;
   }
 
-  function acquireKey(attempt: RouteAttempt): string | undefined {
+  function acquireKey(request: WriteRequest): string | undefined {
     // The server stores the reply under the key, and these replies contain tokens.
     if (route.path.startsWith("/auth/")) return undefined;
-    const isRetry = failure !== null && isSameRequest(failure.attempt, attempt);
-    return scope.idempotencyKeys.acquireKey(attempt, isRetry);
+    const isRetry =
+      errorDisplay === "inline" && failure !== null && isSameRequest(failure.attempt, request);
+    return scope.idempotencyKeys.acquireKey(request, isRetry);
   }
 
   function startAttempt(attempt: RouteAttempt): void {
@@ -122,7 +128,7 @@ export function useApiMutation<Route extends WriteRoute>(
     if (errorDisplay === "inline") return;
     const retryAction = {
       label: t("common.actions.retry"),
-      onPress: () => void send(attempt.input),
+      onPress: () => void send(attempt.input, attempt.key),
     };
     toast.show({
       tone: "danger",
@@ -132,9 +138,9 @@ export function useApiMutation<Route extends WriteRoute>(
   }
 
   return {
-    send,
+    send: (input) => send(input),
     retry: () => {
-      if (failure) void send(failure.attempt.input);
+      if (failure) void send(failure.attempt.input, failure.attempt.key);
     },
     clearError: () => setFailure(null),
     isPending: pendingAttempts.length > 0,
@@ -143,13 +149,13 @@ export function useApiMutation<Route extends WriteRoute>(
   };
 }
 
-function createAttempt<Route extends WriteRoute>(
+function describeRequest<Route extends WriteRoute>(
   route: Route,
   input: RouteInput<Route>,
-): Attempt<RouteInput<Route>> {
+): WriteRequest {
   const { body = null } = input as { readonly body?: unknown };
   const endpoint = `${route.method} ${buildRequestPath(route, input)}`;
-  return { input, endpoint, bodyJson: JSON.stringify(body) };
+  return { endpoint, bodyJson: JSON.stringify(body) };
 }
 
 /** A write without a reply may have been committed, and a refusal may stem from a stale screen. */

@@ -64,7 +64,8 @@ export function decideRoute(routeName: string, context: RouteContext): RouteDeci
 
 function getStartPath({ isSignedIn, hasCompany, returnPath }: RouteContext): string {
   if (!isSignedIn) return "/sign-in";
-  return returnPath ?? (hasCompany ? "/dashboard" : "/companies");
+  const path = returnPath ?? "/dashboard";
+  return !hasCompany && getRouteAccess(path.slice(1)) === "company" ? "/companies" : path;
 }
 
 function createRedirect(path: string, remembersUrl = false): RedirectDecision {

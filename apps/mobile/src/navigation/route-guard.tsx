@@ -1,5 +1,13 @@
-import { type Href, router, useIsFocused, useNavigation, useUnstableGlobalHref } from "expo-router";
+import {
+  type Href,
+  router,
+  useIsFocused,
+  useNavigation,
+  useSegments,
+  useUnstableGlobalHref,
+} from "expo-router";
 import { type ReactNode, useEffect, useEffectEvent, useState } from "react";
+import { Platform } from "react-native";
 
 import { useServices } from "../state/services-context";
 import { useSessionState } from "../state/use-session";
@@ -33,25 +41,33 @@ export function RouteGuard({ routeName, children }: RouteGuardProps): ReactNode 
     if (isDestination) setReturnPath(null);
   }, [isDestination, setReturnPath]);
 
-  if (decision.kind === "redirect") return <StackRedirect {...decision} />;
+  if (decision.kind === "redirect") return <StackRedirect routeName={routeName} {...decision} />;
   return decision.kind === "allow" ? children : null;
 }
 
 /** Replaces the whole root stack, so Back cannot return to a screen that would redirect again. */
-function StackRedirect({ path, remembersUrl }: RedirectDecision): null {
+function StackRedirect({
+  routeName,
+  path,
+  remembersUrl,
+}: RedirectDecision & { readonly routeName: string }): null {
   const { setReturnPath } = useServices().session;
   const navigation = useNavigation();
   const requestedUrl = useUnstableGlobalHref();
   const isFocused = useIsFocused();
+  // The router publishes a new screen's URL one render after it has mounted that screen.
+  const isUrlCurrent = useSegments()[0] === routeName.split("/")[0];
+  const canRedirect = isFocused && (isUrlCurrent || !remembersUrl);
 
   const replaceStack = useEffectEvent(() => {
     if (remembersUrl) setReturnPath(requestedUrl);
     if (navigation.getState()?.index) router.dismissAll();
-    router.replace(path as Href);
+    // Lazily loaded web layouts have no anchor; BackButton covers for it there.
+    router.replace(path as Href, { withAnchor: Platform.OS !== "web" });
   });
   useEffect(() => {
-    if (isFocused) replaceStack();
-  }, [isFocused]);
+    if (canRedirect) replaceStack();
+  }, [canRedirect]);
 
   return null;
 }

@@ -1,10 +1,13 @@
+import { useIsWide } from "@ridgeboard/ui/theme";
 import { Stack, useIsFocused } from "expo-router";
 import { type ReactElement, type ReactNode, useState } from "react";
+import { Platform } from "react-native";
 import { createStore } from "zustand";
 
 import { FetchTimeContext, type FetchTimeStore } from "../api/data-age";
 import { useIsOnline } from "../api/use-is-online";
 import { OfflineBanner } from "../components/offline-banner";
+import { OFFICE_SECTIONS } from "./sections";
 import { useStackOptions } from "./use-stack-options";
 
 /** Puts the tab's first screen under a deep link, so that the system back gesture has a target. */
@@ -12,7 +15,14 @@ export const TAB_STACK_SETTINGS = { anchor: "index" };
 
 /** The layout of every tab. It lists no screens: each sets its own header with ScreenHeader. */
 export function TabStack(): ReactElement {
-  const getStackOptions = useStackOptions((routeName) => routeName === "index");
+  const hasSidebar = useIsWide() && Platform.OS === "web";
+  const startScreenNames = [
+    "index",
+    ...(hasSidebar ? OFFICE_SECTIONS.map(({ name }) => name) : []),
+  ];
+  const getStackOptions = useStackOptions((routeName) =>
+    startScreenNames.includes(routeName.replace("/index", "")),
+  );
   return (
     <Stack
       screenOptions={getStackOptions}

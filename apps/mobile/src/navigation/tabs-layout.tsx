@@ -1,19 +1,19 @@
 import Feather from "@expo/vector-icons/Feather";
 import { useFontNames, useThemeColors } from "@ridgeboard/ui/theme";
-import { usePathname } from "expo-router";
 import { NativeTabs } from "expo-router/unstable-native-tabs";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useCompany } from "../state/use-session";
 import { canViewSection, TABS } from "./sections";
+import { useLinkedTabNames } from "./use-linked-tab-names";
 
 export function TabsLayout(): ReactElement {
   const { t } = useTranslation();
   const { role } = useCompany();
   const colors = useThemeColors();
   const fonts = useFontNames();
-  const pathname = usePathname();
+  const linkedTabNames = useLinkedTabNames();
 
   return (
     <NativeTabs
@@ -32,8 +32,7 @@ export function TabsLayout(): ReactElement {
         <NativeTabs.Trigger
           key={tab.name}
           name={tab.name}
-          // A hidden tab cannot be focused, so one that a link opened stays until the user leaves.
-          hidden={!canViewSection(role, tab) && !pathname.startsWith(tab.path)}
+          hidden={!canViewSection(role, tab) && !linkedTabNames.includes(tab.name)}
         >
           <NativeTabs.Trigger.Label>{t(`common.navigation.${tab.name}`)}</NativeTabs.Trigger.Label>
           <NativeTabs.Trigger.Icon

@@ -34,7 +34,10 @@ export interface Services {
 export function createServices(server: ServerConnection): Services {
   const { serverUrl } = server;
   const tokenStorage = createTokenStorage(serverUrl);
-  const tokens = createTokenManager(server, tokenStorage);
+  const tokens = createTokenManager(server, tokenStorage, () => {
+    // Another browser tab may have replaced the shared cookie with a different user's.
+    if (tokenStorage.sharing) void session.refreshProfile();
+  });
   const connection = createConnectionMonitor(server);
   const api: ApiClient = createApiClient({
     server,

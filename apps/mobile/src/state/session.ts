@@ -140,7 +140,10 @@ export function createSession({ serverUrl, api, tokens, onSignIn }: SessionDepen
   }
 
   async function fetchProfile(): Promise<void> {
-    if (store.getState().profile === null) return;
+    const { profile: currentProfile, isRestored } = store.getState();
+    // Tokens without a profile: the connection dropped in the middle of signing in.
+    if (currentProfile === null)
+      return isRestored && tokens.hasTokens() ? loadAccount() : undefined;
     const requestNumber = ++lastRequestNumber;
     const profile = await api.send(profileRoutes.getProfile, {});
     if (requestNumber < appliedRequestNumber) return;
