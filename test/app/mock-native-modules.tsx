@@ -18,6 +18,14 @@ jest.mock(
 jest.mock("@gorhom/bottom-sheet", () => ({
   __esModule: true,
   ...require("@gorhom/bottom-sheet/mock"),
+  // The library's mock omits the handle and the footer, which hold a sheet's title and buttons.
+  default: ({ handleComponent: Handle, footerComponent: Footer, children }) => (
+    <>
+      <Handle />
+      {children}
+      {Footer && <Footer />}
+    </>
+  ),
 }));
 
 jest.mock("expo", () => ({ ...jest.requireActual("expo"), reloadAppAsync: jest.fn() }));

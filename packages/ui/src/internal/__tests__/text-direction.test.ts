@@ -1,5 +1,3 @@
-import { describe, expect, it } from "vitest";
-
 import { getWritingDirection } from "../text-direction";
 
 describe("getWritingDirection", () => {
