@@ -1,6 +1,12 @@
+import { inventoryHandlers } from "./inventory-handlers";
 import { sessionHandlers } from "./session-handlers";
 import { signInHandlers } from "./sign-in-handlers";
 import { warehouseHandlers } from "./warehouse-handlers";
 
 /** The first match wins, so list a fixed path before a parameter that would also match it. */
-export const FAKE_HANDLERS = [...sessionHandlers, ...signInHandlers, ...warehouseHandlers];
+export const FAKE_HANDLERS = [
+  ...sessionHandlers,
+  ...signInHandlers,
+  ...warehouseHandlers,
+  ...inventoryHandlers,
+];
