@@ -4,6 +4,11 @@ const isDevelopment = process.env.APP_VARIANT === "development";
 const baseIdentifier = process.env.APP_IDENTIFIER ?? "com.ridgeboard.app";
 const identifier = isDevelopment ? `${baseIdentifier}.development` : baseIdentifier;
 const buildNumber = process.env.APP_BUILD_NUMBER ?? "1";
+const serverUrl = process.env.PUBLIC_URL;
+
+// Both systems verify links over HTTPS only. The server's association file has the paths for iOS.
+const linkHosts = serverUrl?.startsWith("https:") ? [new URL(serverUrl).hostname] : [];
+const LINK_PATH_PREFIXES = ["/jobs/", "/equipment/", "/inventory/", "/invite/"];
 
 const config: ExpoConfig = {
   name: isDevelopment ? "Ridgeboard (Development)" : "Ridgeboard",
@@ -21,6 +26,7 @@ const config: ExpoConfig = {
       dark: "./assets/icon-dark.png",
       tinted: "./assets/icon-tinted.png",
     },
+    associatedDomains: linkHosts.map((host) => `applinks:${host}`),
   },
   android: {
     package: identifier,
@@ -31,6 +37,12 @@ const config: ExpoConfig = {
       monochromeImage: "./assets/monochrome-icon.png",
       backgroundColor: "#FFFFFF",
     },
+    intentFilters: linkHosts.map((host) => ({
+      action: "VIEW",
+      autoVerify: true,
+      category: ["BROWSABLE", "DEFAULT"],
+      data: LINK_PATH_PREFIXES.map((pathPrefix) => ({ scheme: "https", host, pathPrefix })),
+    })),
   },
   web: { output: "single", favicon: "./assets/favicon.png" },
   plugins: [
@@ -50,7 +62,7 @@ const config: ExpoConfig = {
   ],
   experiments: { reactCompiler: true, typedRoutes: true },
   // The server that a phone build talks to. The web build uses the origin that serves it.
-  extra: { serverUrl: process.env.PUBLIC_URL },
+  extra: { serverUrl },
 };
 
 export default config;

@@ -50,6 +50,15 @@ export async function advanceJob(job, status, { teamMember, inspector }) {
   return currentJob;
 }
 
+/** Adds a worker and an inspector to `company`, and a job in `status` with the worker on its team. */
+export async function createStaffedJob(company, { status = "created", ...fields } = {}) {
+  const worker = await company.addMember("worker");
+  const inspector = await company.addMember("qc");
+  const createdJob = await createJob(company.admin, { memberIds: [worker.id], ...fields });
+  const job = await advanceJob(createdJob, status, { teamMember: worker, inspector });
+  return { admin: company.admin, worker, inspector, job };
+}
+
 function buildVersionedInput(job, body) {
   return { params: { id: job.id }, body: { version: job.version, ...body } };
 }

@@ -10,7 +10,7 @@ export function ShowMoreButton({ list }: { readonly list: ApiList<unknown> }): R
   return (
     <Button
       variant="secondary"
-      label={t("inventory.showMore")}
+      label={t("common.actions.showMore")}
       isBusy={list.isLoadingMore}
       onPress={list.loadMore}
     />

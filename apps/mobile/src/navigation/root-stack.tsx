@@ -3,6 +3,7 @@ import { DefaultTheme, Stack, type Theme, ThemeProvider } from "expo-router";
 import { StatusBar } from "expo-status-bar";
 import type { ReactElement } from "react";
 
+import { OwnJobsPrefetcher } from "../features/jobs/own-jobs-prefetcher";
 import { useLayoutDirection } from "../i18n/use-layout-direction";
 import { CrashScreen } from "./crash-screen";
 import { RouteGuard } from "./route-guard";
@@ -35,6 +36,7 @@ export function RootStack(): ReactElement {
         )}
         unstable_screenErrorBoundary={CrashScreen}
       />
+      <OwnJobsPrefetcher />
       <StatusBar style={isDark ? "light" : "dark"} />
     </ThemeProvider>
   );

@@ -27,13 +27,36 @@ const settingsSchema = z.object({
   PORT: createIntegerSetting(0, 65_535).default(3000),
   TRUSTED_PROXIES: z
     .string()
-    .transform((list) => list.split(",").map((entry) => entry.trim()))
+    .transform(splitList)
     .pipe(
       z.array(
         z.union(
           [z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()],
           "must be a comma-separated list of IP addresses or CIDR ranges",
         ),
+      ),
+    )
+    .optional(),
+  IOS_APP_ID: z
+    .string()
+    .regex(/^[A-Z0-9]{10}\.[\w.-]+$/, "must be <team id>.<bundle identifier>")
+    .optional(),
+  ANDROID_PACKAGE_NAME: z
+    .string()
+    .regex(/^\w+(\.\w+)+$/, "must be an Android package name")
+    .default("com.ridgeboard.app"),
+  ANDROID_CERT_FINGERPRINTS: z
+    .string()
+    .toUpperCase()
+    .transform(splitList)
+    .pipe(
+      z.array(
+        z
+          .string()
+          .regex(
+            /^[0-9A-F]{2}(:[0-9A-F]{2}){31}$/,
+            "must be a comma-separated list of SHA-256 fingerprints",
+          ),
       ),
     )
     .optional(),
@@ -59,6 +82,10 @@ export function readSettings(environment: Readonly<Record<string, string | undef
   const settingName = String(issue?.path[0]);
   const problem = settingName in definedValues ? issue?.message : "is required";
   throw new StartupError(`${settingName} ${problem}`);
+}
+
+function splitList(list: string): string[] {
+  return list.split(",").map((entry) => entry.trim());
 }
 
 function createIntegerSetting(min: number, max: number): z.ZodCoercedNumber {

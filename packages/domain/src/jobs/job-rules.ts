@@ -53,3 +53,11 @@ export function canAttachToJob(viewer: Viewer, job: JobAccessFields): boolean {
 export function canDeleteJob(role: RoleRights, job: JobAccessFields): boolean {
   return hasPermission(role, "jobs", "delete") && job.status !== "completed";
 }
+
+/** `today` is the date in the company's time zone. A job planned for today is not late. */
+export function isJobLate(
+  job: { readonly status: JobStatus; readonly plannedStart: string },
+  today: string,
+): boolean {
+  return job.status === "created" && job.plannedStart < today;
+}

@@ -23,6 +23,7 @@ export const common: ArabicCatalog<typeof english> = {
     retry: "إعادة المحاولة",
     save: "حفظ",
     search: "بحث",
+    showMore: "عرض المزيد",
     showPassword: "إظهار كلمة المرور",
   },
   navigation: {

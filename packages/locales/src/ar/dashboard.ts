@@ -1,4 +1,28 @@
-import type { dashboard as english } from "../en/dashboard";
 import type { ArabicCatalog } from "../catalog-types";
+import type { dashboard as english } from "../en/dashboard";
 
-export const dashboard: ArabicCatalog<typeof english> = {};
+export const dashboard: ArabicCatalog<typeof english> = {
+  totalJobs: "إجمالي المشاريع",
+  activeJobs: "المشاريع النشطة",
+  completedJobs: "المشاريع المكتملة",
+  overallCost: "التكلفة الإجمالية",
+  recentJobs: "أحدث المشاريع",
+  seeAll: "عرض الكل",
+  seeAllOf: "عرض الكل: {{group}}",
+  waiting: {
+    title: "بانتظارك",
+    rejectedJobs: "مرفوضة في فحص الجودة",
+    jobsToInspect: "جاهزة للفحص",
+    todayJobs: "مشاريع اليوم",
+    lateJobs: "تأخر بدؤها",
+  },
+  setup: {
+    title: "جهّز شركتك",
+    description: "أكمل هذه الخطوات ثم أنشئ أول مشروع.",
+    progress: "تقدّم التجهيز",
+    warehouse: { title: "أضف مستودعًا", description: "ساحة أو ورشة أو شاحنة تحفظ فيها المخزون." },
+    materials: { title: "أضف المواد", description: "أصناف مخزونك بأسعارها وكمياتها." },
+    team: { title: "ادعُ فريقك", description: "العمال، ومفتش جودة يعتمد المشاريع." },
+  },
+  errors: {},
+};

@@ -16,7 +16,6 @@ export const inventory: ArabicCatalog<typeof english> = {
   allWarehouses: "كل المستودعات",
   stockByWarehouse: "الرصيد في كل مستودع",
   search: "ابحث بالاسم أو رمز الصنف",
-  showMore: "عرض المزيد",
   removeNamed: "إزالة {{name, isolate}}",
   add: "إضافة صنف",
   edit: "تعديل الصنف",

@@ -20,6 +20,7 @@ export const common = {
     retry: "Retry",
     save: "Save",
     search: "Search",
+    showMore: "Show more",
     showPassword: "Show password",
   },
   navigation: {

@@ -13,7 +13,6 @@ export const inventory = {
   allWarehouses: "All warehouses",
   stockByWarehouse: "Stock by warehouse",
   search: "Search name or SKU",
-  showMore: "Show more",
   removeNamed: "Remove {{name, isolate}}",
   add: "Add item",
   edit: "Edit item",

@@ -1,5 +1,19 @@
 export const qc = {
+  title: "QC review",
+  notes: "Notes",
+  notesHint: "Required to reject. The team sees your notes.",
+  approve: "Approve",
+  reject: "Reject",
+  confirmTitle: "Approve {{title, isolate}}?",
+  confirmMessage:
+    "The job becomes Completed and any material still out counts as used. This can't be undone.",
+  approved: "Job approved",
+  rejected: "Job sent back to the team",
+  notInQcTitle: "Nothing to review",
+  notInQcMessage: "This job isn't waiting for QC.",
+  notInspectorMessage: "Only a QC inspector can approve or reject a job.",
+  openJob: "Open job",
   errors: {
-    rejection_notes_required: "Tell the crew what to fix, in at least {{min, integer}} characters.",
+    rejection_notes_required: "Tell the team what to fix, in at least {{min, integer}} characters.",
   },
 };

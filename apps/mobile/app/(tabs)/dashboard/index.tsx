@@ -1,9 +1,1 @@
-import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
-
-import { ScreenHeader } from "../../../src/navigation/screen-header";
-
-export default function DashboardRoute(): ReactElement {
-  const { t } = useTranslation();
-  return <ScreenHeader title={t("common.navigation.dashboard")} />;
-}
+export { DashboardScreen as default } from "../../../src/features/dashboard/dashboard-screen";

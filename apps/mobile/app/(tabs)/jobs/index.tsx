@@ -1,9 +1,1 @@
-import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
-
-import { ScreenHeader } from "../../../src/navigation/screen-header";
-
-export default function JobsRoute(): ReactElement {
-  const { t } = useTranslation();
-  return <ScreenHeader title={t("common.navigation.jobs")} />;
-}
+export { JobListScreen as default } from "../../../src/features/jobs/job-list-screen";

@@ -1,3 +1,9 @@
-import type { ServerModule } from "../../platform/server-module";
+import { dashboardRoutes } from "@ridgeboard/domain/dashboard/dashboard-routes";
 
-export const dashboardModule: ServerModule = { endpoints: [] };
+import { implementRoute } from "../../platform/http/endpoint";
+import type { ServerModule } from "../../platform/server-module";
+import { getDashboard } from "./get-dashboard";
+
+export const dashboardModule: ServerModule = {
+  endpoints: [implementRoute(dashboardRoutes.getDashboard, getDashboard)],
+};

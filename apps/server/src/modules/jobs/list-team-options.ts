@@ -21,13 +21,18 @@ export function listTeamOptions({
       "roles.kind as roleKind",
       "roles.name as roleName",
       "memberships.active",
+      // search_text ends in the email address, which a caller without users.view must not probe.
+      sql<string>`left(users.search_text, -length(users.email))`.as("nameSearchText"),
     ])
     .where("memberships.companyId", "=", actor.companyId)
     .where("roles.companyId", "=", actor.companyId)
     .where("memberships.active", "=", sql.lit(true))
-    .where(sql<boolean>`(roles.permissions -> 'jobs' -> 'view')::boolean`)
-    .where(matchesSearchWords("users.searchText", query.q))
-    .orderBy("users.searchText")
-    .orderBy("users.id");
-  return fetchPage(members, query);
+    .where(sql<boolean>`(roles.permissions -> 'jobs' -> 'view')::boolean`);
+  const matchingMembers = database
+    .selectFrom(members.as("members"))
+    .selectAll()
+    .where(matchesSearchWords("nameSearchText", query.q))
+    .orderBy("nameSearchText")
+    .orderBy("id");
+  return fetchPage(matchingMembers, query);
 }

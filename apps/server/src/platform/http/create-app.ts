@@ -4,6 +4,7 @@ import fastifyMultipart from "@fastify/multipart";
 import Fastify, { type FastifyBaseLogger, type FastifyInstance, LogController } from "fastify";
 
 import type { Services } from "../services";
+import { registerAppAssociation } from "./app-association";
 import type { Endpoint } from "./endpoint";
 import { handleError } from "./handle-error";
 import { registerOpenApi } from "./openapi";
@@ -33,6 +34,7 @@ export async function createApp(
   await app.register(fastifyMultipart, { limits: { files: 1, fields: 10 } });
   await registerOpenApi(app, settings.PUBLIC_URL);
   for (const endpoint of endpoints) registerEndpoint(app, services, endpoint);
+  registerAppAssociation(app, settings);
   await registerWebApp(app);
   await app.ready();
   return app;

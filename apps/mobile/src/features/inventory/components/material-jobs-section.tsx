@@ -7,9 +7,9 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { ErrorBanner } from "../../../components/error-banner";
+import { ShowMoreButton } from "../../../components/show-more-button";
 import { useFormat } from "../../../i18n/use-format";
 import type { MaterialJobList } from "../use-material-detail-controller";
-import { ShowMoreButton } from "./show-more-button";
 
 interface MaterialJobsSectionProps {
   readonly jobs: MaterialJobList;

@@ -13,8 +13,8 @@ import { View } from "react-native";
 import { useApiList } from "../../../api/use-api-list";
 import { useDebouncedSearch } from "../../../api/use-debounced-search";
 import { QueryState } from "../../../components/query-state";
+import { ShowMoreButton } from "../../../components/show-more-button";
 import { MaterialRow } from "./material-row";
-import { ShowMoreButton } from "./show-more-button";
 
 interface MaterialPickerProps {
   readonly title?: string;

@@ -1,0 +1,46 @@
+import type { JobActivity } from "@ridgeboard/domain/jobs/job-activity";
+import type { Tone } from "@ridgeboard/ui/theme";
+import type { TFunction } from "i18next";
+
+import type { Formatters } from "../../i18n/use-format";
+
+interface ActivityDescription {
+  readonly message: string;
+  readonly detail?: string;
+  readonly tone?: Tone;
+}
+
+export function describeActivity(
+  t: TFunction,
+  format: Formatters,
+  { kind, payload, actorName: actor }: JobActivity,
+): ActivityDescription {
+  switch (kind) {
+    case "material_pulled":
+    case "material_returned":
+      return {
+        tone: "neutral",
+        message: t(`jobs.activity.${kind}`, {
+          actor,
+          quantity: format.formatQuantity(payload.quantity, payload.unit),
+          material: payload.materialName,
+          warehouse: payload.warehouseName,
+          price: format.formatMoney(payload.unitPrice),
+        }),
+      };
+    case "qc_approved":
+    case "qc_rejected":
+      return {
+        tone: kind === "qc_approved" ? "success" : "danger",
+        message: t(`jobs.activity.${kind}`, { actor }),
+        detail: payload.notes,
+      };
+    case "job_updated":
+      return {
+        message: t("jobs.activity.job_updated", { actor }),
+        detail: payload.fields.map((field) => t(`jobs.fields.${field}`)).join(" · "),
+      };
+    default:
+      return { message: t(`jobs.activity.${kind}`, { actor }) };
+  }
+}

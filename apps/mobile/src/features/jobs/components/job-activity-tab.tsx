@@ -1,0 +1,48 @@
+import { type Job, jobRoutes } from "@ridgeboard/domain/jobs/job-routes";
+import { Text } from "@ridgeboard/ui/components/text";
+import { TimelineItem } from "@ridgeboard/ui/components/timeline-item";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { useApiList } from "../../../api/use-api-list";
+import { QueryState } from "../../../components/query-state";
+import { ShowMoreButton } from "../../../components/show-more-button";
+import { useFormat } from "../../../i18n/use-format";
+import { describeActivity } from "../activity-presentation";
+
+export function JobActivityTab({ job }: { readonly job: Job }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const list = useApiList(jobRoutes.listJobActivity, { params: { id: job.id }, query: {} });
+
+  return (
+    <QueryState query={list}>
+      {(entries) => (
+        <>
+          <View>
+            {entries.map((entry, index) => {
+              const { detail, ...description } = describeActivity(t, format, entry);
+              return (
+                <TimelineItem
+                  key={entry.id}
+                  {...description}
+                  actorName={entry.actorName}
+                  time={format.formatDateTime(entry.at)}
+                  isLast={index === entries.length - 1}
+                >
+                  {detail ? (
+                    <View className="rounded-lg bg-surface px-3 py-2">
+                      <Text selectable>{detail}</Text>
+                    </View>
+                  ) : null}
+                </TimelineItem>
+              );
+            })}
+          </View>
+          <ShowMoreButton list={list} />
+        </>
+      )}
+    </QueryState>
+  );
+}

@@ -1,0 +1,25 @@
+import type { JobSummary } from "@ridgeboard/domain/jobs/job-routes";
+import { Text } from "@ridgeboard/ui/components/text";
+import type { ReactElement, ReactNode } from "react";
+import { View } from "react-native";
+
+import { JobBadges } from "./job-badges";
+
+interface JobHeadingProps {
+  readonly job: JobSummary;
+  readonly action?: ReactNode;
+}
+
+export function JobHeading({ job, action }: JobHeadingProps): ReactElement {
+  return (
+    <View className="flex-row items-center gap-4">
+      <View testID="job-heading" className="flex-1 flex-row flex-wrap items-center gap-x-3 gap-y-1">
+        <Text variant="heading" selectable>
+          {job.title}
+        </Text>
+        <JobBadges job={job} />
+      </View>
+      {action}
+    </View>
+  );
+}

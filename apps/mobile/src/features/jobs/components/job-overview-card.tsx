@@ -1,0 +1,54 @@
+import type { Job } from "@ridgeboard/domain/jobs/job-routes";
+import { JOB_STATUSES } from "@ridgeboard/domain/jobs/job-rules";
+import { Card } from "@ridgeboard/ui/components/card";
+import { Divider } from "@ridgeboard/ui/components/divider";
+import { StepTrack } from "@ridgeboard/ui/components/step-track";
+import { Text } from "@ridgeboard/ui/components/text";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { useFormat } from "../../../i18n/use-format";
+import { JOB_STATUS_TONES } from "../job-presentation";
+import { JobFacts } from "./job-facts";
+
+interface JobOverviewCardProps {
+  readonly job: Job;
+  /** The viewer has no next step, so the card says whose turn it is. */
+  readonly isWaitingForOthers: boolean;
+}
+
+export function JobOverviewCard({ job, isWaitingForOthers }: JobOverviewCardProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatMoney } = useFormat();
+
+  return (
+    <Card className="gap-3">
+      <StepTrack
+        label={t("jobs.detail.progress")}
+        steps={JOB_STATUSES.map((status) => t(`jobs.statuses.${status}`))}
+        currentIndex={JOB_STATUSES.indexOf(job.status)}
+        isComplete={job.status === "completed"}
+        tone={JOB_STATUS_TONES[job.status]}
+      />
+      {isWaitingForOthers && job.status !== "completed" && (
+        <Text variant="caption" tone="muted" align="center">
+          {t(`jobs.detail.waitingFor.${job.status}`)}
+        </Text>
+      )}
+      <Divider />
+      <View
+        role="group"
+        aria-label={t("jobs.fields.cost")}
+        className="flex-row flex-wrap items-center justify-between gap-x-4"
+      >
+        <Text tone="muted">{t("jobs.fields.cost")}</Text>
+        <Text role="none" variant="heading" isTabular selectable>
+          {formatMoney(job.cost)}
+        </Text>
+      </View>
+      <Divider />
+      <JobFacts job={job} />
+    </Card>
+  );
+}

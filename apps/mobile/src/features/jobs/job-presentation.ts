@@ -1,0 +1,32 @@
+import type { Locale } from "@ridgeboard/domain/accounts/preferences";
+import type { JobSummary, TeamMember } from "@ridgeboard/domain/jobs/job-routes";
+import type { JobStatus } from "@ridgeboard/domain/jobs/job-rules";
+import { formatEditableNumber } from "@ridgeboard/locales/format-number";
+import { isolateText } from "@ridgeboard/locales/text-direction";
+import type { Tone } from "@ridgeboard/ui/theme";
+import type { TFunction } from "i18next";
+
+import { getRoleName } from "../../i18n/role-name";
+
+export const JOB_STATUS_TONES: Readonly<Record<JobStatus, Tone>> = {
+  created: "neutral",
+  in_progress: "accent",
+  qc: "warning",
+  completed: "success",
+};
+
+/** A job number is an identifier, so it takes the locale's digits but no group marks. */
+export function formatJobNumber(job: JobSummary, locale: Locale): string {
+  return formatEditableNumber(String(job.number), locale);
+}
+
+/** The second line of a job's card: its number and address. */
+export function describeJobSite(t: TFunction, job: JobSummary, locale: Locale): string {
+  const number = t("jobs.number", { number: formatJobNumber(job, locale) });
+  return `${number} · ${isolateText(job.address, locale)}`;
+}
+
+export function describeMemberRole(t: TFunction, member: TeamMember): string {
+  const roleName = getRoleName(t, { kind: member.roleKind, name: member.roleName });
+  return member.active ? roleName : `${roleName} · ${t("jobs.team.deactivated")}`;
+}

@@ -1,0 +1,22 @@
+import { jobRoutes } from "@ridgeboard/domain/jobs/job-routes";
+import { movementRoutes } from "@ridgeboard/domain/movements/movement-routes";
+import type { QueryClient } from "@tanstack/react-query";
+
+import type { ApiClient } from "../../api/api-client";
+import { buildListOptions } from "../../api/use-api-list";
+import { buildQueryOptions } from "../../api/use-api-query";
+
+/** Fills the cache entries that the tabs of a job read. Never rejects. */
+export async function prefetchJobTabs(
+  queryClient: QueryClient,
+  api: ApiClient,
+  jobId: string,
+): Promise<void> {
+  const params = { id: jobId };
+  await Promise.all([
+    queryClient.prefetchQuery(buildQueryOptions(api, movementRoutes.getJobMaterials, { params })),
+    queryClient.prefetchInfiniteQuery(
+      buildListOptions(api, jobRoutes.listJobActivity, { params, query: {} }),
+    ),
+  ]);
+}
