@@ -52,11 +52,12 @@ const config: ExpoConfig = {
       "expo-splash-screen",
       {
         image: "./assets/splash.png",
-        imageWidth: 200,
+        imageWidth: 144,
         backgroundColor: "#FFFFFF",
         dark: { image: "./assets/splash-dark.png", backgroundColor: "#131313" },
       },
     ],
+    ["expo-notifications", { icon: "./assets/notification-icon.png", color: "#3C6EC8" }],
     // `supportsRTL` stays unset: on iOS it resets forceRTL to the device's language at each start.
     ["expo-localization", { supportedLocales: ["en", "ar"] }],
   ],
