@@ -1,4 +1,5 @@
 import { inventoryHandlers } from "./inventory-handlers";
+import { jobHandlers } from "./job-handlers";
 import { sessionHandlers } from "./session-handlers";
 import { signInHandlers } from "./sign-in-handlers";
 import { warehouseHandlers } from "./warehouse-handlers";
@@ -8,5 +9,6 @@ export const FAKE_HANDLERS = [
   ...sessionHandlers,
   ...signInHandlers,
   ...warehouseHandlers,
+  ...jobHandlers,
   ...inventoryHandlers,
 ];

@@ -60,10 +60,6 @@ export function lockVisibleJob(
   return readVisibleJob(transaction, actor, jobId, sql`for no key update`);
 }
 
-export function assertJobVersion(job: VisibleJob, expectedVersion: number): void {
-  if (job.version !== expectedVersion) throw new ApiError("version_conflict");
-}
-
 function selectAssignedJobIds({ companyId, userId }: MemberKey): RawBuilder<unknown> {
   return sql`select job_id from job_members where company_id = ${companyId} and user_id = ${userId}`;
 }

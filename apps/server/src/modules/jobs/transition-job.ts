@@ -1,14 +1,15 @@
-import { ApiError } from "@ridgeboard/domain/errors/api-error";
 import type { Job, jobRoutes } from "@ridgeboard/domain/jobs/job-routes";
-import { JOB_TRANSITIONS, type TransitionTarget } from "@ridgeboard/domain/jobs/job-transitions";
+import {
+  assertTransitionAllowed,
+  JOB_TRANSITIONS,
+  type TransitionRequest,
+} from "@ridgeboard/domain/jobs/job-transitions";
 
 import type { CommandContext, CompanyTransactionContext } from "../../platform/http/command";
 import { createNotifications } from "../notifications/create-notifications";
 import { readJob } from "./get-job";
-import { assertJobVersion, lockVisibleJob, type VisibleJob } from "./job-access";
+import { lockVisibleJob, type VisibleJob } from "./job-access";
 import { saveJobChange } from "./save-job-change";
-
-const EVENT_BY_TARGET = { in_progress: "job_started", qc: "job_sent_to_qc" } as const;
 
 export async function transitionJob(
   context: CommandContext<typeof jobRoutes.transitionJob>,
@@ -22,14 +23,11 @@ export async function transitionJob(
 export async function applyTransition(
   context: CompanyTransactionContext,
   job: VisibleJob,
-  { to, version }: { readonly to: TransitionTarget; readonly version: number },
+  { to, version }: TransitionRequest,
 ): Promise<void> {
-  const transition = JOB_TRANSITIONS[to];
-  if (!transition.isAllowed(context.actor, job)) throw new ApiError("forbidden");
-  assertJobVersion(job, version);
-  if (job.status !== transition.from) throw new ApiError("invalid_state");
+  assertTransitionAllowed(context.actor, job, { to, version });
 
-  const event = EVENT_BY_TARGET[to];
+  const { event } = JOB_TRANSITIONS[to];
   await saveJobChange(context, job.id, {
     columns: { status: to },
     event: { kind: event, payload: {} },

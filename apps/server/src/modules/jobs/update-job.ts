@@ -1,12 +1,13 @@
 import { findChangedJobFields, subtractIds } from "@ridgeboard/domain/jobs/job-changes";
 import type { Job, jobRoutes } from "@ridgeboard/domain/jobs/job-routes";
+import { assertJobVersion } from "@ridgeboard/domain/jobs/job-transitions";
 
 import type { CommandContext, CompanyTransactionContext } from "../../platform/http/command";
 import { createNotifications } from "../notifications/create-notifications";
 import { buildJobSearchText } from "./build-job-search-text";
 import { checkAssignments } from "./check-assignments";
 import { readJob } from "./get-job";
-import { assertJobVersion, lockVisibleJob } from "./job-access";
+import { lockVisibleJob } from "./job-access";
 import { saveJobChange } from "./save-job-change";
 
 export async function updateJob(context: CommandContext<typeof jobRoutes.updateJob>): Promise<Job> {

@@ -1,9 +1,10 @@
 import { ApiError } from "@ridgeboard/domain/errors/api-error";
+import { assertJobVersion } from "@ridgeboard/domain/jobs/job-transitions";
 import type { QcReview, qcRoutes } from "@ridgeboard/domain/qc/qc-routes";
 import { STATUS_AFTER_REVIEW } from "@ridgeboard/domain/qc/qc-rules";
 
 import type { CommandContext } from "../../platform/http/command";
-import { assertJobVersion, lockVisibleJob } from "../jobs/job-access";
+import { lockVisibleJob } from "../jobs/job-access";
 import { saveJobChange } from "../jobs/save-job-change";
 import { createNotifications } from "../notifications/create-notifications";
 
