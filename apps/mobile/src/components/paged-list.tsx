@@ -15,6 +15,8 @@ interface PagedListProps<Item> extends Omit<DataListProps<Item>, ManagedProp> {
   readonly empty: ReactNode;
   /** With a search or filter applied, an empty list reads "No results" instead of `empty`. */
   readonly isFiltered?: boolean;
+  /** Replaces both the not-found and the not-permitted state. */
+  readonly unavailable?: ReactNode;
 }
 
 /** A whole page for a useApiList: all of its states, pull to refresh and more rows on scroll. */
@@ -22,6 +24,7 @@ export function PagedList<Item extends { readonly id: string }>({
   list,
   empty,
   isFiltered = false,
+  unavailable,
   header,
   ...props
 }: PagedListProps<Item>): ReactElement {
@@ -29,7 +32,7 @@ export function PagedList<Item extends { readonly id: string }>({
   const hasStaleRows = list.data !== undefined && list.error !== null && !list.isLoadMoreError;
 
   function renderEmptyState(): ReactNode {
-    if (list.data === undefined) return <QueryPlaceholder query={list} />;
+    if (list.data === undefined) return <QueryPlaceholder query={list} unavailable={unavailable} />;
     if (!isFiltered) return empty;
     return (
       <EmptyState

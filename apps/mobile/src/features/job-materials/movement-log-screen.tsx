@@ -10,6 +10,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useApiList } from "../../api/use-api-list";
+import { JobUnavailable } from "../../components/job-unavailable";
 import { PagedList } from "../../components/paged-list";
 import { useFormat } from "../../i18n/use-format";
 import { ScreenHeader } from "../../navigation/screen-header";
@@ -95,6 +96,7 @@ export function MovementLogScreen({ jobId }: { readonly jobId: string }): ReactE
       <ScreenHeader title={t("movements.log.title")} />
       <PagedList
         list={list}
+        unavailable={<JobUnavailable jobId={jobId} />}
         columns={columns}
         renderCard={renderCard}
         empty={

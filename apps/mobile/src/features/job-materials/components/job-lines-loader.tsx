@@ -8,6 +8,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useApiQuery } from "../../../api/use-api-query";
+import { JobUnavailable } from "../../../components/job-unavailable";
 import { QueryPlaceholder } from "../../../components/query-state";
 import { useViewer } from "../../../state/use-session";
 
@@ -34,7 +35,10 @@ export function JobLinesLoader({ jobId, isAllowed, children }: JobLinesLoaderPro
   if (!job || !materialsQuery.data) {
     return (
       <Screen>
-        <QueryPlaceholder query={job ? materialsQuery : jobQuery} />
+        <QueryPlaceholder
+          query={job ? materialsQuery : jobQuery}
+          unavailable={<JobUnavailable jobId={jobId} />}
+        />
       </Screen>
     );
   }

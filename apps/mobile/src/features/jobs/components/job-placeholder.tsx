@@ -4,7 +4,7 @@ import type { ReactElement } from "react";
 import type { QueryStatus } from "../../../api/use-api-query";
 import { QueryPlaceholder } from "../../../components/query-state";
 import { ScreenHeader } from "../../../navigation/screen-header";
-import { JobUnavailable } from "./job-unavailable";
+import { JobUnavailable } from "../../../components/job-unavailable";
 
 interface JobPlaceholderProps {
   readonly title: string;

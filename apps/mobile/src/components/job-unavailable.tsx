@@ -5,9 +5,9 @@ import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { useApiQuery } from "../../../api/use-api-query";
-import { getErrorText } from "../../../i18n/error-text";
-import { useSession } from "../../../state/use-session";
+import { useApiQuery } from "../api/use-api-query";
+import { getErrorText } from "../i18n/error-text";
+import { useSession } from "../state/use-session";
 
 export function JobUnavailable({ jobId }: { readonly jobId: string }): ReactElement {
   const { t } = useTranslation();
