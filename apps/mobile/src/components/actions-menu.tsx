@@ -1,3 +1,4 @@
+import { Button } from "@ridgeboard/ui/components/button";
 import type { IconName } from "@ridgeboard/ui/components/icon";
 import { IconButton } from "@ridgeboard/ui/components/icon-button";
 import { SettingsGroup } from "@ridgeboard/ui/components/settings-group";
@@ -8,6 +9,7 @@ import { useTranslation } from "react-i18next";
 
 export interface MenuAction {
   readonly label: string;
+  readonly description?: string;
   readonly icon: IconName;
   readonly isVisible: boolean;
   readonly isDestructive?: boolean;
@@ -16,12 +18,14 @@ export interface MenuAction {
   readonly onPress: () => void;
 }
 
-/** A header button that lists a screen's less frequent actions in a sheet. */
-export function ActionsMenu({
-  actions,
-}: {
+interface ActionsMenuProps {
   readonly actions: readonly MenuAction[];
-}): ReactElement | null {
+  /** Shown instead of the overflow icon, for a menu that holds everyday actions. */
+  readonly title?: string;
+}
+
+/** A header button that lists a screen's less frequent actions in a sheet. */
+export function ActionsMenu({ actions, title }: ActionsMenuProps): ReactElement | null {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
   const visibleActions = actions.filter((action) => action.isVisible);
@@ -29,30 +33,37 @@ export function ActionsMenu({
 
   return (
     <>
-      <IconButton
-        icon="more-vertical"
-        label={t("common.actions.moreActions")}
-        onPress={() => setIsOpen(true)}
-      />
+      {title ? (
+        <Button variant="ghost" size="compact" label={title} onPress={() => setIsOpen(true)} />
+      ) : (
+        <IconButton
+          icon="more-vertical"
+          label={t("common.actions.moreActions")}
+          onPress={() => setIsOpen(true)}
+        />
+      )}
       <Sheet
         isOpen={isOpen}
-        title={t("common.actions.moreActions")}
+        title={title ?? t("common.actions.moreActions")}
         onClose={() => setIsOpen(false)}
       >
         <SettingsGroup>
-          {visibleActions.map(({ label, icon, isDestructive, isUnavailable, onPress }) => (
-            <SettingsRow
-              key={label}
-              title={label}
-              icon={icon}
-              tone={isDestructive ? "danger" : "neutral"}
-              isUnavailable={isUnavailable}
-              onPress={() => {
-                setIsOpen(false);
-                onPress();
-              }}
-            />
-          ))}
+          {visibleActions.map(
+            ({ label, description, icon, isDestructive, isUnavailable, onPress }) => (
+              <SettingsRow
+                key={label}
+                title={label}
+                description={description}
+                icon={icon}
+                tone={isDestructive ? "danger" : "neutral"}
+                isUnavailable={isUnavailable}
+                onPress={() => {
+                  setIsOpen(false);
+                  onPress();
+                }}
+              />
+            ),
+          )}
         </SettingsGroup>
       </Sheet>
     </>

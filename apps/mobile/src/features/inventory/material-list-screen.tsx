@@ -3,10 +3,10 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useWriteGuard } from "../../api/use-write-guard";
+import { ActionsMenu } from "../../components/actions-menu";
 import { PagedList } from "../../components/paged-list";
 import { WriteIconButton } from "../../components/write-button";
 import { ScreenHeader } from "../../navigation/screen-header";
-import { InventoryActionsMenu } from "./components/inventory-actions-menu";
 import { MaterialFilters } from "./components/material-filters";
 import { MaterialRow } from "./components/material-row";
 import { useInventoryActions } from "./use-inventory-actions";
@@ -27,9 +27,9 @@ export function MaterialListScreen(): ReactElement {
       <ScreenHeader
         title={t("common.navigation.inventory")}
         actions={
-          (canAdd || actions.length > 0) && (
+          (canAdd || actions.some((action) => action.isVisible)) && (
             <>
-              <InventoryActionsMenu actions={actions} />
+              <ActionsMenu title={t("inventory.list.actions")} actions={actions} />
               {canAdd && (
                 <WriteIconButton
                   icon="plus"

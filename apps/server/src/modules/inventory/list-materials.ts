@@ -3,6 +3,7 @@ import type { Material, materialRoutes } from "@ridgeboard/domain/inventory/mate
 import { type Expression, sql, type SqlBool } from "kysely";
 
 import { matchesSearchWords } from "../../platform/database/conditions";
+import { CUSTOM_PLAN } from "../../platform/database/prepared-statements";
 import type { RequestContext } from "../../platform/http/endpoint";
 import { MATERIAL_COLUMNS } from "./get-material";
 
@@ -14,10 +15,10 @@ export async function listMaterials({
   actor,
   query,
 }: ListContext): Promise<Page<Material>> {
-  // The page is cut in a subquery, so that the rows that OFFSET skips never read their stock.
+  // The page is cut in a subquery, so that rejected and skipped rows are read from an index only.
   const page = database
     .selectFrom("materials")
-    .select(["id", "companyId", "name", "sku", "unit", "unitPrice"])
+    .select("id")
     .select(sql`${getSortExpression(query)}`.as("sortValue"))
     .where("companyId", "=", actor.companyId)
     .where("archived", "=", sql.lit(false))
@@ -28,10 +29,11 @@ export async function listMaterials({
     .limit(query.limit + 1)
     .offset(getPageOffset(query));
   const rows = await database
-    .selectFrom(page.as("materials"))
+    .selectFrom(page.as("page"))
+    .innerJoin("materials", "materials.id", "page.id")
     .select(MATERIAL_COLUMNS)
-    .orderBy("sortValue", query.order)
-    .orderBy("id", query.order)
+    .orderBy("page.sortValue", query.order)
+    .orderBy("page.id", query.order)
     .execute();
   return buildPage(rows, query);
 }
@@ -58,7 +60,7 @@ function matchesStockFilters(
 ): Expression<SqlBool> {
   if (!warehouseId && !lowStock) return sql.lit(true);
   const isLow = lowStock ? sql`company_id = ${companyId} and is_low` : sql.lit(true);
-  return sql`id in (
+  return sql`${CUSTOM_PLAN} id in (
     select material_id from stock_levels where ${isInWarehouse(warehouseId)} and ${isLow}
   )`;
 }

@@ -1,12 +1,15 @@
 import { splitSearchWords } from "@ridgeboard/domain/text/search";
 import { type Expression, sql, type SqlBool } from "kysely";
 
+import { CUSTOM_PLAN } from "./prepared-statements";
+
 /** Matches when `column`, filled by `buildSearchText`, contains every word of `query` literally. */
 export function matchesSearchWords(column: string, query: string): Expression<SqlBool> {
   const patterns = splitSearchWords(query).map((word) => `%${word.replace(/[\\%_]/g, "\\$&")}%`);
   if (patterns.length === 0) return sql.lit(true);
   const conditions = patterns.map((pattern) => sql`${sql.ref(column)} like ${pattern}`);
-  return sql`(${sql.join(conditions, sql` and `)})`;
+  // A generic plan reads the whole trigram index for a word of one or two letters.
+  return sql`${CUSTOM_PLAN} (${sql.join(conditions, sql` and `)})`;
 }
 
 /** Use this instead of `in`: it accepts an empty list and keeps the statement's text constant. */

@@ -1,14 +1,22 @@
-import type { PostgresCursor, PostgresPool, PostgresPoolClient } from "kysely";
+import { type PostgresCursor, type PostgresPool, type PostgresPoolClient, sql } from "kysely";
 import type pg from "pg";
 
 /** Bounds the plan cache of each connection. Statements past the limit run unprepared. */
 const MAX_PREPARED_STATEMENTS = 1000;
+const CUSTOM_PLAN_COMMENT = "/* custom plan */";
+
+/**
+ * A statement that contains this runs unprepared, and is planned for its actual values. Use it where
+ * the best plan depends on them: after five runs a prepared statement may keep one plan for all.
+ */
+export const CUSTOM_PLAN = sql.raw(CUSTOM_PLAN_COMMENT);
 
 /** Names each parameterized statement, so that PostgreSQL parses it once per connection. */
 export function enablePreparedStatements(pool: pg.Pool): PostgresPool {
   const statementNames = new Map<string, string>();
 
   function getStatementName(text: string): string | undefined {
+    if (text.includes(CUSTOM_PLAN_COMMENT)) return undefined;
     if (!statementNames.has(text) && statementNames.size < MAX_PREPARED_STATEMENTS) {
       statementNames.set(text, `statement_${statementNames.size}`);
     }
