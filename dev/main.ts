@@ -55,7 +55,11 @@ async function runServices(): Promise<number> {
 
   if (needsSeed) {
     console.log("Creating the sample company...");
-    await seedSampleCompany({ serverUrl: server.url, waitForMessage: inbox.waitForMessage });
+    await seedSampleCompany({
+      serverUrl: server.url,
+      databaseUrl,
+      waitForMessage: inbox.waitForMessage,
+    });
     await setDatabaseComment(DATABASE_NAME, SEEDED_COMMENT);
   }
   inbox.onMessage(printMail);

@@ -3,6 +3,8 @@ import { type RequestCredentials, sendRequest } from "@ridgeboard/domain/api/sen
 
 export interface SampleServer {
   readonly serverUrl: string;
+  /** Only for moving dates into the past, which the API does not allow. */
+  readonly databaseUrl: string;
   readonly waitForMessage: (address: string) => Promise<{ readonly text: string }>;
 }
 

@@ -1,4 +1,5 @@
 import type { SampleServer, SampleTeam } from "./sample-context";
+import { seedEquipment } from "./seed-equipment";
 import { seedInventory } from "./seed-inventory";
 import { seedJobs } from "./seed-jobs";
 import { seedPeople } from "./seed-people";
@@ -8,5 +9,6 @@ export async function seedSampleCompany(server: SampleServer): Promise<SampleTea
   const team = await seedPeople(server);
   const inventory = await seedInventory(team);
   await seedJobs(team, inventory);
+  await seedEquipment(team, inventory, server.databaseUrl);
   return team;
 }

@@ -6,6 +6,7 @@ import {
   getEquipment,
   listUsages,
   requestCheckout,
+  revokeEquipmentAccess,
   setExpectedReturn,
 } from "../support/equipment-fixtures";
 import { expect, test } from "./support/fixtures";
@@ -68,6 +69,33 @@ test("Acceptance check 9: Damaged return", async ({ page, signIn }) => {
   await expect(page.getByRole("img", { name: "Return signature" })).toBeVisible();
   const [usage] = await listUsages(manager, welder);
   await expectStoredStroke(manager, usage.returnSignatureId);
+});
+
+test("a manager approves a request in two taps from the dashboard", async ({ page, signIn }) => {
+  await requestCheckout(worker, welder);
+  await signIn(manager, "/dashboard");
+
+  await page.getByRole("button", { name: welder.name }).click();
+  await clickButton(page, "Approve");
+
+  await expect(page.getByText(`Assigned to ${worker.displayName}`)).toBeVisible();
+});
+
+test("a holder whose role has no equipment access returns the tool", async ({
+  page,
+  signIn,
+  company,
+}) => {
+  await assignEquipment(manager, worker, welder);
+  await revokeEquipmentAccess(company, worker);
+  await signIn(worker, "/dashboard");
+
+  await page.getByRole("button", { name: welder.name }).click();
+  await clickButton(page, "Return");
+  await drawSignature(page);
+  await clickButton(page, "Confirm return");
+
+  await expect(page.getByText("You have no tools out")).toBeVisible();
 });
 
 test("a requester sees that someone else is waiting, and withdraws", async ({

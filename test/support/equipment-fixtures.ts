@@ -4,6 +4,7 @@ import { addDays, getToday } from "@ridgeboard/domain/dates/calendar-date";
 import { equipmentRoutes } from "@ridgeboard/domain/equipment/equipment-routes";
 import sharp from "sharp";
 
+import { updateMember } from "./people-fixtures";
 import { createWarehouse } from "./warehouse-fixtures";
 
 const STROKE = `<path d="M60 220Q160 20 240 160T520 100" fill="none" stroke="black" stroke-width="5"/>`;
@@ -63,4 +64,9 @@ export async function setExpectedReturn(server, usage, expectedReturn) {
     .set({ expectedReturn })
     .where("id", "=", usage.id)
     .execute();
+}
+
+/** The QC role has no equipment permission. */
+export async function revokeEquipmentAccess(company, member) {
+  await updateMember(company.admin, member.id, { roleId: await company.getRoleId("qc") });
 }

@@ -1,3 +1,4 @@
+import { equipmentHandlers } from "./equipment-handlers";
 import { inventoryHandlers } from "./inventory-handlers";
 import { jobHandlers } from "./job-handlers";
 import { sessionHandlers } from "./session-handlers";
@@ -11,4 +12,5 @@ export const FAKE_HANDLERS = [
   ...warehouseHandlers,
   ...jobHandlers,
   ...inventoryHandlers,
+  ...equipmentHandlers,
 ];

@@ -8,7 +8,15 @@ import { jobSummarySchema } from "../jobs/job-routes";
 export const RECENT_JOB_COUNT = 10;
 
 /** In display order. Each kind has a query on the server and a presentation in the app. */
-export const WAITING_KINDS = ["rejectedJobs", "jobsToInspect", "todayJobs", "lateJobs"] as const;
+export const WAITING_KINDS = [
+  "rejectedJobs",
+  "jobsToInspect",
+  "equipmentRequests",
+  "overdueEquipment",
+  "todayJobs",
+  "lateJobs",
+  "heldEquipment",
+] as const;
 
 const waitingItemSchema = z.object({
   /** The id of the record that the item opens. */
@@ -53,7 +61,7 @@ export const dashboardRoutes = {
     path: "/dashboard",
     summary: "Get the totals of the visible jobs, the recent jobs and what waits for the caller",
     access: MEMBER_ACCESS,
-    topics: ["jobs", "warehouses", "inventory", "people"],
+    topics: ["jobs", "warehouses", "inventory", "equipment", "people"],
     response: dashboardSchema,
   }),
 };

@@ -14,6 +14,9 @@ export const dashboard: ArabicCatalog<typeof english> = {
     rejectedJobs: "مرفوضة في فحص الجودة",
     jobsToInspect: "جاهزة للفحص",
     todayJobs: "مشاريع اليوم",
+    equipmentRequests: "طلبات استلام للاعتماد",
+    overdueEquipment: "معدات متأخرة",
+    heldEquipment: "عهدتك ومواعيد إرجاعها",
     lateJobs: "تأخر بدؤها",
   },
   setup: {

@@ -11,6 +11,9 @@ export const dashboard = {
     rejectedJobs: "Rejected in QC",
     jobsToInspect: "Ready to inspect",
     todayJobs: "Planned for today",
+    equipmentRequests: "Tool requests to approve",
+    overdueEquipment: "Overdue tools",
+    heldEquipment: "Your tools, due back",
     lateJobs: "Late to start",
   },
   setup: {

@@ -37,4 +37,22 @@ export const WAITING_PRESENTATIONS: Readonly<Record<WaitingKind, WaitingPresenta
     getItemPath: (id) => `/jobs/${id}`,
     listPath: "/jobs?status=created&sort=plannedStart&order=asc",
   },
+  equipmentRequests: {
+    icon: "inbox",
+    tone: "warning",
+    getItemPath: () => "/equipment/requests",
+    listPath: "/equipment/requests",
+  },
+  overdueEquipment: {
+    icon: "clock",
+    tone: "danger",
+    getItemPath: (id) => `/equipment/${id}`,
+    listPath: "/equipment?overdue=true",
+  },
+  heldEquipment: {
+    icon: "tool",
+    tone: "accent",
+    getItemPath: (id) => `/equipment/${id}`,
+    listPath: "/equipment?mine=true",
+  },
 };

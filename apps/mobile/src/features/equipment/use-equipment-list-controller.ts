@@ -1,3 +1,4 @@
+import { booleanQueryField } from "@ridgeboard/domain/api/request-fields";
 import {
   equipmentRoutes,
   type EquipmentSortKey,
@@ -13,6 +14,8 @@ import type { Sort } from "@ridgeboard/ui/components/data-list";
 import { type ApiList, useApiList } from "../../api/use-api-list";
 import { useUrlFilters } from "../../navigation/use-url-filters";
 import { useCanCall, useViewer } from "../../state/use-session";
+
+const urlFiltersSchema = equipmentRoutes.listEquipment.query.extend({ mine: booleanQueryField });
 
 export type ListFilter = "all" | "mine" | "overdue" | EquipmentStatus;
 
@@ -38,12 +41,9 @@ export function useEquipmentListController(): EquipmentListController {
   const canViewAll = hasPermission(role, "equipment", "view");
   const canAdd = useCanCall(equipmentRoutes.createEquipment);
   const canApprove = useCanCall(equipmentRoutes.approveRequest);
-  const { filters, setFilters, searchText, setSearchText } = useUrlFilters(
-    equipmentRoutes.listEquipment.query,
-  );
-  const query = canViewAll
-    ? filters
-    : { holderId: userId, sort: filters.sort, direction: filters.direction };
+  const { filters, setFilters, searchText, setSearchText } = useUrlFilters(urlFiltersSchema);
+  const { mine, ...listFilters } = filters;
+  const query = mine || !canViewAll ? { ...listFilters, holderId: userId } : listFilters;
   const list = useApiList(equipmentRoutes.listEquipment, { query });
   const requests = useApiList(
     equipmentRoutes.listCheckoutRequests,
@@ -58,7 +58,8 @@ export function useEquipmentListController(): EquipmentListController {
 
   function setFilter(nextFilter: ListFilter | null): void {
     setFilters({
-      holderId: nextFilter === "mine" ? userId : undefined,
+      holderId: undefined,
+      mine: nextFilter === "mine" ? true : undefined,
       overdue: nextFilter === "overdue" ? true : undefined,
       status: EQUIPMENT_STATUSES.find((status) => status === nextFilter),
     });

@@ -5,6 +5,11 @@ import { hasPermission, type RoleRights } from "@ridgeboard/domain/permissions/p
 import { type Expression, type RawBuilder, sql, type SqlBool } from "kysely";
 
 import type { CompanyActor } from "../../platform/http/authenticate";
+import {
+  selectHeldEquipment,
+  selectOpenRequests,
+  selectOverdueEquipment,
+} from "../equipment/waiting-queries";
 import { isJobAssignedTo, isJobVisibleTo } from "../jobs/job-access";
 
 interface WaitingSource {
@@ -44,6 +49,12 @@ export const WAITING_SOURCES: Readonly<Record<WaitingKind, WaitingSource>> = {
         and status = 'created'
       order by planned_start, number`,
   },
+  equipmentRequests: {
+    appliesTo: (role) => hasPermission(role, "equipment", "edit"),
+    buildQuery: selectOpenRequests,
+  },
+  overdueEquipment: { appliesTo: () => true, buildQuery: selectOverdueEquipment },
+  heldEquipment: { appliesTo: () => true, buildQuery: selectHeldEquipment },
 };
 
 function canViewJobs(role: RoleRights): boolean {

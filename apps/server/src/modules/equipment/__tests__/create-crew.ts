@@ -19,12 +19,3 @@ export async function listNotificationEvents(server, member) {
     .execute();
   return notifications.map((notification) => notification.event);
 }
-
-/** The QC role has no equipment permission. */
-export async function revokeEquipmentAccess(server, company, member) {
-  await server.database
-    .updateTable("memberships")
-    .set({ roleId: await company.getRoleId("qc") })
-    .where("userId", "=", member.id)
-    .execute();
-}

@@ -1,3 +1,4 @@
+import { dashboardRoutes } from "@ridgeboard/domain/dashboard/dashboard-routes";
 import { addDays, getToday } from "@ridgeboard/domain/dates/calendar-date";
 import { equipmentRoutes } from "@ridgeboard/domain/equipment/equipment-routes";
 import {
@@ -62,6 +63,16 @@ describe("the list", () => {
     [{ page: 2, limit: 2 }, ["Ladder hoist"]],
   ])("answers the query %j", async (query, expectedNames) => {
     expect(await listNames(query)).toEqual(expectedNames);
+  });
+
+  test.each([
+    ["manager", "overdueEquipment", "Hot-air welder"],
+    ["worker", "overdueEquipment", "Hot-air welder"],
+    ["coworker", "heldEquipment", "Coil nailer"],
+  ])("on the %s's dashboard has only %s", async (memberName, kind, title) => {
+    const { waiting } = await crew[memberName].call(dashboardRoutes.getDashboard);
+
+    expect(waiting).toMatchObject([{ kind, items: [{ title }] }]);
   });
 
   test("filters by holder", async () => {

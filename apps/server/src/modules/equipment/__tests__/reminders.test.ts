@@ -1,10 +1,14 @@
 import { equipmentRoutes } from "@ridgeboard/domain/equipment/equipment-routes";
-import { assignEquipment, returnEquipment } from "@ridgeboard/test/support/equipment-fixtures";
+import {
+  assignEquipment,
+  returnEquipment,
+  revokeEquipmentAccess,
+} from "@ridgeboard/test/support/equipment-fixtures";
 import { setUpTestServer } from "@ridgeboard/test/support/test-server";
 import { beforeEach, expect, test } from "vitest";
 
 import { sendEquipmentReminders } from "../send-equipment-reminders";
-import { createCrew, listNotificationEvents, revokeEquipmentAccess } from "./create-crew";
+import { createCrew, listNotificationEvents } from "./create-crew";
 
 const server = setUpTestServer();
 let crew, usage;
@@ -71,7 +75,7 @@ test("returned equipment gets no reminder", async () => {
 });
 
 test("a holder without equipment.view is reminded", async () => {
-  await revokeEquipmentAccess(server, crew.company, crew.worker);
+  await revokeEquipmentAccess(crew.company, crew.worker);
 
   await sendRemindersAt("2090-03-11T08:00");
 

@@ -8,11 +8,10 @@ import {
   requestCheckout,
   setExpectedReturn,
 } from "@ridgeboard/test/support/equipment-fixtures";
+import { updateMember } from "@ridgeboard/test/support/people-fixtures";
 import { setUpTestServer } from "@ridgeboard/test/support/test-server";
 import { expect, test } from "vitest";
 
-import { runTransaction } from "../../../platform/database/run-transaction";
-import { declineOpenRequests } from "../decline-open-requests";
 import { createCrew, listNotificationEvents } from "./create-crew";
 
 const server = setUpTestServer();
@@ -191,14 +190,12 @@ test("another company's request is not found", async () => {
   await expect(approveRequest(otherCrew.manager, request)).rejects.toMatchObject({ status: 404 });
 });
 
-test("declineOpenRequests declines only that member's requests", async () => {
+test("deactivation declines only that member's requests", async () => {
   const { company, manager, worker, coworker, welder } = await createCrew(server);
   await requestCheckout(coworker, welder);
   await requestCheckout(worker, welder);
 
-  await runTransaction(server.services, (context) =>
-    declineOpenRequests(context, { companyId: company.id, userId: worker.id }),
-  );
+  await updateMember(company.admin, worker.id, { active: false });
 
   expect(await listUsages(manager, welder)).toMatchObject([
     { state: "declined", declineReason: "requester_deactivated" },

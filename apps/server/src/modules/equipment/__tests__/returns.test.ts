@@ -7,11 +7,13 @@ import {
   listUsages,
   requestCheckout,
   returnEquipment,
+  revokeEquipmentAccess,
 } from "@ridgeboard/test/support/equipment-fixtures";
+import { updateMember } from "@ridgeboard/test/support/people-fixtures";
 import { setUpTestServer } from "@ridgeboard/test/support/test-server";
 import { beforeEach, describe, expect, test } from "vitest";
 
-import { createCrew, revokeEquipmentAccess } from "./create-crew";
+import { createCrew } from "./create-crew";
 
 const server = setUpTestServer();
 let company, manager, worker, coworker, welder, usage;
@@ -66,11 +68,7 @@ test("a check-in needs a reason", async () => {
 });
 
 test("a manager checks in for a deactivated holder, whose name stays in the history", async () => {
-  await server.database
-    .updateTable("memberships")
-    .set({ active: false })
-    .where("userId", "=", worker.id)
-    .execute();
+  await updateMember(company.admin, worker.id, { active: false });
 
   await checkIn("Left the company");
 
@@ -114,7 +112,7 @@ test("the maintenance log keeps every note, newest first", async () => {
 });
 
 describe("a holder without equipment.view", () => {
-  beforeEach(() => revokeEquipmentAccess(server, company, worker));
+  beforeEach(() => revokeEquipmentAccess(company, worker));
 
   test("lists the equipment that they hold", async () => {
     const { items } = await worker.call(equipmentRoutes.listEquipment, {

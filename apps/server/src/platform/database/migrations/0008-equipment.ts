@@ -81,8 +81,8 @@ create unique index usages_one_open_request on equipment_usages (equipment_id, r
 create index usages_history on equipment_usages (equipment_id, requested_at, id);
 create index usages_request_queue on equipment_usages (company_id, requested_at, id)
   where state = 'requested';
-create index usages_by_due_date on equipment_usages (company_id, expected_return)
-  include (equipment_id) where state = 'approved';
+create index usages_by_due_date on equipment_usages (company_id, expected_return, equipment_id)
+  where state = 'approved';
 
 -- The primary key makes each reminder go out once, however many servers run the task.
 create table equipment_reminders (
