@@ -10,6 +10,29 @@ import { createStockedJob, pullMaterial } from "../support/movement-fixtures";
 import { createWarehouse } from "../support/warehouse-fixtures";
 import { expect, test } from "./support/fixtures";
 
+test("Acceptance check 10: Offline behaviour", async ({ page, context, company, signIn }) => {
+  const { worker, job } = await createStockedJob(company, "100");
+  const materialRow = page.getByRole("group", { name: "TPO membrane" });
+  const pullButton = page.getByRole("button", { name: "Pull material" });
+  const openTab = (name) => page.getByRole("link", { name }).click();
+  await signIn(worker, `/jobs/${job.id}`);
+  await expect(pullButton).toBeEnabled();
+  await openTab("Inventory");
+  await expect(materialRow).toBeVisible();
+  await openTab("Jobs");
+
+  await context.setOffline(true);
+
+  await openTab("Inventory");
+  await expect(page.getByRole("alert").filter({ hasText: "Offline" })).toBeVisible();
+  await expect(materialRow).toContainText("100");
+  await openTab("Jobs");
+  await expect(pullButton).toBeDisabled();
+  await pullButton.click({ force: true });
+  await expect(page.getByText("You're offline. Nothing was sent.")).toBeVisible();
+  await expect(page.getByRole("dialog")).toHaveCount(0);
+});
+
 test("Acceptance check 12: Paginated search", async ({ page, company, signIn }) => {
   const names = Array.from({ length: 44 }, (_element, index) => `Flashing ${index + 101}`);
   await Promise.all(
@@ -171,4 +194,15 @@ test("the table's sort and filters survive a reload", async ({ page, company, si
   await page.reload();
 
   await expect(page.getByRole("row")).toHaveText([/Name/, /Nails/, /Felt/]);
+});
+
+test("the dashboard leads a manager to an item that is low", async ({ page, company, signIn }) => {
+  await createStockedJob(company, "4", { minimumQuantity: "10" });
+  await signIn(await company.addMember("warehouse_manager"), "/dashboard");
+
+  await page.getByRole("group", { name: "Low stock" }).getByRole("button").click();
+
+  await expect(page.getByRole("group", { name: "Main Yard" })).toContainText(
+    /Minimum 10.*Low stock/,
+  );
 });

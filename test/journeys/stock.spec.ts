@@ -125,3 +125,28 @@ test("a count shows its differences, needs a reason and outlives a pull", async 
   const [entry] = await listMaterialHistory(company.admin, stockedJob.material);
   expect(entry).toMatchObject({ type: "count", balanceAfter: "92", note: "Damaged" });
 });
+
+test("a count sheet keeps each figure with its item, until it is started over", async ({
+  page,
+  company,
+  signIn,
+}) => {
+  const { admin } = company;
+  const warehouse = await createWarehouse(admin);
+  for (const name of ["Felt", "Nails", "Sealant"])
+    await createStockedMaterial(admin, warehouse, "10", { name });
+  const nailsLine = page.getByRole("group", { name: "Nails" });
+  await signIn(admin, "/inventory/count");
+  await addItems(page, ["Add all shown"]);
+  await nailsLine.getByRole("textbox").fill("7");
+
+  await page.getByRole("button", { name: /Remove .?Sealant/ }).click();
+  await page.getByRole("button", { name: /Remove .?Felt/ }).click();
+  await expect(nailsLine).toContainText("-3 ");
+  await page.reload();
+  await expect(page.getByRole("textbox", { name: "Counted" })).toHaveValue("7");
+
+  await page.getByRole("button", { name: "Start over" }).click();
+  await page.getByRole("button", { name: "Discard" }).click();
+  await expect(nailsLine).toBeHidden();
+});

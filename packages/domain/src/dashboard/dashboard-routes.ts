@@ -16,6 +16,7 @@ export const WAITING_KINDS = [
   "todayJobs",
   "lateJobs",
   "heldEquipment",
+  "lowStock",
 ] as const;
 
 const waitingItemSchema = z.object({

@@ -19,7 +19,13 @@ import {
 import { defineRoute } from "../api/route";
 import { createIssue } from "../errors/field-errors";
 import { LEDGER_ENTRY_TYPES } from "./ledger";
-import { materialNameField, MAX_STOCK_LINES, skuField, unitField } from "./material-fields";
+import {
+  expectedQuantityField,
+  materialNameField,
+  MAX_STOCK_LINES,
+  skuField,
+  unitField,
+} from "./material-fields";
 
 export const MATERIAL_SORT_KEYS = ["name", "sku", "unitPrice", "quantity"] as const;
 
@@ -82,7 +88,7 @@ const openingStockFields = z.object({
 });
 
 const stockEditFields = openingStockFields.extend({
-  expectedQuantity: quantityField
+  expectedQuantity: expectedQuantityField
     .default("0")
     .describe("The stock that `quantity` replaces; any other current figure gives 409"),
 });

@@ -11,7 +11,7 @@ import {
 import { idValue, quantityValue } from "../api/response-fields";
 import { defineRoute } from "../api/route";
 import { createIssue } from "../errors/field-errors";
-import { MAX_STOCK_LINES } from "./material-fields";
+import { expectedQuantityField, MAX_STOCK_LINES } from "./material-fields";
 
 const stockChangesSchema = z.object({
   changes: z.array(
@@ -72,7 +72,7 @@ export const stockRoutes = {
       warehouseId: idField,
       reason: noteField,
       lines: createLinesField(
-        lineFields.extend({ quantity: quantityField, expectedQuantity: quantityField }),
+        lineFields.extend({ quantity: quantityField, expectedQuantity: expectedQuantityField }),
       ),
     }),
     response: stockChangesSchema,

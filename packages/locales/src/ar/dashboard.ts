@@ -18,6 +18,7 @@ export const dashboard: ArabicCatalog<typeof english> = {
     overdueEquipment: "معدات متأخرة",
     heldEquipment: "عهدتك ومواعيد إرجاعها",
     lateJobs: "تأخر بدؤها",
+    lowStock: "مخزون منخفض",
   },
   setup: {
     title: "جهّز شركتك",

@@ -11,6 +11,8 @@ export const inventory: ArabicCatalog<typeof english> = {
   inStock: "الرصيد",
   stockValue: "قيمة المخزون",
   lowStock: "مخزون منخفض",
+  lowInWarehouse: "منخفض في {{name, isolate}}",
+  lowInSeveralWarehouses: "منخفض في أكثر من مستودع",
   outOfStock: "نفد المخزون",
   warehouse: "المستودع",
   allWarehouses: "كل المستودعات",
@@ -22,6 +24,8 @@ export const inventory: ArabicCatalog<typeof english> = {
   picker: {
     title: "اختر صنفًا",
     added: "أُضيف",
+    addAll: "إضافة كل المعروض",
+    searchHint: "ابحث لتجد أي صنف آخر.",
     emptyWarehouse: "لا أصناف في هذا المستودع",
   },
   list: {

@@ -6,7 +6,7 @@ export const stock: ArabicCatalog<typeof english> = {
   addItems: "إضافة أصناف",
   chooseWarehouse: "اختر مستودعًا",
   lineDescription: "الرصيد {{quantity}} | {{sku, isolate}}",
-  draftRestored: "تتابع الآن من حيث توقفت.",
+  draftRestored: "هذه مسودة بدأتها سابقًا.",
   startOver: "البدء من جديد",
   receive: {
     title: "توريد مواد",

@@ -15,6 +15,7 @@ export const dashboard = {
     overdueEquipment: "Overdue tools",
     heldEquipment: "Your tools, due back",
     lateJobs: "Late to start",
+    lowStock: "Low stock",
   },
   setup: {
     title: "Set up your company",

@@ -8,6 +8,8 @@ export const inventory = {
   inStock: "In stock",
   stockValue: "Stock value",
   lowStock: "Low stock",
+  lowInWarehouse: "Low in {{name, isolate}}",
+  lowInSeveralWarehouses: "Low in several warehouses",
   outOfStock: "Out of stock",
   warehouse: "Warehouse",
   allWarehouses: "All warehouses",
@@ -19,6 +21,8 @@ export const inventory = {
   picker: {
     title: "Choose an item",
     added: "Added",
+    addAll: "Add all shown",
+    searchHint: "Search to find any other item.",
     emptyWarehouse: "Nothing is stocked in this warehouse",
   },
   list: {
@@ -85,7 +89,7 @@ export const inventory = {
     duplicate_sku: "Another item already has this SKU.",
     stock_changed: "The stock changed in the meantime. Check the new figure and save again.",
     insufficient_stock: "Not enough stock",
-    unit_fixed: "The unit can’t change once the item has moved.",
+    unit_fixed: "The unit can't change once the item has moved.",
     material_has_stock: "Only an item with no stock can be deleted.",
     material_has_returnable_stock:
       "An unfinished job can still return this item. Finish the job first.",

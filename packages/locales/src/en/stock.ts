@@ -3,7 +3,7 @@ export const stock = {
   addItems: "Add items",
   chooseWarehouse: "Choose a warehouse",
   lineDescription: "{{quantity}} in stock · {{sku, isolate}}",
-  draftRestored: "You're carrying on from where you left off.",
+  draftRestored: "This is the draft you started earlier.",
   startOver: "Start over",
   receive: {
     title: "Receive a delivery",

@@ -55,4 +55,10 @@ export const WAITING_PRESENTATIONS: Readonly<Record<WaitingKind, WaitingPresenta
     getItemPath: (id) => `/equipment/${id}`,
     listPath: "/equipment?mine=true",
   },
+  lowStock: {
+    icon: "package",
+    tone: "warning",
+    getItemPath: (id) => `/inventory/${id}`,
+    listPath: "/inventory?lowStock=true",
+  },
 };

@@ -1,10 +1,10 @@
 import type { Material } from "@ridgeboard/domain/inventory/material-routes";
 import { getStockQuantity, getStockValue } from "@ridgeboard/domain/inventory/stock-rules";
+import { Badge } from "@ridgeboard/ui/components/badge";
 import type { Column } from "@ridgeboard/ui/components/data-list";
 import { useTranslation } from "react-i18next";
 
 import { useFormat } from "../../i18n/use-format";
-import { StockAlertBadge } from "./components/stock-alert-badge";
 import { getStockAlert } from "./stock-presentation";
 
 /** The figures are for `warehouseId`, or for all warehouses without it. */
@@ -28,10 +28,11 @@ export function useMaterialColumns(warehouseId: string | undefined): Column<Mate
     },
     {
       key: "status",
+      flex: 1.5,
       title: t("inventory.list.status"),
       render: (material) => {
-        const alert = getStockAlert(material, warehouseId);
-        return alert && <StockAlertBadge alert={alert} />;
+        const alert = getStockAlert(t, material, warehouseId);
+        return alert && <Badge {...alert} />;
       },
     },
     {

@@ -30,7 +30,7 @@ export interface StockFormValues {
   lines: StockLineValues[];
 }
 
-export interface CountDifference {
+interface CountDifference {
   readonly material: StockLineValues["material"];
   readonly quantity: string;
   readonly value: string;

@@ -4,7 +4,7 @@ import type { Material } from "@ridgeboard/domain/inventory/material-routes";
 import type { stockRoutes } from "@ridgeboard/domain/inventory/stock-routes";
 import { readReportedStock } from "@ridgeboard/domain/inventory/stock-rules";
 import { useToast } from "@ridgeboard/ui/components/toast";
-import { router } from "expo-router";
+import { router, useIsFocused } from "expo-router";
 import { useEffect, useEffectEvent, useState } from "react";
 import { useFieldArray, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
@@ -49,14 +49,15 @@ interface StockDraft {
 export interface StockFormController {
   readonly operation: StockOperationName;
   readonly form: Form<StockFormValues>;
-  readonly values: StockFormValues;
+  /** One per line. Each line watches its own values, so that typing renders no other line. */
+  readonly materialIds: readonly string[];
   /** The warehouse whose stock the lines show; for a transfer, the source. Empty until chosen. */
   readonly warehouseId: string;
   readonly warehouseName: string | undefined;
   /** True for a restored draft, and for one that was edited after an attempt had been saved. */
   readonly offersStartOver: boolean;
   readonly startOver: () => void;
-  readonly addMaterial: (material: Material) => void;
+  readonly addMaterials: (materials: readonly Material[]) => void;
   readonly removeLine: (index: number) => void;
 }
 
@@ -74,6 +75,7 @@ export function useStockFormController<Route extends StockRoute>(
 ): StockFormController {
   const { t } = useTranslation();
   const toast = useToast();
+  const isFocused = useIsFocused();
   const { draft, saveDraft, clearDraft } = useDraft<StockDraft>(`stock.${operation}`);
   const [isRestored] = useState(draft !== undefined);
   const [isSaved, setIsSaved] = useState(false);
@@ -95,17 +97,22 @@ export function useStockFormController<Route extends StockRoute>(
       toast.show({ tone: "success", message: t(`stock.${operation}.saved`) });
     },
   });
-  const { control, error } = form;
-  const { append, remove } = useFieldArray({ control, name: "lines" });
-  // Every field has a default, so the values are never partial.
-  const values = useWatch({ control }) as StockFormValues;
-  const warehouseId = operation === "transfer" ? values.fromWarehouseId : values.warehouseId;
+  const { control, subscribe, error } = form;
+  const { fields: lines, append, remove } = useFieldArray({ control, name: "lines" });
+  const warehouseId = useWatch({
+    control,
+    name: operation === "transfer" ? "fromWarehouseId" : "warehouseId",
+  });
 
-  const storeDraft = useEffectEvent((nextDraft: StockDraft) => {
-    if (!isSaved && hasUserInput(nextDraft.values, initialMaterial?.id)) saveDraft(nextDraft);
+  const storeDraft = useEffectEvent((values: StockFormValues) => {
+    const isWorthKeeping = !isSaved && hasUserInput(values, initialMaterial?.id);
+    if (isWorthKeeping) saveDraft({ values, idempotencyKey });
     else clearDraft();
   });
-  useEffect(() => storeDraft({ values, idempotencyKey }), [values, idempotencyKey]);
+  useEffect(
+    () => subscribe({ formState: { values: true }, callback: ({ values }) => storeDraft(values) }),
+    [subscribe],
+  );
 
   const showReportedStock = useEffectEvent((failure: Error | null) => {
     for (const { index, quantity } of readReportedStock(failure)) {
@@ -116,8 +123,8 @@ export function useStockFormController<Route extends StockRoute>(
 
   // An effect, so that a reply that arrives after the user has left closes no other screen.
   useEffect(() => {
-    if (isSaved) closeForm();
-  }, [isSaved]);
+    if (isSaved && isFocused) closeForm();
+  }, [isSaved, isFocused]);
 
   function startOver(): void {
     clearDraft();
@@ -127,12 +134,12 @@ export function useStockFormController<Route extends StockRoute>(
   return {
     operation,
     form,
-    values,
+    materialIds: lines.map((line) => line.material.id),
     warehouseId,
     warehouseName: warehouses.find(({ value }) => value === warehouseId)?.label,
     offersStartOver: isRestored || hasErrorCode(error, "idempotency_key_reused"),
     startOver,
-    addMaterial: (material) => append(buildLine(material), { shouldFocus: false }),
+    addMaterials: (materials) => append(materials.map(buildLine), { shouldFocus: false }),
     removeLine: remove,
   };
 }

@@ -10,6 +10,7 @@ import {
   selectOpenRequests,
   selectOverdueEquipment,
 } from "../equipment/waiting-queries";
+import { selectLowStock } from "../inventory/select-low-stock";
 import { isJobAssignedTo, isJobVisibleTo } from "../jobs/job-access";
 
 interface WaitingSource {
@@ -55,6 +56,10 @@ export const WAITING_SOURCES: Readonly<Record<WaitingKind, WaitingSource>> = {
   },
   overdueEquipment: { appliesTo: () => true, buildQuery: selectOverdueEquipment },
   heldEquipment: { appliesTo: () => true, buildQuery: selectHeldEquipment },
+  lowStock: {
+    appliesTo: (role) => hasPermission(role, "inventory", "edit"),
+    buildQuery: selectLowStock,
+  },
 };
 
 function canViewJobs(role: RoleRights): boolean {

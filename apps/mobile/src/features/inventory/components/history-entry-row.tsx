@@ -30,7 +30,7 @@ export function HistoryEntryRow({ entry, unit }: HistoryEntryRowProps): ReactEle
     <View role="group" aria-label={title}>
       <Card
         className="gap-0.5 py-3"
-        onPress={job ? () => router.push(`/jobs/${job.id}`, { withAnchor: true }) : undefined}
+        onPress={job ? () => router.navigate(`/jobs/${job.id}`, { withAnchor: true }) : undefined}
       >
         <View className={LINE_CLASSES}>
           <Text variant="rowTitle">{title}</Text>

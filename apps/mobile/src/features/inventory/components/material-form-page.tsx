@@ -34,8 +34,13 @@ export function MaterialFormPage({
   return (
     <Screen footer={<FormFooter form={form} submitLabel={t("common.actions.save")} />}>
       <View className="gap-4">
-        <FormTextField form={form} name="name" label={t("inventory.name")} autoFocus={!material} />
-        {/* A keyboard scanner ends the code with Enter, which must not submit the form. */}
+        <FormTextField
+          form={form}
+          name="name"
+          nextField="sku"
+          label={t("inventory.name")}
+          autoFocus={!material}
+        />
         <FormTextField
           form={form}
           name="sku"
@@ -44,7 +49,7 @@ export function MaterialFormPage({
           autoCapitalize="characters"
           autoCorrect={false}
           isLtr
-          onSubmitEditing={undefined}
+          nextField={isUnitFixed ? "unitPrice" : "unit"}
         />
         <View className="gap-1">
           <FormTextField
@@ -53,6 +58,7 @@ export function MaterialFormPage({
             label={t("inventory.unit")}
             hint={isUnitFixed ? t("errors.unit_fixed") : undefined}
             autoCapitalize="none"
+            nextField="unitPrice"
             isDisabled={isUnitFixed}
           />
           {!isUnitFixed && (

@@ -38,7 +38,7 @@ export function MaterialJobsSection({ jobs, unit }: MaterialJobsSectionProps): R
           key={job.id}
           title={job.title}
           value={formatQuantity(job.quantity, unit)}
-          onPress={() => router.push(`/jobs/${job.id}`, { withAnchor: true })}
+          onPress={() => router.navigate(`/jobs/${job.id}`, { withAnchor: true })}
         />
       ))}
       <ShowMoreButton list={jobs} />

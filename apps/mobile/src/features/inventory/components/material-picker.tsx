@@ -23,6 +23,8 @@ interface MaterialPickerProps {
   readonly warehouseId?: string;
   /** With `warehouseId`, also lists the materials that the warehouse has never held. */
   readonly listsAllMaterials?: boolean;
+  /** With `warehouseId`, lists those other materials only as search results. */
+  readonly searchesAllMaterials?: boolean;
   /** Materials without stock are listed but cannot be selected. */
   readonly requiresStock?: boolean;
   /** For adding several in a row: marks these materials as added, and shows a Done button. */
@@ -32,6 +34,8 @@ interface MaterialPickerProps {
   /** An IconButton inside the search field. */
   readonly searchAction?: ReactNode;
   readonly onSelect: (material: Material) => void;
+  /** With `addedIds`, offers to add every listed material that is not added yet. */
+  readonly onSelectAll?: (materials: readonly Material[]) => void;
   readonly onClose: () => void;
 }
 
@@ -41,20 +45,22 @@ export function MaterialPicker({
   subtitle,
   warehouseId,
   listsAllMaterials = false,
+  searchesAllMaterials = false,
   requiresStock = false,
   addedIds,
   toolbar,
   searchAction,
   onSelect,
+  onSelectAll,
   onClose,
 }: MaterialPickerProps): ReactElement {
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState("");
-  const query = {
-    q: useDebouncedSearch(searchText) || undefined,
-    warehouseId: listsAllMaterials ? undefined : warehouseId,
-  };
+  const q = useDebouncedSearch(searchText) || undefined;
+  const isUnfiltered = listsAllMaterials || (searchesAllMaterials && q !== undefined);
+  const query = { q, warehouseId: isUnfiltered ? undefined : warehouseId };
   const list = useApiList(materialRoutes.listMaterials, { query });
+  const remainingMaterials = list.data?.filter(({ id }) => !addedIds?.includes(id)) ?? [];
   const emptyTitle = query.warehouseId
     ? t("inventory.picker.emptyWarehouse")
     : t("inventory.list.emptyTitle");
@@ -90,15 +96,30 @@ export function MaterialPicker({
           />
         </>
       }
-      footer={addedIds && <Button label={t("common.actions.done")} onPress={onClose} />}
+      footer={
+        addedIds && (
+          <>
+            {onSelectAll && (
+              <Button
+                variant="secondary"
+                label={t("inventory.picker.addAll")}
+                isDisabled={remainingMaterials.length === 0}
+                onPress={() => onSelectAll(remainingMaterials)}
+              />
+            )}
+            <Button label={t("common.actions.done")} onPress={onClose} />
+          </>
+        )
+      }
     >
       <QueryState query={list}>
         {(materials) =>
           materials.length === 0 ? (
             <EmptyState
-              icon={query.q ? "search" : "package"}
+              icon={q ? "search" : "package"}
               tone="neutral"
-              title={query.q ? t("common.actions.noResults") : emptyTitle}
+              title={q ? t("common.actions.noResults") : emptyTitle}
+              message={searchesAllMaterials && !q ? t("inventory.picker.searchHint") : undefined}
             />
           ) : (
             <View className="gap-2">

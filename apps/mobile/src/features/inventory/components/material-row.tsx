@@ -1,12 +1,12 @@
 import type { Material } from "@ridgeboard/domain/inventory/material-routes";
 import { getStockQuantity } from "@ridgeboard/domain/inventory/stock-rules";
+import { Badge } from "@ridgeboard/ui/components/badge";
 import { ListRow } from "@ridgeboard/ui/components/list-row";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useFormat } from "../../../i18n/use-format";
 import { getStockAlert } from "../stock-presentation";
-import { StockAlertBadge } from "./stock-alert-badge";
 
 interface MaterialRowProps {
   readonly material: Material;
@@ -25,13 +25,13 @@ export function MaterialRow({
   const { t } = useTranslation();
   const { formatMoney, formatQuantity } = useFormat();
   const { name, sku, unit, unitPrice } = material;
-  const alert = getStockAlert(material, warehouseId);
+  const alert = getStockAlert(t, material, warehouseId);
   const quantity = formatQuantity(getStockQuantity(material, warehouseId), unit);
   return (
     <ListRow
       title={name}
       subtitle={sku}
-      badges={alert && <StockAlertBadge alert={alert} />}
+      badges={alert && <Badge {...alert} />}
       value={isAdded ? t("inventory.picker.added") : quantity}
       valueTone={isAdded ? "success" : undefined}
       valueCaption={formatMoney(unitPrice)}

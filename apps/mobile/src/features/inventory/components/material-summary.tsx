@@ -1,5 +1,6 @@
 import type { Material } from "@ridgeboard/domain/inventory/material-routes";
 import { getStockQuantity, getStockValue } from "@ridgeboard/domain/inventory/stock-rules";
+import { Badge } from "@ridgeboard/ui/components/badge";
 import { Card } from "@ridgeboard/ui/components/card";
 import { DetailRow } from "@ridgeboard/ui/components/detail-row";
 import { Divider } from "@ridgeboard/ui/components/divider";
@@ -10,12 +11,11 @@ import { View } from "react-native";
 
 import { useFormat } from "../../../i18n/use-format";
 import { getStockAlert } from "../stock-presentation";
-import { StockAlertBadge } from "./stock-alert-badge";
 
 export function MaterialSummary({ material }: { readonly material: Material }): ReactElement {
   const { t } = useTranslation();
   const { formatMoney, formatQuantity } = useFormat();
-  const alert = getStockAlert(material);
+  const alert = getStockAlert(t, material);
   return (
     <View className="gap-3">
       <Text variant="heading" selectable>
@@ -25,7 +25,7 @@ export function MaterialSummary({ material }: { readonly material: Material }): 
         <View role="group" aria-label={t("inventory.inStock")}>
           <View className="flex-row flex-wrap items-center justify-between gap-2">
             <Text tone="muted">{t("inventory.inStock")}</Text>
-            {alert && <StockAlertBadge alert={alert} />}
+            {alert && <Badge {...alert} />}
           </View>
           <Text variant="figure" isTabular>
             {formatQuantity(getStockQuantity(material), material.unit)}

@@ -1,13 +1,13 @@
 import type { Material } from "@ridgeboard/domain/inventory/material-routes";
 import { isBelowMinimum } from "@ridgeboard/domain/inventory/stock-rules";
 import { isZero } from "@ridgeboard/domain/numbers/decimal";
+import { Badge } from "@ridgeboard/ui/components/badge";
 import { ListRow } from "@ridgeboard/ui/components/list-row";
 import { Section } from "@ridgeboard/ui/components/section";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useFormat } from "../../../i18n/use-format";
-import { StockAlertBadge } from "./stock-alert-badge";
 
 export function StockLevelsSection({ material }: { readonly material: Material }): ReactElement {
   const { t } = useTranslation();
@@ -29,7 +29,7 @@ export function StockLevelsSection({ material }: { readonly material: Material }
           key={level.warehouseId}
           title={level.warehouseName}
           subtitle={describeMinimum(level.minimumQuantity)}
-          badges={isBelowMinimum(level) && <StockAlertBadge alert="lowStock" />}
+          badges={isBelowMinimum(level) && <Badge tone="warning" label={t("inventory.lowStock")} />}
           value={formatQuantity(level.quantity, unit)}
         />
       ))}

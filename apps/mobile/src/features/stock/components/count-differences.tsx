@@ -4,6 +4,7 @@ import { DetailRow } from "@ridgeboard/ui/components/detail-row";
 import { Divider } from "@ridgeboard/ui/components/divider";
 import { Section } from "@ridgeboard/ui/components/section";
 import type { ReactElement } from "react";
+import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -11,20 +12,22 @@ import { FormTextField } from "../../../forms/form-fields";
 import type { Form } from "../../../forms/use-schema-form";
 import { useFormat } from "../../../i18n/use-format";
 import { formatQuantityChange, SuggestionChips } from "../../inventory";
-import type { CountDifference, StockFormValues } from "../stock-form";
+import { listCountDifferences, type StockFormValues } from "../stock-form";
 
 interface CountDifferencesProps {
   readonly form: Form<StockFormValues>;
-  readonly differences: readonly CountDifference[];
+  readonly warehouseId: string;
 }
 
 /** What saving the count will change, and the reason for it. */
 export function CountDifferences({
   form,
-  differences,
+  warehouseId,
 }: CountDifferencesProps): ReactElement | null {
   const { t } = useTranslation();
   const formatters = useFormat();
+  const lines = useWatch({ control: form.control, name: "lines" });
+  const differences = listCountDifferences(lines, warehouseId);
   if (differences.length === 0) return null;
   const netValue = sumDecimals(differences.map((difference) => difference.value));
 

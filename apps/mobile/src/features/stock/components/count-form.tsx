@@ -10,7 +10,6 @@ import {
   buildCountInput,
   countFormSchema,
   getCountDifference,
-  listCountDifferences,
   type StockLineValues,
 } from "../stock-form";
 import { type StockFormProps, useStockFormController } from "../use-stock-form-controller";
@@ -27,7 +26,7 @@ export function CountForm(props: StockFormProps): ReactElement {
     toInput: buildCountInput,
     schema: countFormSchema,
   });
-  const { form, values, warehouseId } = controller;
+  const { form, warehouseId } = controller;
 
   function renderDifferenceBadge(line: StockLineValues): ReactElement | null {
     const difference = getCountDifference(line, warehouseId);
@@ -50,12 +49,7 @@ export function CountForm(props: StockFormProps): ReactElement {
         label: t("stock.count.counted"),
         badge: renderDifferenceBadge(line),
       })}
-      summary={
-        <CountDifferences
-          form={form}
-          differences={listCountDifferences(values.lines, warehouseId)}
-        />
-      }
+      summary={<CountDifferences form={form} warehouseId={warehouseId} />}
     />
   );
 }

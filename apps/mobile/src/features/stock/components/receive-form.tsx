@@ -2,25 +2,29 @@ import { stockRoutes } from "@ridgeboard/domain/inventory/stock-routes";
 import { Card } from "@ridgeboard/ui/components/card";
 import { DetailRow } from "@ridgeboard/ui/components/detail-row";
 import type { ReactElement } from "react";
+import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { FormTextField } from "../../../forms/form-fields";
 import { useFormat } from "../../../i18n/use-format";
 import { buildReceiptInput, getReceiptValue } from "../stock-form";
-import { type StockFormProps, useStockFormController } from "../use-stock-form-controller";
+import {
+  type StockFormController,
+  type StockFormProps,
+  useStockFormController,
+} from "../use-stock-form-controller";
 import { NewPriceField } from "./new-price-field";
 import { StockFormPage } from "./stock-form-page";
 import { WarehouseField } from "./warehouse-field";
 
 export function ReceiveForm(props: StockFormProps): ReactElement {
   const { t } = useTranslation();
-  const { formatMoney } = useFormat();
   const controller = useStockFormController(stockRoutes.receiveStock, {
     ...props,
     operation: "receive",
     toInput: buildReceiptInput,
   });
-  const { form, values } = controller;
+  const { form } = controller;
 
   return (
     <StockFormPage
@@ -40,14 +44,18 @@ export function ReceiveForm(props: StockFormProps): ReactElement {
       getLineProps={(line, index) => ({
         children: <NewPriceField form={form} line={line} index={index} />,
       })}
-      summary={
-        <Card>
-          <DetailRow
-            label={t("stock.receive.value")}
-            value={formatMoney(getReceiptValue(values.lines))}
-          />
-        </Card>
-      }
+      summary={<ReceiptValue form={form} />}
     />
+  );
+}
+
+function ReceiptValue({ form }: Pick<StockFormController, "form">): ReactElement {
+  const { t } = useTranslation();
+  const { formatMoney } = useFormat();
+  const lines = useWatch({ control: form.control, name: "lines" });
+  return (
+    <Card>
+      <DetailRow label={t("stock.receive.value")} value={formatMoney(getReceiptValue(lines))} />
+    </Card>
   );
 }

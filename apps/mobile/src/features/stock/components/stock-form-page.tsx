@@ -2,27 +2,21 @@ import { Banner } from "@ridgeboard/ui/components/banner";
 import { Button } from "@ridgeboard/ui/components/button";
 import { Screen } from "@ridgeboard/ui/components/screen";
 import { Section } from "@ridgeboard/ui/components/section";
-import { type ComponentProps, type ReactElement, type ReactNode, useState } from "react";
+import { type ReactElement, type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { DiscardDialog } from "../../../forms/discard-dialog";
 import { FormFooter } from "../../../forms/form-footer";
-import { useFormat } from "../../../i18n/use-format";
-import { MaterialLine, MaterialPicker } from "../../inventory";
-import { getKnownStock, type StockLineValues } from "../stock-form";
+import { MaterialPicker } from "../../inventory";
 import type { StockFormController } from "../use-stock-form-controller";
-
-type LineProps = Pick<
-  ComponentProps<typeof MaterialLine>,
-  "label" | "stepperMaximum" | "badge" | "children"
->;
+import { StockLine, type StockLineProps } from "./stock-line";
 
 interface StockFormPageProps {
   readonly controller: StockFormController;
   /** The fields above the lines. */
   readonly fields: ReactNode;
-  readonly getLineProps: (line: StockLineValues, index: number) => LineProps;
+  readonly getLineProps: StockLineProps["getLineProps"];
   /** Shown under the lines once there are any. */
   readonly summary?: ReactNode;
 }
@@ -34,17 +28,9 @@ export function StockFormPage({
   summary,
 }: StockFormPageProps): ReactElement {
   const { t } = useTranslation();
-  const { formatQuantity } = useFormat();
   const [overlay, setOverlay] = useState<"picker" | "discard" | null>(null);
-  const { operation, form, warehouseId } = controller;
-  const { lines } = controller.values;
-  const hasLines = lines.length > 0;
-
-  function describeStock(line: StockLineValues): string | undefined {
-    if (warehouseId === "") return undefined;
-    const quantity = formatQuantity(getKnownStock(line, warehouseId), line.material.unit);
-    return t("stock.lineDescription", { sku: line.material.sku, quantity });
-  }
+  const { operation, form, warehouseId, materialIds, addMaterials } = controller;
+  const hasLines = materialIds.length > 0;
 
   const addButton = (
     <Button
@@ -81,15 +67,12 @@ export function StockFormPage({
           title={t("stock.items")}
           description={hasLines ? undefined : t(`stock.${operation}.emptyLines`)}
         >
-          {lines.map((line, index) => (
-            <MaterialLine
-              key={line.material.id}
-              form={form}
-              name={`lines.${index}.quantity`}
-              material={line.material}
-              description={describeStock(line) ?? line.material.sku}
-              onRemove={() => controller.removeLine(index)}
-              {...getLineProps(line, index)}
+          {materialIds.map((materialId, index) => (
+            <StockLine
+              key={materialId}
+              controller={controller}
+              index={index}
+              getLineProps={getLineProps}
             />
           ))}
         </Section>
@@ -100,10 +83,12 @@ export function StockFormPage({
           title={t("stock.addItems")}
           subtitle={controller.warehouseName}
           warehouseId={warehouseId || undefined}
-          listsAllMaterials={operation !== "transfer"}
+          listsAllMaterials={operation === "receive"}
+          searchesAllMaterials={operation === "count"}
           requiresStock={operation === "transfer"}
-          addedIds={lines.map((line) => line.material.id)}
-          onSelect={controller.addMaterial}
+          addedIds={materialIds}
+          onSelect={(material) => addMaterials([material])}
+          onSelectAll={operation === "count" ? addMaterials : undefined}
           onClose={() => setOverlay(null)}
         />
       )}

@@ -1,3 +1,4 @@
+import { dashboardRoutes } from "@ridgeboard/domain/dashboard/dashboard-routes";
 import {
   countStock,
   receiveStock,
@@ -90,4 +91,13 @@ test("crossing again after a delivery notifies again", async () => {
   await pullMaterial(worker, stockedJob, "1");
 
   expect(await listLowStockNotifications(manager)).toHaveLength(2);
+});
+
+test("low stock is on the dashboard of managers only", async () => {
+  await pullMaterial(worker, stockedJob, "3");
+
+  expect((await manager.call(dashboardRoutes.getDashboard)).waiting).toMatchObject([
+    { kind: "lowStock", items: [{ id: material.id, title: "TPO membrane", detail: "Main Yard" }] },
+  ]);
+  expect((await worker.call(dashboardRoutes.getDashboard)).waiting).toEqual([]);
 });

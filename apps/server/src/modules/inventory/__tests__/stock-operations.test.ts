@@ -159,6 +159,14 @@ describe("counting", () => {
     expect(await getStock(manager, felt)).toBe("100");
   });
 
+  test("corrects stock that exceeds the largest quantity of a request", async () => {
+    await receiveStock(manager, yard, [buildLine(nails, "999999999")]);
+
+    await countStock(manager, yard, [buildLine(nails, "10", { expectedQuantity: "1000000009" })]);
+
+    expect(await getStock(manager, nails)).toBe("10");
+  });
+
   test("of two counts at once, one is refused", async () => {
     const results = await Promise.allSettled(
       ["7", "8"].map((quantity) =>
