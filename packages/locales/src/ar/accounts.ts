@@ -15,13 +15,13 @@ export const accounts: ArabicCatalog<typeof english> = {
     newCompany: "أول مرة تستخدم Ridgeboard؟",
     invitationHint: "للانضمام إلى فريق، افتح الرابط في رسالة الدعوة.",
     signOutReasons: {
-      deactivated: "سُجّل خروجك لأن أحد المسؤولين أوقف وصولك إلى الشركة. راجعه إن كان ذلك خطأً.",
+      deactivated: "سُجّل خروجك لأن أحد المديرين أوقف وصولك إلى الشركة. راجعه إن كان ذلك خطأً.",
       unauthenticated: "سُجّل خروجك من هذا الجهاز. سجّل الدخول مجددًا للمتابعة.",
     },
   },
   register: {
     title: "إنشاء شركة",
-    introduction: "ستكون أول مسؤول فيها، ثم يمكنك دعوة فريقك.",
+    introduction: "ستكون أول مدير فيها، ثم يمكنك دعوة فريقك.",
     companySection: "شركتك",
     accountSection: "حسابك",
     emailHint: "سنرسل إليه رمز التحقق لتأكيده.",
@@ -34,7 +34,7 @@ export const accounts: ArabicCatalog<typeof english> = {
     hint: "الرمز صالح لمدة {{minutes, integer}} دقائق. إن لم يصلك فتفقّد البريد غير المرغوب فيه.",
     verify: "تأكيد",
     resend: "إرسال رمز جديد",
-    resendCountdown: "إرسال رمز جديد بعد {{seconds, integer}} ث",
+    resendCountdown: "يمكنك طلب رمز جديد بعد {{seconds, integer}} ث",
     resent: "الرمز الجديد في طريقه إليك.",
   },
   reset: {
@@ -62,7 +62,7 @@ export const accounts: ArabicCatalog<typeof english> = {
     consequence:
       "ستفقد الوصول إلى جميع شركاتك ويُسجَّل خروجك من كل الأجهزة، ويبقى اسمك في سجلاتها. لا يمكن التراجع عن ذلك.",
     adminConsequence:
-      "إن كنت المسؤول الوحيد في شركة فعيّن مسؤولًا آخر أولًا. أما الشركة التي ليس فيها غيرك فتُغلق، ولا يمكن فتح سجلاتها بعد ذلك.",
+      "إن كنت المدير الوحيد في شركة فعيّن مديرًا آخر أولًا. أما الشركة التي ليس فيها غيرك فتُغلق، ولا يمكن فتح سجلاتها بعد ذلك.",
     confirm: "حذف الحساب",
     done: "حُذف حسابك.",
   },
@@ -99,7 +99,7 @@ export const accounts: ArabicCatalog<typeof english> = {
     code_expired: "انتهت صلاحية الرمز. اطلب رمزًا جديدًا للمتابعة.",
     challenge_expired: "انتهت المهلة. ابدأ من جديد.",
     web_link_expired: "انتهت صلاحية هذا الرابط أو سبق استخدامه.",
-    sign_up_closed: "إنشاء الشركات غير متاح هنا. اطلب دعوة من مسؤول شركتك.",
+    sign_up_closed: "إنشاء الشركات غير متاح هنا. اطلب دعوة من مدير شركتك.",
     account_exists: "لهذا البريد حساب بالفعل. سجّل الدخول ثم أضف الشركة.",
     code_locked: "أُقفل هذا الرمز لكثرة المحاولات الخاطئة. اطلب رمزًا جديدًا للمتابعة.",
     account_locked: "أُقفل الدخول مؤقتًا لكثرة المحاولات الخاطئة. حاول بعد {{minutes, integer}} د.",

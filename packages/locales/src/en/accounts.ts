@@ -19,7 +19,7 @@ export const accounts = {
   },
   register: {
     title: "Create company",
-    introduction: "You'll be its first admin, and can invite your team next.",
+    introduction: "You'll be its admin. Invite your team next.",
     companySection: "Your company",
     accountSection: "Your account",
     emailHint: "We'll send a code here to confirm it.",
@@ -29,10 +29,10 @@ export const accounts = {
     label: "{{length, integer}}-digit code",
     yourEmail: "your email",
     sent: "Enter the code we sent to {{email, isolate}}.",
-    hint: "The code works for {{minutes, integer}} minutes. If it doesn't arrive, check spam.",
+    hint: "Valid for {{minutes, integer}} minutes. No email? Check spam.",
     verify: "Verify",
     resend: "Send a new code",
-    resendCountdown: "Send a new code in {{seconds, integer}} s",
+    resendCountdown: "You can ask for a new code in {{seconds, integer}} s",
     resent: "A new code is on its way.",
   },
   reset: {

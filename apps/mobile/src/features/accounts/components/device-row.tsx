@@ -6,7 +6,7 @@ import { Text } from "@ridgeboard/ui/components/text";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { WriteButton } from "../../../components/write-button";
+import { WriteIconButton } from "../../../components/write-button";
 import { useFormat } from "../../../i18n/use-format";
 
 interface DeviceRowProps {
@@ -28,11 +28,11 @@ export function DeviceRow({ session, name, onSignOut }: DeviceRowProps): ReactEl
       badges={isCurrent && <Badge tone="success" label={t("accounts.devices.current")} />}
       actions={
         !isCurrent && (
-          <WriteButton
-            variant="dangerGhost"
-            size="compact"
-            label={t("settings.signOut")}
-            aria-label={t("accounts.devices.signOutNamed", { name })}
+          <WriteIconButton
+            icon="log-out"
+            tone="danger"
+
+            label={t("accounts.devices.signOutNamed", { name })}
             onPress={onSignOut}
           />
         )

@@ -1,5 +1,6 @@
 import { signInRoutes } from "@ridgeboard/domain/accounts/sign-in-routes";
 import { hasErrorCode } from "@ridgeboard/domain/errors/api-error";
+import { Text } from "@ridgeboard/ui/components/text";
 import { useToast } from "@ridgeboard/ui/components/toast";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
@@ -37,17 +38,18 @@ export function ResendCodeButton({
       if (hasErrorCode(error, "challenge_expired")) returnToPreviousStep();
     },
   });
-  const isDelayed = remainingSeconds > 0 && !isRequired;
 
+  if (remainingSeconds > 0 && !isRequired) {
+    return (
+      <Text tone="muted" align="center" isTabular className="py-3">
+        {t("accounts.code.resendCountdown", { seconds: remainingSeconds })}
+      </Text>
+    );
+  }
   return (
     <WriteButton
       variant={isRequired ? "primary" : "ghost"}
-      label={
-        isDelayed
-          ? t("accounts.code.resendCountdown", { seconds: remainingSeconds })
-          : t("accounts.code.resend")
-      }
-      isDisabled={isDelayed}
+      label={t("accounts.code.resend")}
       isBusy={mutation.isPending}
       onPress={() => void mutation.send({ body: { challengeId } })}
     />
