@@ -1,9 +1,6 @@
+import { CompanyPickerScreen } from "../src/features/companies/company-picker-screen";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
-
-import { ScreenHeader } from "../src/navigation/screen-header";
 
 export default function CompaniesRoute(): ReactElement {
-  const { t } = useTranslation();
-  return <ScreenHeader title={t("common.appName")} />;
+  return <CompanyPickerScreen />;
 }

@@ -35,6 +35,13 @@ export const test = baseTest.extend({
     expect(pageErrors).toEqual([]);
   },
 
+  /** Another device, with its own cookies and storage. */
+  secondPage: async ({ browser }, provide) => {
+    const secondPage = await browser.newPage();
+    await provide(secondPage);
+    await secondPage.close();
+  },
+
   /** `signIn(member, path)` skips the sign-in screens. `targetPage` may be a second browser's. */
   signIn: ({ server, page }, provide) =>
     provide(async (member, path = "/", targetPage = page) => {

@@ -24,21 +24,25 @@ export const people: ArabicCatalog<typeof english> = {
     changeRole: "تغيير الدور",
     roleChanged: "تم تغيير الدور",
     ownRoleWarning: "ستفقد صلاحيات المدير فورًا، ولن يعيدها إليك إلا مدير آخر.",
-    deactivate: "إيقاف",
-    deactivateTitle: "إيقاف {{name, isolate}}؟",
-    deactivateMessage:
-      "سيُسجَّل خروجه ويفقد الوصول إلى هذه الشركة، وتُرفض طلباته المفتوحة للمعدات وتُلغى الدعوات التي أرسلها. يبقى اسمه في السجلات.",
-    deactivated: "تم إيقاف {{name, isolate}}",
+    deactivate: {
+      label: "إيقاف",
+      title: "إيقاف {{name, isolate}}؟",
+      message:
+        "سيُسجَّل خروجه ويفقد الوصول إلى هذه الشركة، وتُرفض طلباته المفتوحة للمعدات وتُلغى الدعوات التي أرسلها. يبقى اسمه في السجلات.",
+      done: "تم إيقاف {{name, isolate}}",
+    },
     heldEquipmentTitle: "معدات في عهدته يجب استردادها",
-    reactivate: "إعادة التفعيل",
-    reactivateTitle: "إعادة تفعيل {{name, isolate}}؟",
-    reactivateMessage: "سيتمكن من دخول هذه الشركة مجددًا بدور {{roleName, isolate}}.",
-    reactivated: "تمت إعادة تفعيل {{name, isolate}}",
+    reactivate: {
+      label: "إعادة التفعيل",
+      title: "إعادة تفعيل {{name, isolate}}؟",
+      message: "سيتمكن من دخول هذه الشركة مجددًا بدور {{roleName, isolate}}.",
+      done: "تمت إعادة تفعيل {{name, isolate}}",
+    },
     jobs: "المشاريع المسندة",
     noJobs: "ليس ضمن فريق أي مشروع يمكنك عرضه.",
     equipment: "المعدات في عهدته",
     noEquipment: "لا توجد معدات في عهدته.",
-    showMore: "عرض المزيد",
+    roleRequired: "اختر دورًا.",
   },
   invitations: {
     invite: "دعوة موظف",
@@ -66,7 +70,6 @@ export const people: ArabicCatalog<typeof english> = {
     heading: "انضم إلى {{companyName, isolate}}",
     summary:
       "وصلتك دعوة من {{inviterName, isolate}} للانضمام إلى {{companyName, isolate}} بدور {{roleName, isolate}}.",
-    name: "اسمك",
     password: "اختر كلمة مرور",
     submit: "قبول الدعوة",
     joinedSignIn: "انضممت إلى {{companyName, isolate}}. سجّل الدخول للمتابعة.",
@@ -89,7 +92,6 @@ export const people: ArabicCatalog<typeof english> = {
     name: "اسم الدور",
     template: "ابدأ بصلاحيات دور",
     templateHint: "يمكنك تعديلها في الخطوة التالية.",
-    custom: "مخصص",
     memberCount_zero: "لا أحد",
     memberCount_one: "شخص واحد",
     memberCount_two: "شخصان",
@@ -111,7 +113,7 @@ export const people: ArabicCatalog<typeof english> = {
       qc: "الدور الوحيد الذي يعتمد العمل المنجز أو يرفضه.",
       warehouse_manager: "يدير المخزون والمستودعات والمعدات.",
       admin: "يدير الشركة وموظفيها وأدوارهم.",
-      custom: "يملك الصلاحيات التي حددها له المدير.",
+      custom: "دور مخصص، تسري تعديلاته على كل من يحمله.",
     },
     actions: {
       view: "عرض",
@@ -166,6 +168,7 @@ export const people: ArabicCatalog<typeof english> = {
         view: "عرض التكلفة الإجمالية والتقارير. ليس فيها ما يُنشأ أو يُعدَّل أو يُحذف.",
       },
     },
+    noPermissions: "بلا صلاحيات حتى الآن.",
   },
   companies: {
     choose: "اختر شركة",

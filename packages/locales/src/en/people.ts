@@ -23,21 +23,25 @@ export const people = {
     changeRole: "Change role",
     roleChanged: "Role changed",
     ownRoleWarning: "You will lose admin access at once. Only another admin can give it back.",
-    deactivate: "Deactivate",
-    deactivateTitle: "Deactivate {{name, isolate}}?",
-    deactivateMessage:
-      "They are signed out and lose access to this company. Their open equipment requests are declined and invitations they sent are revoked. Their name stays in the history.",
-    deactivated: "{{name, isolate}} is deactivated",
+    deactivate: {
+      label: "Deactivate",
+      title: "Deactivate {{name, isolate}}?",
+      message:
+        "They are signed out and lose access to this company. Their open equipment requests are declined and invitations they sent are revoked. Their name stays in the history.",
+      done: "{{name, isolate}} is deactivated",
+    },
     heldEquipmentTitle: "Equipment to collect and check in",
-    reactivate: "Reactivate",
-    reactivateTitle: "Reactivate {{name, isolate}}?",
-    reactivateMessage: "They can open this company again, with the role {{roleName, isolate}}.",
-    reactivated: "{{name, isolate}} is active again",
+    reactivate: {
+      label: "Reactivate",
+      title: "Reactivate {{name, isolate}}?",
+      message: "They can open this company again, with the role {{roleName, isolate}}.",
+      done: "{{name, isolate}} is active again",
+    },
     jobs: "Assigned jobs",
     noJobs: "Not on any job that you can see.",
     equipment: "Equipment held",
     noEquipment: "Holds no equipment.",
-    showMore: "Show more",
+    roleRequired: "Choose a role.",
   },
   invitations: {
     invite: "Invite someone",
@@ -66,7 +70,6 @@ export const people = {
     heading: "Join {{companyName, isolate}}",
     summary:
       "{{inviterName, isolate}} invited you to {{companyName, isolate}}. Your role: {{roleName, isolate}}.",
-    name: "Your name",
     password: "Choose a password",
     submit: "Accept invitation",
     joinedSignIn: "You joined {{companyName, isolate}}. Sign in to continue.",
@@ -89,7 +92,6 @@ export const people = {
     name: "Role name",
     template: "Start with the permissions of",
     templateHint: "You can change them in the next step.",
-    custom: "Custom",
     memberCount_one: "{{count, integer}} person",
     memberCount_other: "{{count, integer}} people",
     rename: "Rename role",
@@ -107,7 +109,7 @@ export const people = {
       qc: "The only role that approves or rejects finished work.",
       warehouse_manager: "Looks after stock, warehouses and equipment.",
       admin: "Runs the company, its people and their roles.",
-      custom: "Has the permissions that an admin chose for it.",
+      custom: "A custom role. Changes apply to everyone who has it.",
     },
     actions: {
       view: "View",
@@ -161,6 +163,7 @@ export const people = {
         view: "See Overall Cost and the reports. There is nothing here to create, edit or delete.",
       },
     },
+    noPermissions: "No permissions yet.",
   },
   companies: {
     choose: "Choose a company",

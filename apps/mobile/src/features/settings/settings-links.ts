@@ -1,4 +1,4 @@
-import { type CompanyAccess, requirePermission } from "@ridgeboard/domain/api/access";
+import { ADMIN_ACCESS, type CompanyAccess, requirePermission } from "@ridgeboard/domain/api/access";
 import type { IconName } from "@ridgeboard/ui/components/icon";
 import type { Href } from "expo-router";
 import type { ParseKeys } from "i18next";
@@ -21,6 +21,35 @@ export const SETTINGS_LINKS: readonly SettingsLink[] = [
     href: "/settings/warehouses",
     access: requirePermission("warehouses", "view"),
   },
+  {
+    group: "company",
+    titleKey: "common.navigation.people",
+    icon: "users",
+    href: "/settings/people",
+    access: requirePermission("users", "view"),
+  },
+  {
+    group: "company",
+    titleKey: "people.roles.title",
+    icon: "shield",
+    href: "/settings/roles",
+    access: requirePermission("users", "view"),
+  },
+  {
+    group: "company",
+    titleKey: "people.companies.settings",
+    icon: "briefcase",
+    href: "/settings/company",
+    access: ADMIN_ACCESS,
+  },
+  {
+    group: "company",
+    titleKey: "people.audit.title",
+    icon: "file-text",
+    href: "/settings/audit",
+    access: ADMIN_ACCESS,
+  },
+  { group: "company", titleKey: "people.companies.switch", icon: "repeat", href: "/companies" },
   { group: "account", titleKey: "accounts.profile.title", icon: "user", href: "/settings/profile" },
   {
     group: "account",

@@ -1,6 +1,11 @@
 import { profileRoutes } from "@ridgeboard/domain/accounts/profile-routes";
 import { memberRoutes } from "@ridgeboard/domain/people/member-routes";
 import { warehouseRoutes } from "@ridgeboard/domain/warehouses/warehouse-routes";
+import {
+  createEquipment,
+  listUsages,
+  requestCheckout,
+} from "@ridgeboard/test/support/equipment-fixtures";
 import { updateMember } from "@ridgeboard/test/support/people-fixtures";
 import { createTestCompany } from "@ridgeboard/test/support/test-company";
 import { setUpTestServer } from "@ridgeboard/test/support/test-server";
@@ -49,6 +54,16 @@ test("another company's role cannot be assigned", async () => {
   const roleId = await otherCompany.getRoleId("admin");
 
   await expect(updateMember(admin, worker.id, { roleId })).rejects.toMatchObject({ status: 404 });
+});
+
+test("deactivation declines the member's open equipment requests", async () => {
+  const worker = await company.addMember("worker");
+  const equipment = await createEquipment(admin);
+  await requestCheckout(worker, equipment);
+
+  await updateMember(admin, worker.id, { active: false });
+
+  expect(await listUsages(admin, equipment)).toMatchObject([{ state: "declined" }]);
 });
 
 describe("deactivation", () => {

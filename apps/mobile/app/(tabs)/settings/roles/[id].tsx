@@ -1,0 +1,8 @@
+import type { ReactElement } from "react";
+import { RoleScreen } from "../../../../src/features/roles/role-screen";
+import { useLocalSearchParams } from "expo-router";
+
+export default function RoleRoute(): ReactElement {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  return <RoleScreen key={id} roleId={id} />;
+}

@@ -1,0 +1,46 @@
+import { AUDIT_CATEGORIES, auditRoutes } from "@ridgeboard/domain/people/audit-routes";
+import { AuditEntryCard } from "./components/audit-entry-card";
+import { EmptyState } from "@ridgeboard/ui/components/empty-state";
+import { FilterChips } from "@ridgeboard/ui/components/filter-chips";
+import { PagedList } from "../../components/paged-list";
+import type { ReactElement } from "react";
+import { ScreenHeader } from "../../navigation/screen-header";
+import { useApiList } from "../../api/use-api-list";
+import { useTranslation } from "react-i18next";
+import { useUrlFilters } from "../../navigation/use-url-filters";
+
+const CATEGORY_FILTERS = ["all", ...AUDIT_CATEGORIES] as const;
+
+export function AuditLogScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { filters, setFilters } = useUrlFilters(auditRoutes.listAuditEntries.query);
+  const list = useApiList(auditRoutes.listAuditEntries, { query: filters });
+
+  return (
+    <>
+      <ScreenHeader title={t("people.audit.title")} />
+      <PagedList
+        list={list}
+        header={
+          <FilterChips
+            label={t("people.audit.filter")}
+            options={CATEGORY_FILTERS.map((value) => ({
+              value,
+              label: t(`people.audit.categories.${value}`),
+            }))}
+            value={filters.category ?? "all"}
+            onChange={(value) => setFilters({ category: value === "all" ? undefined : value })}
+          />
+        }
+        renderCard={(entry) => <AuditEntryCard entry={entry} />}
+        empty={
+          <EmptyState
+            icon="file-text"
+            title={t("people.audit.emptyTitle")}
+            message={t("people.audit.emptyMessage")}
+          />
+        }
+      />
+    </>
+  );
+}

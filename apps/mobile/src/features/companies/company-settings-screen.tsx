@@ -1,0 +1,71 @@
+import { CompanyFields } from "../../components/company-fields";
+import { ErrorBanner } from "../../components/error-banner";
+import { FormTextField } from "../../forms/form-fields";
+import { PermissionGate } from "../../components/permission-gate";
+import type { ReactElement } from "react";
+import { Screen } from "@ridgeboard/ui/components/screen";
+import { ScreenHeader } from "../../navigation/screen-header";
+import { SubmitButton } from "../../forms/submit-button";
+import { UnsavedChangesGuard } from "../../forms/unsaved-changes-guard";
+import { View } from "react-native";
+import { WriteConfirmDialog } from "../../components/write-confirm-dialog";
+import { companyRoutes } from "@ridgeboard/domain/people/company-routes";
+import { formatMoney } from "@ridgeboard/locales/format-number";
+import { getCurrencyName } from "@ridgeboard/locales/region-names";
+import { useCompany } from "../../state/use-session";
+import { useCompanySettingsController } from "./use-company-settings-controller";
+import { usePreferences } from "../../state/use-preferences";
+import { useTranslation } from "react-i18next";
+
+const EXAMPLE_AMOUNT = "100.00";
+
+export function CompanySettingsScreen(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <>
+      <ScreenHeader title={t("people.companies.settings")} />
+      <PermissionGate route={companyRoutes.updateCompany}>
+        <CompanySettingsForm />
+      </PermissionGate>
+    </>
+  );
+}
+
+function CompanySettingsForm(): ReactElement {
+  const { t } = useTranslation();
+  const { locale } = usePreferences();
+  const { currency } = useCompany();
+  const { form, mutation, unconfirmedSettings, saveSettings, closeConfirmation } =
+    useCompanySettingsController();
+
+  return (
+    <Screen
+      width="narrow"
+      footer={
+        <SubmitButton form={form} label={t("common.actions.save")} isDisabled={!form.isDirty} />
+      }
+    >
+      <View className="gap-4">
+        <FormTextField form={form} name="name" label={t("people.companies.name")} />
+        <CompanyFields form={form} />
+        {!unconfirmedSettings && <ErrorBanner error={mutation.error} onRetry={form.submit} />}
+      </View>
+      <UnsavedChangesGuard isDirty={form.isDirty} />
+      {unconfirmedSettings && (
+        <WriteConfirmDialog
+          mutation={mutation}
+          title={t("people.companies.currencyTitle", {
+            currency: getCurrencyName(unconfirmedSettings.currency, locale),
+          })}
+          message={t("people.companies.currencyMessage", {
+            previousAmount: formatMoney(EXAMPLE_AMOUNT, currency, locale),
+            amount: formatMoney(EXAMPLE_AMOUNT, unconfirmedSettings.currency, locale),
+          })}
+          confirmLabel={t("people.companies.currencyConfirm")}
+          onConfirm={() => void saveSettings(unconfirmedSettings)}
+          onClose={closeConfirmation}
+        />
+      )}
+    </Screen>
+  );
+}

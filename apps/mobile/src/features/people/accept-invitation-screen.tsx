@@ -1,0 +1,70 @@
+import { AcceptInvitationForm } from "./components/accept-invitation-form";
+import { EmptyState } from "@ridgeboard/ui/components/empty-state";
+import { LanguageSwitch } from "../accounts";
+import { Logo } from "@ridgeboard/ui/components/logo";
+import { QueryPlaceholder } from "../../components/query-state";
+import type { ReactElement } from "react";
+import { Screen } from "@ridgeboard/ui/components/screen";
+import { ScreenHeader } from "../../navigation/screen-header";
+import { SkeletonList } from "@ridgeboard/ui/components/skeleton";
+import { Text } from "@ridgeboard/ui/components/text";
+import { View } from "react-native";
+import { getRoleName } from "../../i18n/role-name";
+import { hasErrorCode } from "@ridgeboard/domain/errors/api-error";
+import { router } from "expo-router";
+import { useAcceptInvitationController } from "./use-accept-invitation-controller";
+import { useTranslation } from "react-i18next";
+
+export function AcceptInvitationScreen({ token }: { readonly token: string }): ReactElement {
+  const { t } = useTranslation();
+  const { query, hasJoined, openCompany } = useAcceptInvitationController(token);
+
+  function renderContent(): ReactElement {
+    const invitation = query.data;
+    if (hasJoined) return <SkeletonList rowCount={3} />;
+    if (hasErrorCode(query.error, "invitation_invalid")) {
+      return (
+        <EmptyState
+          icon="link"
+          tone="neutral"
+          title={t("people.accept.invalidTitle")}
+          message={t("people.accept.invalidMessage")}
+          action={{ label: t("people.accept.openApp"), onPress: () => router.replace("/") }}
+        />
+      );
+    }
+    if (!invitation)
+      return <QueryPlaceholder query={query} skeleton={<SkeletonList rowCount={3} />} />;
+
+    const { companyName, inviterName, role } = invitation;
+    return (
+      <>
+        <View className="items-center gap-2">
+          <Logo size={56} />
+          <Text variant="heading" align="center">
+            {t("people.accept.heading", { companyName })}
+          </Text>
+          <Text tone="muted" align="center">
+            {t("people.accept.summary", {
+              companyName,
+              inviterName,
+              roleName: getRoleName(t, role),
+            })}
+          </Text>
+        </View>
+        <AcceptInvitationForm
+          token={token}
+          invitation={invitation}
+          onAccepted={(acceptance) => openCompany(invitation, acceptance)}
+        />
+      </>
+    );
+  }
+
+  return (
+    <Screen width="narrow">
+      <ScreenHeader title={t("people.accept.title")} actions={<LanguageSwitch />} />
+      {renderContent()}
+    </Screen>
+  );
+}

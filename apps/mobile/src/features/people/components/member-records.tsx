@@ -1,0 +1,50 @@
+import { StatusBadges } from "../../equipment";
+import type { ApiList } from "../../../api/use-api-list";
+import type { Equipment } from "@ridgeboard/domain/equipment/equipment-schemas";
+import { JobBadges, openJob } from "../../jobs";
+import type { JobSummary } from "@ridgeboard/domain/jobs/job-routes";
+import { ListRow } from "@ridgeboard/ui/components/list-row";
+import type { ReactElement } from "react";
+import { RecordSection } from "./record-section";
+import { router } from "expo-router";
+import { useTranslation } from "react-i18next";
+
+export function MemberEquipment({ list }: { readonly list: ApiList<Equipment> }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <RecordSection
+      title={t("people.members.equipment")}
+      emptyMessage={t("people.members.noEquipment")}
+      list={list}
+      renderRow={(item) => (
+        <ListRow
+          key={item.id}
+          title={item.name}
+          subtitle={item.serial}
+          badges={<StatusBadges equipment={item} />}
+          onPress={() => router.push(`/equipment/${item.id}`, { withAnchor: true })}
+        />
+      )}
+    />
+  );
+}
+
+export function MemberJobs({ list }: { readonly list: ApiList<JobSummary> }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <RecordSection
+      title={t("people.members.jobs")}
+      emptyMessage={t("people.members.noJobs")}
+      list={list}
+      renderRow={(job) => (
+        <ListRow
+          key={job.id}
+          title={job.title}
+          subtitle={job.address}
+          badges={<JobBadges job={job} />}
+          onPress={() => openJob(job.id)}
+        />
+      )}
+    />
+  );
+}

@@ -1,0 +1,38 @@
+import { type Invitation, invitationRoutes } from "@ridgeboard/domain/people/invitation-routes";
+import type { ReactElement } from "react";
+import { WriteConfirmDialog } from "../../../components/write-confirm-dialog";
+import { useApiMutation } from "../../../api/use-api-mutation";
+import { useToast } from "@ridgeboard/ui/components/toast";
+import { useTranslation } from "react-i18next";
+
+interface RevokeInvitationDialogProps {
+  readonly invitation: Invitation;
+  readonly onClose: () => void;
+}
+
+export function RevokeInvitationDialog({
+  invitation,
+  onClose,
+}: RevokeInvitationDialogProps): ReactElement {
+  const { t } = useTranslation();
+  const toast = useToast();
+  const mutation = useApiMutation(invitationRoutes.revokeInvitation, {
+    errorDisplay: "inline",
+    onSuccess: () => {
+      toast.show({ tone: "success", message: t("people.invitations.revoked") });
+      onClose();
+    },
+  });
+
+  return (
+    <WriteConfirmDialog
+      mutation={mutation}
+      title={t("people.invitations.revokeTitle")}
+      message={t("people.invitations.revokeMessage", { email: invitation.email })}
+      confirmLabel={t("people.invitations.revoke")}
+      isDestructive
+      onConfirm={() => void mutation.send({ params: { id: invitation.id } })}
+      onClose={onClose}
+    />
+  );
+}

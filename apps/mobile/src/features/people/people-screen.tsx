@@ -1,0 +1,91 @@
+import { Banner } from "@ridgeboard/ui/components/banner";
+import { FilterChips } from "@ridgeboard/ui/components/filter-chips";
+import { IconButton } from "@ridgeboard/ui/components/icon-button";
+import { InvitationList } from "./components/invitation-list";
+import { InviteDialog } from "./components/invite-dialog";
+import { MAX_SEARCH_LENGTH } from "@ridgeboard/domain/api/pagination";
+import { MemberList } from "./components/member-list";
+import { PEOPLE_VIEWS, usePeopleController } from "./use-people-controller";
+import type { ReactElement } from "react";
+import { ScreenHeader } from "../../navigation/screen-header";
+import { SearchField } from "@ridgeboard/ui/components/search-field";
+import { WriteIconButton } from "../../components/write-button";
+import { router } from "expo-router";
+import { useTranslation } from "react-i18next";
+import { useWriteGuard } from "../../api/use-write-guard";
+
+interface PeopleScreenProps {
+  readonly isInviteRequested: boolean;
+}
+
+export function PeopleScreen({ isInviteRequested }: PeopleScreenProps): ReactElement {
+  const { t } = useTranslation();
+  const { getWriteProps } = useWriteGuard();
+  const controller = usePeopleController(isInviteRequested);
+  const { view, setView, isFiltered, canInvite, openInviteDialog } = controller;
+  const inviteAction = canInvite
+    ? { label: t("people.invitations.invite"), ...getWriteProps(openInviteDialog) }
+    : undefined;
+
+  const header = (
+    <>
+      <SearchField
+        label={t("people.members.search")}
+        maxLength={MAX_SEARCH_LENGTH}
+        value={controller.searchText}
+        onChangeText={controller.setSearchText}
+      />
+      <FilterChips
+        label={t("people.members.filter")}
+        options={PEOPLE_VIEWS.map((value) => ({
+          value,
+          label: t(`people.members.views.${value}`),
+        }))}
+        value={view}
+        onChange={setView}
+      />
+      {controller.isOnlyMember && (
+        <Banner icon="user-plus" message={t("people.members.aloneMessage")} action={inviteAction} />
+      )}
+    </>
+  );
+
+  return (
+    <>
+      <ScreenHeader
+        title={t("common.navigation.people")}
+        actions={
+          <>
+            <IconButton
+              icon="shield"
+              tone="accent"
+              label={t("people.roles.title")}
+              onPress={() => router.push("/settings/roles")}
+            />
+            {canInvite && (
+              <WriteIconButton
+                icon="plus"
+                tone="accent"
+                label={t("people.invitations.invite")}
+                onPress={openInviteDialog}
+              />
+            )}
+          </>
+        }
+      />
+      {view === "invited" ? (
+        <InvitationList
+          list={controller.invitations}
+          header={header}
+          isFiltered={isFiltered}
+          inviteAction={inviteAction}
+        />
+      ) : (
+        <MemberList list={controller.members} header={header} isFiltered={isFiltered} />
+      )}
+      {controller.isInviteDialogOpen && (
+        <InviteDialog onSent={() => setView("invited")} onClose={controller.closeInviteDialog} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,65 @@
+import { type ApiList, useApiList } from "../../api/use-api-list";
+import { type Invitation, invitationRoutes } from "@ridgeboard/domain/people/invitation-routes";
+import { type Member, memberRoutes } from "@ridgeboard/domain/people/member-routes";
+import { router } from "expo-router";
+import { searchPageQuery } from "@ridgeboard/domain/api/pagination";
+import { useCanCall } from "../../state/use-session";
+import { useState } from "react";
+import { useUrlFilters } from "../../navigation/use-url-filters";
+import { z } from "zod";
+
+export const PEOPLE_VIEWS = ["active", "invited", "deactivated"] as const;
+
+type PeopleView = (typeof PEOPLE_VIEWS)[number];
+
+const filtersSchema = searchPageQuery.extend({ view: z.enum(PEOPLE_VIEWS) });
+
+interface PeopleController {
+  readonly view: PeopleView;
+  readonly setView: (view: PeopleView) => void;
+  readonly searchText: string;
+  readonly setSearchText: (text: string) => void;
+  readonly isFiltered: boolean;
+  readonly members: ApiList<Member>;
+  readonly invitations: ApiList<Invitation>;
+  readonly isOnlyMember: boolean;
+  readonly canInvite: boolean;
+  readonly isInviteDialogOpen: boolean;
+  readonly openInviteDialog: () => void;
+  readonly closeInviteDialog: () => void;
+}
+
+export function usePeopleController(isInviteRequested: boolean): PeopleController {
+  const { filters, setFilters, searchText, setSearchText } = useUrlFilters(filtersSchema);
+  const { q, view = "active" } = filters;
+  const status = view === "deactivated" ? "deactivated" : "active";
+  const members = useApiList(memberRoutes.listMembers, { query: { q, status } });
+  const invitations = useApiList(invitationRoutes.listInvitations, { query: { q } });
+  const canInvite = useCanCall(invitationRoutes.createInvitation);
+  const [isInviting, setIsInviting] = useState(false);
+
+  function closeInviteDialog(): void {
+    setIsInviting(false);
+    if (isInviteRequested) router.setParams({ invite: undefined });
+  }
+
+  return {
+    view,
+    setView: (nextView) => setFilters({ view: nextView }),
+    searchText,
+    setSearchText,
+    isFiltered: Boolean(q),
+    members,
+    invitations,
+    isOnlyMember:
+      view === "active" &&
+      !q &&
+      !members.isFetching &&
+      members.data?.length === 1 &&
+      invitations.data?.length === 0,
+    canInvite,
+    isInviteDialogOpen: canInvite && (isInviting || isInviteRequested),
+    openInviteDialog: () => setIsInviting(true),
+    closeInviteDialog,
+  };
+}

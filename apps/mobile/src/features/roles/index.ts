@@ -1,0 +1,2 @@
+export { getPermissionName, listRoleOptions } from "./role-presentation";
+export { useRoles } from "./use-roles";

@@ -1,0 +1,70 @@
+import { AddRoleDialog } from "./components/role-dialogs";
+import { Badge } from "@ridgeboard/ui/components/badge";
+import { IconTile } from "@ridgeboard/ui/components/icon-tile";
+import { ListRow } from "@ridgeboard/ui/components/list-row";
+import { PagedList } from "../../components/paged-list";
+import { describeRole, ROLE_ICONS } from "./role-presentation";
+import { type ReactElement, useState } from "react";
+import type { Role } from "@ridgeboard/domain/accounts/profile-routes";
+import { ScreenHeader } from "../../navigation/screen-header";
+import { WriteIconButton } from "../../components/write-button";
+import { getRoleName } from "../../i18n/role-name";
+import { roleRoutes } from "@ridgeboard/domain/people/role-routes";
+import { router } from "expo-router";
+import { useCanCall } from "../../state/use-session";
+import { useRoles } from "./use-roles";
+import { useTranslation } from "react-i18next";
+
+export function RoleListScreen(): ReactElement {
+  const { t } = useTranslation();
+  const list = useRoles();
+  const canAdd = useCanCall(roleRoutes.createRole);
+  const [isAdding, setIsAdding] = useState(false);
+
+  return (
+    <>
+      <ScreenHeader
+        title={t("people.roles.title")}
+        actions={
+          canAdd && (
+            <WriteIconButton
+              icon="plus"
+              tone="accent"
+              label={t("people.roles.add")}
+              onPress={() => setIsAdding(true)}
+            />
+          )
+        }
+      />
+      <PagedList
+        list={list}
+        empty={null}
+        renderCard={(role) => (
+          <ListRow
+            title={getRoleName(t, role)}
+            subtitle={describeRole(t, role)}
+            leading={<IconTile icon={ROLE_ICONS[role.kind]} />}
+            badges={
+              <Badge
+                icon="users"
+                label={t("people.roles.memberCount", { count: role.memberCount })}
+              />
+            }
+            onPress={() => openRole(role)}
+          />
+        )}
+      />
+      {isAdding && (
+        <AddRoleDialog
+          roles={list.data ?? []}
+          onAdded={openRole}
+          onClose={() => setIsAdding(false)}
+        />
+      )}
+    </>
+  );
+}
+
+function openRole({ id }: Role): void {
+  router.push(`/settings/roles/${id}`);
+}

@@ -1,0 +1,7 @@
+import { type ApiList, useApiList } from "../../api/use-api-list";
+import { MAX_ROLE_COUNT, type RoleDetail, roleRoutes } from "@ridgeboard/domain/people/role-routes";
+
+/** All roles of the active company, in one page. */
+export function useRoles(): ApiList<RoleDetail> {
+  return useApiList(roleRoutes.listRoles, { query: { limit: MAX_ROLE_COUNT } });
+}
