@@ -42,6 +42,7 @@ export function buildJobResponse(database, job) {
     warehouses: job.warehouseIds.map((id) => database.find("warehouses", { id })),
     latestRejection:
       database.select("qcReviews", { jobId: job.id, decision: "rejected" }).at(-1) ?? null,
+    documentIds: [],
     companyHasInspector: members.some(({ role, active }) => active && canReviewJobs(role)),
   };
 }

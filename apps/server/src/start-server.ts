@@ -6,6 +6,8 @@ import type { Settings } from "./platform/settings";
 import { StartupError } from "./platform/startup-error";
 import { startTaskRunner } from "./platform/tasks/task-runner";
 
+const IDLE_SWEEP_INTERVAL_MS = 100;
+
 export interface RunningServer {
   readonly url: string;
   readonly services: Services;
@@ -29,7 +31,10 @@ export async function startServer(settings: Settings): Promise<RunningServer> {
   });
 
   async function stop(): Promise<void> {
+    // Node closes idle connections only once, so a response that ends later would keep its own open.
+    const idleSweep = setInterval(() => app.server.closeIdleConnections(), IDLE_SWEEP_INTERVAL_MS);
     await app.close();
+    clearInterval(idleSweep);
     await taskRunner.stop();
     await closeServices(services);
   }

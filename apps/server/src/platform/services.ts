@@ -2,6 +2,8 @@ import type { Logger } from "pino";
 
 import { createDatabase, type Database } from "./database/create-database";
 import { ChangeBus } from "./events/change-bus";
+import { createFileStore } from "./files/create-file-store";
+import type { FileStore } from "./files/file-store";
 import { createLogger } from "./logger";
 import type { Settings } from "./settings";
 
@@ -11,17 +13,20 @@ export interface Services {
   readonly logger: Logger;
   readonly database: Database;
   readonly changeBus: ChangeBus;
+  readonly fileStore: FileStore;
 }
 
 export async function createServices(settings: Settings): Promise<Services> {
   const logger = createLogger(settings.LOG_LEVEL);
+  const fileStore = await createFileStore(settings);
   const database = createDatabase(settings.DATABASE_URL, settings.DATABASE_POOL_SIZE);
   const changeBus = new ChangeBus(settings.DATABASE_URL, database, logger);
   await changeBus.connect();
-  return { settings, logger, database, changeBus };
+  return { settings, logger, database, changeBus, fileStore };
 }
 
 export async function closeServices(services: Services): Promise<void> {
   await services.changeBus.close();
   await services.database.destroy();
+  services.fileStore.close();
 }

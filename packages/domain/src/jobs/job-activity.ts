@@ -1,6 +1,7 @@
 import { z } from "zod";
 
 import { idValue, instantValue, moneyValue, quantityValue } from "../api/response-fields";
+import { documentMimeSchema, documentSchema } from "../documents/document-schemas";
 
 export const EDITABLE_JOB_FIELDS = [
   "title",
@@ -32,6 +33,11 @@ const movementPayload = z.object({
   unit: z.string(),
   unitPrice: moneyValue,
 });
+const documentPayload = z.object({
+  documentId: idValue,
+  name: z.string(),
+  mime: documentMimeSchema,
+});
 
 /** An entry stores a kind and its values, and the app renders it in the reader's language. */
 export const jobActivitySchema = z.discriminatedUnion("kind", [
@@ -45,6 +51,13 @@ export const jobActivitySchema = z.discriminatedUnion("kind", [
   entrySchema.extend({ kind: z.literal("plan_updated"), payload: emptyPayload }),
   entrySchema.extend({ kind: z.literal("material_pulled"), payload: movementPayload }),
   entrySchema.extend({ kind: z.literal("material_returned"), payload: movementPayload }),
+  entrySchema.extend({ kind: z.literal("note_added"), payload: z.object({ text: z.string() }) }),
+  entrySchema.extend({
+    kind: z.literal("document_added"),
+    payload: documentPayload,
+    document: documentSchema.optional().meta({ description: "Absent after its removal" }),
+  }),
+  entrySchema.extend({ kind: z.literal("document_removed"), payload: documentPayload }),
 ]);
 
 export type JobActivity = z.infer<typeof jobActivitySchema>;

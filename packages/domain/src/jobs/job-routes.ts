@@ -49,6 +49,7 @@ const teamMemberSchema = z.object({
 const jobSchema = jobSummarySchema.extend({
   members: z.array(teamMemberSchema),
   warehouses: z.array(z.object({ id: idValue, name: z.string(), archived: z.boolean() })),
+  documentIds: z.array(idValue),
   latestRejection: z
     .object({ notes: z.string(), reviewerName: z.string(), at: instantValue })
     .nullable(),

@@ -1,4 +1,95 @@
-import type { documents as english } from "../en/documents";
 import type { ArabicCatalog } from "../catalog-types";
+import type { documents as english } from "../en/documents";
 
-export const documents: ArabicCatalog<typeof english> = { errors: {} };
+export const documents: ArabicCatalog<typeof english> = {
+  tags: { before: "قبل العمل", during: "أثناء العمل", after: "بعد العمل", none: "صور أخرى" },
+  files: "الملفات",
+  sizeInKilobytes: "{{size}} كيلوبايت",
+  sizeInMegabytes: "{{size}} ميغابايت",
+  emptyTitle: "لا صور أو ملفات بعد",
+  emptyMessage: "صوّر السطح قبل العمل وأثناءه وبعده، أو أرفق مخططًا.",
+  emptyViewerMessage: "تظهر الصور والملفات هنا عندما يضيفها الفريق.",
+  sources: {
+    camera: "التقاط صورة",
+    library: "اختيار صور",
+    files: "إرفاق ملف",
+    tagLabel: "تصنيف الصور الجديدة",
+  },
+  picker: {
+    cameraDenied: "لا يملك التطبيق إذن استخدام الكاميرا. اسمح به من إعدادات هاتفك.",
+    openSettings: "فتح الإعدادات",
+    cameraFailed: "تعذّر فتح الكاميرا. جرّب اختيار صور محفوظة.",
+    failed: "تعذّر فتح ملفاتك. حاول مرة أخرى.",
+  },
+  uploads: {
+    preparing: "جارٍ التجهيز…",
+    waiting: "في الانتظار…",
+    uploading: "جارٍ الرفع {{percent}}",
+    progress: "جارٍ رفع {{name, isolate}}",
+    failed: "لم يُرفع الملف، وهو محفوظ على هذا الجهاز.",
+    notStored: "تعذّر حفظ الملف على هذا الجهاز. وفّر بعض المساحة ثم أضفه من جديد.",
+    retry: "إعادة المحاولة: {{name, isolate}}",
+    retryAll: "إعادة رفع الكل",
+    discard: "حذف",
+    discardTitle: "حذف {{name, isolate}}؟",
+    discardMessage: "لم يُرفع هذا الملف بعد. الصورة الملتقطة من التطبيق ليست لها نسخة أخرى.",
+    unsent_zero: "لا ملفات بانتظار الرفع.",
+    unsent_one: "ملف واحد لم يُرفع بعد.",
+    unsent_two: "ملفان لم يُرفعا بعد.",
+    unsent_few: "{{count, integer}} ملفات لم تُرفع بعد.",
+    unsent_many: "{{count, integer}} ملفًا لم تُرفع بعد.",
+    unsent_other: "{{count, integer}} ملف لم تُرفع بعد.",
+    showUnsent: "عرض",
+  },
+  removal: {
+    action: "إزالة {{name, isolate}}",
+    title: "إزالة {{name, isolate}}؟",
+    message: "سيُحذف الملف من هذا المشروع لدى الجميع، ولا يمكن التراجع عن ذلك.",
+    done: "تمت الإزالة",
+  },
+  viewer: {
+    title: "مستند",
+    addedBy: "{{name, isolate}} · {{time}}",
+    loadFailedTitle: "تعذّر تحميل الصورة",
+    loadFailedMessage: "تحقق من اتصالك ثم حاول مرة أخرى.",
+    openPdf: "فتح ملف PDF",
+    openFailed: "تعذّر فتح الملف. إن كان متصفحك يحظر النوافذ المنبثقة فاسمح بها هنا.",
+    zoomIn: "تكبير",
+    zoomOut: "تصغير",
+  },
+  details: {
+    title: "تعديل بيانات الصورة",
+    tag: "المرحلة",
+    noTag: "بلا مرحلة",
+    caption: "الوصف",
+    saved: "حُفظت بيانات الصورة",
+  },
+  notes: {
+    add: "إضافة ملاحظة",
+    text: "الملاحظة",
+    hint: "يقرؤها كل من يستطيع الاطلاع على هذا المشروع.",
+    added: "أُضيفت الملاحظة",
+  },
+  activity: {
+    document_added: {
+      photo: "أضاف {{actor, isolate}} صورة",
+      file: "أرفق {{actor, isolate}} الملف {{name, isolate}}",
+    },
+    document_removed: {
+      photo: "أزال {{actor, isolate}} صورة",
+      file: "أزال {{actor, isolate}} الملف {{name, isolate}}",
+    },
+    note_added: "أضاف {{actor, isolate}} ملاحظة",
+  },
+  errors: {
+    empty_file: "هذا الملف فارغ.",
+    incomplete_upload: "انقطع الرفع قبل اكتماله. حاول مرة أخرى.",
+    invalid_file_url: "انتهت صلاحية الرابط. افتح الملف من المشروع مرة أخرى.",
+    document_in_use: "هذه الصورة جزء من فحص جودة، لذا تبقى في السجل.",
+    file_too_large: "حجم الملف يتجاوز {{maxMegabytes, integer}} ميغابايت. اختر ملفًا أصغر.",
+    image_too_large: "دقة الصورة تتجاوز {{maxMegapixels, integer}} ميغابكسل. صغّرها ثم أضفها.",
+    unsupported_file_type: "يمكن إضافة ملفات PDF وJPEG وPNG فقط.",
+    unreadable_image: "تعذّرت قراءة الصورة. احفظها بصيغة JPEG أو PNG ثم أضفها من جديد.",
+    range_not_satisfiable: "هذا الجزء من الملف غير موجود.",
+  },
+};

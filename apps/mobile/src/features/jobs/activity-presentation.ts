@@ -1,3 +1,4 @@
+import { isPhoto } from "@ridgeboard/domain/documents/document-rules";
 import type { JobActivity } from "@ridgeboard/domain/jobs/job-activity";
 import type { Tone } from "@ridgeboard/ui/theme";
 import type { TFunction } from "i18next";
@@ -39,6 +40,17 @@ export function describeActivity(
       return {
         message: t("jobs.activity.job_updated", { actor }),
         detail: payload.fields.map((field) => t(`jobs.fields.${field}`)).join(" · "),
+      };
+    case "note_added":
+      return { message: t("documents.activity.note_added", { actor }), detail: payload.text };
+    case "document_added":
+    case "document_removed":
+      return {
+        tone: "neutral",
+        message: t(`documents.activity.${kind}.${isPhoto(payload) ? "photo" : "file"}`, {
+          actor,
+          name: payload.name,
+        }),
       };
     default:
       return { message: t(`jobs.activity.${kind}`, { actor }) };

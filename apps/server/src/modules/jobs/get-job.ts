@@ -36,6 +36,10 @@ export async function readJob(database: Database, companyId: string, jobId: stri
         ) order by warehouses.search_text, warehouses.id), '[]')
         from warehouses where warehouses.id = any(jobs.warehouse_ids)
       ) as warehouses,
+      array(
+        select documents.id from documents where documents.job_id = jobs.id
+        order by documents.created_at, documents.id
+      ) as document_ids,
       (
         select json_build_object(
           'notes', qc_reviews.notes, 'reviewerName', users.display_name,

@@ -4,10 +4,12 @@ import type { jobRoutes } from "@ridgeboard/domain/jobs/job-routes";
 
 import { fetchPage } from "../../platform/database/fetch-page";
 import type { RequestContext } from "../../platform/http/endpoint";
+import { readJobDocuments } from "../documents/document-queries";
 import { getVisibleJob } from "./job-access";
 
 export async function listJobActivity({
   database,
+  services,
   actor,
   params,
   query,
@@ -21,5 +23,11 @@ export async function listJobActivity({
     .where("jobActivity.jobId", "=", job.id)
     .orderBy("jobActivity.id", "desc")
     .$castTo<JobActivity>();
-  return fetchPage(entries, query);
+  const page = await fetchPage(entries, query);
+
+  const uploads = page.items.filter((entry) => entry.kind === "document_added");
+  const documentIds = uploads.map(({ payload }) => payload.documentId);
+  const documents = await readJobDocuments(database, services.settings, job.id, documentIds);
+  for (const upload of uploads) upload.document = documents.get(upload.payload.documentId);
+  return page;
 }

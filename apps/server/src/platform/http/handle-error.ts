@@ -12,7 +12,9 @@ export function handleError(
   reply: FastifyReply,
 ): void {
   const apiError = error instanceof ApiError ? error : convertError(error);
-  if (apiError.status >= 500) request.log.error({ err: error, req: request }, "Request failed");
+  if (apiError.status >= 500) {
+    request.log.error({ err: apiError.cause ?? error, req: request }, "Request failed");
+  }
   if (apiError.status === 429 || apiError.status === 503) {
     reply.header("Retry-After", apiError.values?.retryAfterSeconds ?? DEFAULT_RETRY_AFTER_SECONDS);
   }

@@ -16,8 +16,12 @@ export async function enqueueTask<Payload>(
   database: Database,
   task: BackgroundTask<Payload>,
   payload: Payload,
+  delaySeconds = 0,
 ): Promise<void> {
-  await sql`select 1 from graphile_worker.add_job(${task.name}, ${JSON.stringify(payload)}::json)`.execute(
-    database,
-  );
+  await sql`
+    select 1 from graphile_worker.add_job(
+      ${task.name}, ${JSON.stringify(payload)}::json,
+      run_at => now() + make_interval(secs => ${delaySeconds})
+    )
+  `.execute(database);
 }
