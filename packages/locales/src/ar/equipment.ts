@@ -95,7 +95,7 @@ export const equipment: ArabicCatalog<typeof english> = {
   },
   requests: {
     title: "طلبات الاستلام",
-    waiting: "هناك طلبات استلام تنتظر اعتمادك.",
+    waiting: "طلبات تنتظر اعتمادك.",
     review: "مراجعة",
     open: "فتح {{name, isolate}}",
     approve: "اعتماد",

@@ -88,7 +88,7 @@ export const equipment = {
   },
   requests: {
     title: "Checkout requests",
-    waiting: "Checkout requests are waiting for you.",
+    waiting: "Requests are waiting.",
     review: "Review",
     open: "Open {{name, isolate}}",
     approve: "Approve",

@@ -10,7 +10,7 @@ import { type ApiList, useApiList } from "../../api/use-api-list";
 import { type QueryStatus, useApiQuery } from "../../api/use-api-query";
 import { useCanCall } from "../../state/use-session";
 
-export type HistoryTab = "usage" | "maintenance";
+type HistoryTab = "usage" | "maintenance";
 
 export type EquipmentDialog =
   | { readonly kind: "startMaintenance" | "finishMaintenance" | "archive" }

@@ -27,7 +27,12 @@ export function EquipmentForm({ form, warehouses }: EquipmentFormProps): ReactEl
       <View className="gap-4">
         <FormErrorBanner form={form} />
         <StaleDataBanner query={warehouses} />
-        <FormTextField form={form} name="name" label={t("equipment.fields.name")} />
+        <FormTextField
+          form={form}
+          name="name"
+          nextField="serial"
+          label={t("equipment.fields.name")}
+        />
         <FormTextField
           form={form}
           name="serial"
