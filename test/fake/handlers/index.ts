@@ -1,12 +1,14 @@
 import { equipmentHandlers } from "./equipment-handlers";
 import { inventoryHandlers } from "./inventory-handlers";
 import { jobHandlers } from "./job-handlers";
+import { roleHandlers } from "./role-handlers";
 import { sessionHandlers } from "./session-handlers";
 import { signInHandlers } from "./sign-in-handlers";
 import { warehouseHandlers } from "./warehouse-handlers";
 
 /** The first match wins, so list a fixed path before a parameter that would also match it. */
 export const FAKE_HANDLERS = [
+  ...roleHandlers,
   ...sessionHandlers,
   ...signInHandlers,
   ...warehouseHandlers,

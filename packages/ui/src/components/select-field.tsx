@@ -3,6 +3,7 @@ import { useState, type ReactElement } from "react";
 
 import { useLabels } from "../internal/labels";
 import { PickerTrigger } from "../internal/picker-trigger";
+import { Button } from "./button";
 import { EmptyState } from "./empty-state";
 import type { FieldTextProps } from "./field";
 import { RadioGroup, type RadioOption } from "./radio-group";
@@ -10,11 +11,13 @@ import { SearchField } from "./search-field";
 import { Sheet } from "./sheet";
 
 const MAX_OPTIONS_WITHOUT_SEARCH = 8;
+/** Mounting hundreds of rows at once would delay the sheet. */
+const OPTIONS_PER_PAGE = 50;
 
 export type SelectOption<Value extends string = string> = RadioOption<Value>;
 
 export interface SelectFieldProps<Value extends string> extends FieldTextProps {
-  /** Every option is mounted, so use a searchable DataList for thousands of records. */
+  /** Options are searched in memory, so use a searchable DataList for thousands of records. */
   readonly options: readonly SelectOption<Value>[];
   /** A value that matches no option shows the placeholder. */
   readonly value: NoInfer<Value> | "" | null | undefined;
@@ -33,6 +36,7 @@ export function SelectField<Value extends string>({
   const labels = useLabels();
   const [isOpen, setIsOpen] = useState(false);
   const [query, setQuery] = useState("");
+  const [visibleCount, setVisibleCount] = useState(OPTIONS_PER_PAGE);
   const hasSearch = options.length > MAX_OPTIONS_WITHOUT_SEARCH;
   const matchingOptions =
     query === ""
@@ -44,6 +48,7 @@ export function SelectField<Value extends string>({
   function closeSheet(): void {
     setIsOpen(false);
     setQuery("");
+    setVisibleCount(OPTIONS_PER_PAGE);
   }
 
   function selectValue(selectedValue: Value): void {
@@ -73,9 +78,16 @@ export function SelectField<Value extends string>({
           <RadioGroup
             label={props.label}
             isLabelHidden
-            options={matchingOptions}
+            options={matchingOptions.slice(0, visibleCount)}
             value={value}
             onChange={selectValue}
+          />
+        )}
+        {matchingOptions.length > visibleCount && (
+          <Button
+            variant="secondary"
+            label={labels.showMore}
+            onPress={() => setVisibleCount(visibleCount + OPTIONS_PER_PAGE)}
           />
         )}
       </Sheet>

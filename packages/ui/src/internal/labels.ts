@@ -12,6 +12,7 @@ export interface UiLabels {
   readonly loading: string;
   readonly noResults: string;
   readonly search: string;
+  readonly showMore: string;
   readonly showPassword: string;
 }
 

@@ -1,5 +1,6 @@
 import type { Locale } from "@ridgeboard/domain/accounts/preferences";
 import { getTranslator } from "@ridgeboard/locales/create-i18n";
+import { getRoleName } from "@ridgeboard/locales/role-name";
 
 import type { MailMessage } from "../../../platform/mail/mail-queue";
 import { renderMail } from "../../../platform/mail/render-mail";
@@ -11,7 +12,7 @@ export function renderInvitationMail(
   locale: Locale,
 ): MailMessage {
   const t = getTranslator(locale);
-  const roleName = role.kind === "custom" ? role.name : t(`common.roleKinds.${role.kind}`);
+  const roleName = getRoleName(t, role);
   return renderMail({
     to: email,
     locale,
