@@ -22,7 +22,10 @@ export function getJob(member, job) {
   return member.call(jobRoutes.getJob, { params: { id: job.id } });
 }
 
-// Each function below sends `job.version` and resolves with the changed job.
+export async function listActivity(member, job) {
+  const { items } = await member.call(jobRoutes.listJobActivity, { params: { id: job.id } });
+  return items;
+}
 
 export function updateJob(member, job, fields) {
   return member.call(jobRoutes.updateJob, buildVersionedInput(job, fields));

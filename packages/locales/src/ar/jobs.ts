@@ -4,7 +4,7 @@ import type { jobs as english } from "../en/jobs";
 export const jobs: ArabicCatalog<typeof english> = {
   statuses: { created: "جديد", in_progress: "قيد التنفيذ", qc: "فحص الجودة", completed: "مكتمل" },
   late: "متأخر",
-  number: "رقم {{number}}",
+  site: "رقم {{number}} – {{address, isolate}}",
   numberedTitle: "مشروع {{number}}",
   fields: {
     number: "الرقم",
@@ -101,7 +101,7 @@ export const jobs: ArabicCatalog<typeof english> = {
     saved: "حُفظت التعديلات",
     draftRestored: "هذه مسودتك غير المحفوظة.",
     startOver: "البدء من جديد",
-    conflictMessage: "أعد التحميل لجلب أحدث نسخة، وسيبقى ما أدخلته كما هو.",
+    conflictMessage: "سيبقى ما أدخلته كما هو.",
     reload: "إعادة التحميل",
     reloaded: "أُعيد التحميل. راجع المشروع ثم احفظه مجددًا.",
     details: {
@@ -117,8 +117,7 @@ export const jobs: ArabicCatalog<typeof english> = {
       archived: "مؤرشف",
       emptyTitle: "لا مستودعات بعد",
       emptyMessage: "يحتاج المشروع إلى مستودع تُصرف منه المواد. مسودتك محفوظة.",
-      emptyMessageWithoutPermission:
-        "اطلب من المسؤول أو مدير المستودع إضافة مستودع. مسودتك محفوظة.",
+      emptyMessageWithoutPermission: "اطلب من الإدارة إضافة مستودع. مسودتك محفوظة.",
       create: "إنشاء مستودع",
     },
     team: {

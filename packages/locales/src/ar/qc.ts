@@ -8,8 +8,7 @@ export const qc: ArabicCatalog<typeof english> = {
   approve: "اعتماد",
   reject: "رفض",
   confirmTitle: "اعتماد {{title, isolate}}؟",
-  confirmMessage:
-    "سيصبح المشروع مكتملًا وتُحتسب المواد التي لم تُرجع مستهلكة. لا يمكن التراجع عن ذلك.",
+  confirmMessage: "سيصبح المشروع مكتملًا، ولا يمكن التراجع عن ذلك.",
   approved: "اعتُمد المشروع",
   rejected: "أُعيد المشروع إلى الفريق",
   notInQcTitle: "لا شيء للفحص",

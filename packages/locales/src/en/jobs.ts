@@ -1,7 +1,7 @@
 export const jobs = {
   statuses: { created: "Created", in_progress: "In Progress", qc: "QC", completed: "Completed" },
   late: "Late",
-  number: "#{{number}}",
+  site: "#{{number}} · {{address, isolate}}",
   numberedTitle: "Job #{{number}}",
   fields: {
     number: "No.",
@@ -43,7 +43,7 @@ export const jobs = {
     progress: "Job progress",
     sections: "Job sections",
     tabs: { materials: "Materials", team: "Team", activity: "Activity" },
-    plannedStart: "Planned start {{date}}",
+    plannedStart: "Start {{date}}",
     call: "Call {{name, isolate}} on {{phone}}",
     cannotCall: "This device can't make calls.",
     waitingFor: {
@@ -98,7 +98,7 @@ export const jobs = {
     saved: "Changes saved",
     draftRestored: "This is your unsaved draft.",
     startOver: "Start over",
-    conflictMessage: "Reload to get the latest version. What you entered is kept.",
+    conflictMessage: "What you entered is kept.",
     reload: "Reload",
     reloaded: "Reloaded. Check the job, then save again.",
     details: {
@@ -110,7 +110,7 @@ export const jobs = {
     warehouses: {
       name: "Warehouses",
       title: "Where do the materials come from?",
-      description: "Choose at least one warehouse for the team to pull from.",
+      description: "Choose at least one warehouse.",
       archived: "Archived",
       emptyTitle: "No warehouses yet",
       emptyMessage: "A job needs a warehouse to draw stock from. Your draft is kept.",

@@ -5,8 +5,7 @@ export const qc = {
   approve: "Approve",
   reject: "Reject",
   confirmTitle: "Approve {{title, isolate}}?",
-  confirmMessage:
-    "The job becomes Completed and any material still out counts as used. This can't be undone.",
+  confirmMessage: "The job becomes Completed. This can't be undone.",
   approved: "Job approved",
   rejected: "Job sent back to the team",
   notInQcTitle: "Nothing to review",

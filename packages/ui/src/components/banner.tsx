@@ -57,7 +57,7 @@ export function Banner({
           <Text>{message}</Text>
         </View>
       </View>
-      {action && <Button variant="ghost" size="compact" {...action} />}
+      {action && <Button variant="ghost" size="compact" className="min-w-12 grow-0" {...action} />}
     </View>
   );
 }

@@ -17,6 +17,8 @@ interface StatTileProps {
   readonly value: string;
   readonly icon: IconName;
   readonly tone?: Tone;
+  /** Fits three tiles in a phone's row instead of two. */
+  readonly isCompact?: boolean;
   readonly onPress?: () => void;
   readonly testID?: string;
 }
@@ -27,11 +29,13 @@ export function StatTile({
   value,
   icon,
   tone,
+  isCompact = false,
   onPress,
   testID,
 }: StatTileProps): ReactElement {
   const isWide = useIsWide();
-  const phoneBasis = useHasLargeText() ? "basis-full" : "min-w-[8rem] basis-[40%]";
+  const columnBasis = isCompact ? "basis-[30%]" : "min-w-[8rem] basis-[40%]";
+  const phoneBasis = useHasLargeText() ? "basis-full" : columnBasis;
 
   return (
     <View
@@ -40,9 +44,9 @@ export function StatTile({
       testID={testID}
       className={`grow ${isWide ? "basis-[9rem]" : phoneBasis}`}
     >
-      <Card onPress={onPress} className="grow">
+      <Card onPress={onPress} className={isCompact && !isWide ? "grow p-3" : "grow"}>
         <IconTile icon={icon} tone={tone} />
-        <View className="grow justify-end">
+        <View className={isCompact ? undefined : "grow justify-end"}>
           <Text
             role="none"
             variant={getFigureVariant(value, isWide)}

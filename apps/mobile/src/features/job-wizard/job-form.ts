@@ -12,7 +12,7 @@ export interface WarehouseChoice extends WarehouseOption {
   readonly archived?: boolean;
 }
 
-export function buildEmptyValues(today: string): JobFormValues {
+export function buildEmptyValues(today: string, members: TeamMember[]): JobFormValues {
   return {
     title: "",
     address: "",
@@ -20,8 +20,8 @@ export function buildEmptyValues(today: string): JobFormValues {
     customerPhone: "",
     plannedStart: today,
     warehouseIds: [],
-    memberIds: [],
-    knownMembers: [],
+    memberIds: members.map(({ id }) => id),
+    knownMembers: members,
   };
 }
 

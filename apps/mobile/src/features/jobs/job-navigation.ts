@@ -1,14 +1,13 @@
 import { router } from "expo-router";
 
-/** Puts the job list under a screen that is opened from another tab. */
-const WITH_JOB_LIST = { withAnchor: true };
+import { openScreen } from "../../navigation/open-screen";
 
 export function openJob(jobId: string): void {
-  router.navigate(`/jobs/${jobId}`, WITH_JOB_LIST);
+  openScreen(`/jobs/${jobId}`);
 }
 
 export function openNewJob(): void {
-  router.navigate("/jobs/new", WITH_JOB_LIST);
+  openScreen("/jobs/new");
 }
 
 export function openJobEditor(jobId: string, step?: "team"): void {
@@ -16,7 +15,7 @@ export function openJobEditor(jobId: string, step?: "team"): void {
 }
 
 export function openQcReview(jobId: string): void {
-  router.navigate(`/jobs/${jobId}/review`, WITH_JOB_LIST);
+  openScreen(`/jobs/${jobId}/review`);
 }
 
 /** Closes a form and shows its job, whether or not the job is under it in the stack. */

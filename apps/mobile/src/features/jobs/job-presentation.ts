@@ -2,7 +2,6 @@ import type { Locale } from "@ridgeboard/domain/accounts/preferences";
 import type { JobSummary, TeamMember } from "@ridgeboard/domain/jobs/job-routes";
 import type { JobStatus } from "@ridgeboard/domain/jobs/job-rules";
 import { formatEditableNumber } from "@ridgeboard/locales/format-number";
-import { isolateText } from "@ridgeboard/locales/text-direction";
 import type { Tone } from "@ridgeboard/ui/theme";
 import type { TFunction } from "i18next";
 
@@ -22,8 +21,7 @@ export function formatJobNumber(job: JobSummary, locale: Locale): string {
 
 /** The second line of a job's card: its number and address. */
 export function describeJobSite(t: TFunction, job: JobSummary, locale: Locale): string {
-  const number = t("jobs.number", { number: formatJobNumber(job, locale) });
-  return `${number} · ${isolateText(job.address, locale)}`;
+  return t("jobs.site", { number: formatJobNumber(job, locale), address: job.address });
 }
 
 export function describeMemberRole(t: TFunction, member: TeamMember): string {

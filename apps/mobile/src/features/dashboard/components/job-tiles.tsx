@@ -6,6 +6,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useFormat } from "../../../i18n/use-format";
+import { openScreen } from "../../../navigation/open-screen";
 
 interface JobTilesProps {
   readonly dashboard: Dashboard;
@@ -15,6 +16,7 @@ interface JobTilesProps {
 export function JobTiles({ dashboard, canViewJobs }: JobTilesProps): ReactElement {
   const { t } = useTranslation();
   const { formatInteger, formatMoney } = useFormat();
+  const isCompact = dashboard.overallCost === undefined;
 
   function createPressHandler(path: Href): (() => void) | undefined {
     return canViewJobs ? () => router.navigate(path) : undefined;
@@ -27,6 +29,7 @@ export function JobTiles({ dashboard, canViewJobs }: JobTilesProps): ReactElemen
         tone="neutral"
         label={t("dashboard.totalJobs")}
         value={formatInteger(dashboard.totalJobs)}
+        isCompact={isCompact}
         onPress={createPressHandler("/jobs")}
       />
       <StatTile
@@ -34,6 +37,7 @@ export function JobTiles({ dashboard, canViewJobs }: JobTilesProps): ReactElemen
         tone="accent"
         label={t("dashboard.activeJobs")}
         value={formatInteger(dashboard.activeJobs)}
+        isCompact={isCompact}
         onPress={createPressHandler("/jobs?status=active")}
       />
       <StatTile
@@ -41,6 +45,7 @@ export function JobTiles({ dashboard, canViewJobs }: JobTilesProps): ReactElemen
         tone="success"
         label={t("dashboard.completedJobs")}
         value={formatInteger(dashboard.completedJobs)}
+        isCompact={isCompact}
         onPress={createPressHandler("/jobs?status=completed")}
       />
       {dashboard.overallCost !== undefined && (
@@ -49,7 +54,7 @@ export function JobTiles({ dashboard, canViewJobs }: JobTilesProps): ReactElemen
           tone="warning"
           label={t("dashboard.overallCost")}
           value={formatMoney(dashboard.overallCost)}
-          onPress={() => router.navigate("/settings/reports", { withAnchor: true })}
+          onPress={() => openScreen("/settings/reports")}
         />
       )}
     </StatGrid>

@@ -28,6 +28,7 @@ export function RecentJobs({ jobs, getNextStepButton }: RecentJobsProps): ReactE
           variant="ghost"
           size="compact"
           label={t("dashboard.seeAll")}
+          className="-my-1"
           onPress={() => router.navigate("/jobs")}
         />
       }

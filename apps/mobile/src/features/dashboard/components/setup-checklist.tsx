@@ -3,9 +3,10 @@ import { IconTile } from "@ridgeboard/ui/components/icon-tile";
 import { ListRow } from "@ridgeboard/ui/components/list-row";
 import { ProgressBar } from "@ridgeboard/ui/components/progress-bar";
 import { Section } from "@ridgeboard/ui/components/section";
-import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+
+import { openScreen } from "../../../navigation/open-screen";
 
 const SETUP_STEPS = [
   {
@@ -40,7 +41,7 @@ export function SetupChecklist({ progress }: { readonly progress: SetupProgress 
             leading={<IconTile icon={icon} />}
             title={t(`dashboard.setup.${key}.title`)}
             subtitle={t(`dashboard.setup.${key}.description`)}
-            onPress={() => router.navigate(path, { withAnchor: true })}
+            onPress={() => openScreen(path)}
           />
         ),
       )}

@@ -10,6 +10,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { useFormat } from "../../../i18n/use-format";
+import { openScreen } from "../../../navigation/open-screen";
 import { WAITING_PRESENTATIONS } from "../waiting-presentation";
 
 export function WaitingList({
@@ -54,7 +55,7 @@ function WaitingCard({ group }: { readonly group: WaitingGroup }): ReactElement 
           title={item.title}
           description={item.detail}
           value={item.date && formatCalendarDate(item.date)}
-          onPress={() => router.navigate(getItemPath(item.id), { withAnchor: true })}
+          onPress={() => openScreen(getItemPath(item.id))}
         />
       ))}
     </Card>

@@ -2,12 +2,12 @@ import type { MaterialHistoryEntry } from "@ridgeboard/domain/inventory/material
 import { isPositive } from "@ridgeboard/domain/numbers/decimal";
 import { Card } from "@ridgeboard/ui/components/card";
 import { Text } from "@ridgeboard/ui/components/text";
-import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { useFormat } from "../../../i18n/use-format";
+import { openScreen } from "../../../navigation/open-screen";
 import { formatQuantityChange } from "../stock-presentation";
 
 const LINE_CLASSES = "flex-row flex-wrap items-center justify-between gap-x-3";
@@ -30,7 +30,7 @@ export function HistoryEntryRow({ entry, unit }: HistoryEntryRowProps): ReactEle
     <View role="group" aria-label={title}>
       <Card
         className="gap-0.5 py-3"
-        onPress={job ? () => router.navigate(`/jobs/${job.id}`, { withAnchor: true }) : undefined}
+        onPress={job ? () => openScreen(`/jobs/${job.id}`) : undefined}
       >
         <View className={LINE_CLASSES}>
           <Text variant="rowTitle">{title}</Text>

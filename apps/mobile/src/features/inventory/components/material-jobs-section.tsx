@@ -2,13 +2,13 @@ import { isPositive, isZero } from "@ridgeboard/domain/numbers/decimal";
 import { ListRow } from "@ridgeboard/ui/components/list-row";
 import { Section } from "@ridgeboard/ui/components/section";
 import { Text } from "@ridgeboard/ui/components/text";
-import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { ErrorBanner } from "../../../components/error-banner";
 import { ShowMoreButton } from "../../../components/show-more-button";
 import { useFormat } from "../../../i18n/use-format";
+import { openScreen } from "../../../navigation/open-screen";
 import type { MaterialJobList } from "../use-material-detail-controller";
 
 interface MaterialJobsSectionProps {
@@ -38,7 +38,7 @@ export function MaterialJobsSection({ jobs, unit }: MaterialJobsSectionProps): R
           key={job.id}
           title={job.title}
           value={formatQuantity(job.quantity, unit)}
-          onPress={() => router.navigate(`/jobs/${job.id}`, { withAnchor: true })}
+          onPress={() => openScreen(`/jobs/${job.id}`)}
         />
       ))}
       <ShowMoreButton list={jobs} />

@@ -33,11 +33,13 @@ export function JobFacts({ job, showsTeam = false }: JobFactsProps): ReactElemen
   return (
     <View className="gap-2">
       <Fact icon="map-pin" text={job.address} />
-      <Fact
-        icon="calendar"
-        text={t("jobs.detail.plannedStart", { date: formatCalendarDate(job.plannedStart) })}
-      />
-      <Fact icon="package" text={joinNames(job.warehouses.map(({ name }) => name))} />
+      <View className="flex-row flex-wrap gap-x-5 gap-y-2">
+        <Fact
+          icon="calendar"
+          text={t("jobs.detail.plannedStart", { date: formatCalendarDate(job.plannedStart) })}
+        />
+        <Fact icon="package" text={joinNames(job.warehouses.map(({ name }) => name))} />
+      </View>
       {showsTeam && job.members.length > 0 && (
         <Fact icon="users" text={joinNames(job.members.map(({ displayName }) => displayName))} />
       )}
@@ -66,7 +68,7 @@ interface FactProps {
 
 function Fact({ icon, text, children }: FactProps): ReactElement {
   return (
-    <View className="flex-row flex-wrap items-center justify-between gap-x-4 gap-y-1">
+    <View className="max-w-full flex-row flex-wrap items-center justify-between gap-x-4 gap-y-1">
       <View className="shrink flex-row items-center gap-3">
         <Icon name={icon} size={18} tone="muted" />
         <Text selectable>{text}</Text>

@@ -1,10 +1,10 @@
 import { type Job, jobRoutes } from "@ridgeboard/domain/jobs/job-routes";
 import { Banner } from "@ridgeboard/ui/components/banner";
-import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useWriteGuard } from "../../../api/use-write-guard";
+import { openScreen } from "../../../navigation/open-screen";
 import { useCanCall, useCompany } from "../../../state/use-session";
 import { openJobEditor } from "../job-navigation";
 import { RejectionBanner } from "./rejection-banner";
@@ -24,7 +24,7 @@ export function JobNotices({ job }: { readonly job: Job }): ReactElement {
   };
   const inviteAction = {
     label: t("jobs.detail.inviteInspector"),
-    ...getWriteProps(() => router.navigate("/settings/people?invite=1", { withAnchor: true })),
+    ...getWriteProps(() => openScreen("/settings/people?invite=1")),
   };
 
   return (

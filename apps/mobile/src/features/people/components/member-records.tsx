@@ -1,12 +1,12 @@
 import { StatusBadges } from "../../equipment";
 import type { ApiList } from "../../../api/use-api-list";
+import { openScreen } from "../../../navigation/open-screen";
 import type { Equipment } from "@ridgeboard/domain/equipment/equipment-schemas";
 import { JobBadges, openJob } from "../../jobs";
 import type { JobSummary } from "@ridgeboard/domain/jobs/job-routes";
 import { ListRow } from "@ridgeboard/ui/components/list-row";
 import type { ReactElement } from "react";
 import { RecordSection } from "./record-section";
-import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 
 export function MemberEquipment({ list }: { readonly list: ApiList<Equipment> }): ReactElement {
@@ -22,7 +22,7 @@ export function MemberEquipment({ list }: { readonly list: ApiList<Equipment> })
           title={item.name}
           subtitle={item.serial}
           badges={<StatusBadges equipment={item} />}
-          onPress={() => router.push(`/equipment/${item.id}`, { withAnchor: true })}
+          onPress={() => openScreen(`/equipment/${item.id}`)}
         />
       )}
     />

@@ -50,7 +50,6 @@ export function QcReviewForm({ job }: { readonly job: Job }): ReactElement {
           </Card>
           <RejectionBanner job={job} />
         </View>
-        <OutstandingMaterials job={job} />
         <FormTextField
           form={form}
           name="notes"
@@ -58,6 +57,7 @@ export function QcReviewForm({ job }: { readonly job: Job }): ReactElement {
           hint={t("qc.notesHint")}
           isMultiline
         />
+        <OutstandingMaterials job={job} />
       </Screen>
       <ConfirmDialog
         isOpen={isConfirmingApproval}
@@ -66,7 +66,9 @@ export function QcReviewForm({ job }: { readonly job: Job }): ReactElement {
         confirmLabel={t("qc.approve")}
         onConfirm={() => submitDecision("approved")}
         onClose={() => setIsConfirmingApproval(false)}
-      />
+      >
+        <OutstandingMaterials job={job} />
+      </ConfirmDialog>
       <UnsavedChangesGuard isDirty={form.isDirty} />
     </>
   );

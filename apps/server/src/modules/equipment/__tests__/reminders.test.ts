@@ -4,11 +4,12 @@ import {
   returnEquipment,
   revokeEquipmentAccess,
 } from "@ridgeboard/test/support/equipment-fixtures";
+import { listNotificationEvents } from "@ridgeboard/test/support/notification-fixtures";
 import { setUpTestServer } from "@ridgeboard/test/support/test-server";
 import { beforeEach, expect, test } from "vitest";
 
 import { sendEquipmentReminders } from "../send-equipment-reminders";
-import { createCrew, listNotificationEvents } from "./create-crew";
+import { createCrew } from "./create-crew";
 
 const server = setUpTestServer();
 let crew, usage;

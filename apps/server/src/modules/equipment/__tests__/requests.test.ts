@@ -9,10 +9,11 @@ import {
   setExpectedReturn,
 } from "@ridgeboard/test/support/equipment-fixtures";
 import { updateMember } from "@ridgeboard/test/support/people-fixtures";
+import { listNotificationEvents } from "@ridgeboard/test/support/notification-fixtures";
 import { setUpTestServer } from "@ridgeboard/test/support/test-server";
 import { expect, test } from "vitest";
 
-import { createCrew, listNotificationEvents } from "./create-crew";
+import { createCrew } from "./create-crew";
 
 const server = setUpTestServer();
 

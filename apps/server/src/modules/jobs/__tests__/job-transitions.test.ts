@@ -1,14 +1,14 @@
 import {
   createStaffedJob,
+  listActivity,
   sendJobToQc,
   startJob,
   updateJob,
 } from "@ridgeboard/test/support/job-fixtures";
+import { listNotificationEvents } from "@ridgeboard/test/support/notification-fixtures";
 import { createTestCompany } from "@ridgeboard/test/support/test-company";
 import { setUpTestServer } from "@ridgeboard/test/support/test-server";
 import { expect, test } from "vitest";
-
-import { listActivity, listNotificationEvents } from "./job-test-support";
 
 const server = setUpTestServer();
 const ACTIONS = { start: startJob, "send to QC": sendJobToQc };

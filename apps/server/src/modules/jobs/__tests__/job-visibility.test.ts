@@ -7,11 +7,10 @@ import {
   getJob,
   updateJob,
 } from "@ridgeboard/test/support/job-fixtures";
+import { updateMember } from "@ridgeboard/test/support/people-fixtures";
 import { createTestCompany } from "@ridgeboard/test/support/test-company";
 import { setUpTestServer } from "@ridgeboard/test/support/test-server";
 import { expect, test } from "vitest";
-
-import { deactivateMember } from "./job-test-support";
 
 const server = setUpTestServer();
 
@@ -90,8 +89,8 @@ test("a job link names the other company of the user that the job is in", async 
 });
 
 test("a job link reveals nothing to a deactivated member", async () => {
-  const { worker, job } = await createStaffedJob(await createTestCompany(server));
-  await deactivateMember(server, worker);
+  const { admin, worker, job } = await createStaffedJob(await createTestCompany(server));
+  await updateMember(admin, worker.id, { active: false });
 
   await expect(
     worker.call(jobRoutes.getJobCompany, { params: { id: job.id } }),

@@ -3,15 +3,16 @@ import { warehouseRoutes } from "@ridgeboard/domain/warehouses/warehouse-routes"
 import {
   createJob,
   createStaffedJob,
+  listActivity,
   getJob,
   updateJob,
 } from "@ridgeboard/test/support/job-fixtures";
+import { listNotificationEvents } from "@ridgeboard/test/support/notification-fixtures";
+import { updateMember } from "@ridgeboard/test/support/people-fixtures";
 import { createTestCompany } from "@ridgeboard/test/support/test-company";
 import { setUpTestServer } from "@ridgeboard/test/support/test-server";
 import { createWarehouse } from "@ridgeboard/test/support/warehouse-fixtures";
 import { describe, expect, test } from "vitest";
-
-import { deactivateMember, listActivity, listNotificationEvents } from "./job-test-support";
 
 const server = setUpTestServer();
 
@@ -97,7 +98,7 @@ describe("creating a job", () => {
   test("refuses a deactivated member", async () => {
     const company = await createTestCompany(server);
     const worker = await company.addMember("worker");
-    await deactivateMember(server, worker);
+    await updateMember(company.admin, worker.id, { active: false });
 
     await expect(createJob(company.admin, { memberIds: [worker.id] })).rejects.toMatchObject({
       fields: { memberIds: { code: "not_found" } },
@@ -169,7 +170,7 @@ describe("editing a job", () => {
     const { admin, worker, job } = await createStaffedJob(await createTestCompany(server));
     const { warehouseIds, memberIds } = job;
     await admin.call(warehouseRoutes.archiveWarehouse, { params: { id: warehouseIds[0] } });
-    await deactivateMember(server, worker);
+    await updateMember(admin, worker.id, { active: false });
 
     const editedJob = await updateJob(admin, job, { title: "Porch", warehouseIds, memberIds });
 
@@ -190,7 +191,7 @@ test("a company whose only inspector is deactivated has no inspector", async () 
   const { admin, inspector, job } = await createStaffedJob(await createTestCompany(server));
   expect(job.companyHasInspector).toBe(true);
 
-  await deactivateMember(server, inspector);
+  await updateMember(admin, inspector.id, { active: false });
 
   expect((await getJob(admin, job)).companyHasInspector).toBe(false);
 });
@@ -200,7 +201,8 @@ describe("the team picker", () => {
     const company = await createTestCompany(server);
     const planner = await company.addMember(["jobs.create"], { displayName: "Lena Fischer" });
     await company.addMember(["inventory.view"]);
-    await deactivateMember(server, await company.addMember("worker"));
+    const worker = await company.addMember("worker");
+    await updateMember(company.admin, worker.id, { active: false });
 
     const { items } = await planner.call(jobRoutes.listTeamOptions);
 

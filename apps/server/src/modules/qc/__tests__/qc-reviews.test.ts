@@ -1,9 +1,13 @@
-import { createStaffedJob, reviewJob, sendJobToQc } from "@ridgeboard/test/support/job-fixtures";
+import {
+  createStaffedJob,
+  listActivity,
+  reviewJob,
+  sendJobToQc,
+} from "@ridgeboard/test/support/job-fixtures";
+import { listNotificationEvents } from "@ridgeboard/test/support/notification-fixtures";
 import { createTestCompany } from "@ridgeboard/test/support/test-company";
 import { setUpTestServer } from "@ridgeboard/test/support/test-server";
 import { expect, test } from "vitest";
-
-import { listActivity, listNotificationEvents } from "../../jobs/__tests__/job-test-support";
 
 const server = setUpTestServer();
 const REJECTION = { decision: "rejected", notes: "Reseal the chimney flashing" };

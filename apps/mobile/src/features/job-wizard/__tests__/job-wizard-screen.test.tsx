@@ -1,0 +1,57 @@
+import { jobRoutes } from "@ridgeboard/domain/jobs/job-routes";
+import { advanceTime, renderApp } from "@ridgeboard/test/app/render-app";
+import { createFakeCompany } from "@ridgeboard/test/fake/fake-company";
+import { createFakeServer } from "@ridgeboard/test/fake/fake-server";
+import { createWarehouse } from "@ridgeboard/test/support/warehouse-fixtures";
+import { fireEvent, screen } from "@testing-library/react-native";
+
+import { WIZARD_STEPS } from "../wizard-steps";
+
+async function pressButton(name) {
+  fireEvent.press(await screen.findByRole("button", { name }));
+  await advanceTime(1000);
+}
+
+async function openReviewStep() {
+  const server = createFakeServer();
+  const { admin } = createFakeCompany(server);
+  await createWarehouse(admin);
+  const app = await renderApp(server, { member: admin, url: "/jobs/new" });
+  for (const label of ["Title", "Site address", "Customer name"]) {
+    fireEvent.changeText(await screen.findByLabelText(label), "Library");
+  }
+  for (let index = 1; index < WIZARD_STEPS.length; index++) await pressButton("Next");
+  return { server, app };
+}
+
+test("saving again after a lost reply and a restart creates one job", async () => {
+  const { server, app } = await openReviewStep();
+  server.network.dropNextReply(jobRoutes.createJob);
+  await pressButton("Create job");
+  app.unmount();
+
+  const restartedApp = await renderApp(server, { url: "/jobs/new" });
+  await pressButton("Create job");
+
+  const jobPaths = server.database.select("jobs").map((job) => `/jobs/${job.id}`);
+  expect(jobPaths).toEqual([restartedApp.getPathname()]);
+});
+
+test("a saved job leaves no draft", async () => {
+  const { server, app } = await openReviewStep();
+  await pressButton("Create job");
+  app.unmount();
+
+  await renderApp(server, { url: "/jobs/new" });
+
+  expect(await screen.findByLabelText("Title")).toHaveDisplayValue("");
+});
+
+test("a refused field opens its step", async () => {
+  const { server } = await openReviewStep();
+  server.database.remove("warehouses", {});
+
+  await pressButton("Create job");
+
+  expect(screen.getByText("Where do the materials come from?")).toBeOnTheScreen();
+});
