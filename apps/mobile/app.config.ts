@@ -57,6 +57,14 @@ const config: ExpoConfig = {
         dark: { image: "./assets/splash-dark.png", backgroundColor: "#131313" },
       },
     ],
+    [
+      "expo-image-picker",
+      {
+        cameraPermission: "Ridgeboard uses the camera to photograph jobs and scan labels.",
+        photosPermission: "Ridgeboard adds the photos that you choose to a job.",
+        microphonePermission: false,
+      },
+    ],
     ["expo-notifications", { icon: "./assets/notification-icon.png", color: "#3C6EC8" }],
     // `supportsRTL` stays unset: on iOS it resets forceRTL to the device's language at each start.
     ["expo-localization", { supportedLocales: ["en", "ar"] }],

@@ -5,6 +5,7 @@ import { LocaleProvider } from "expo-router";
 import type { ReactElement, ReactNode } from "react";
 import { I18nextProvider, useTranslation } from "react-i18next";
 
+import { UploadQueueProvider } from "../features/documents/uploads/upload-queue-provider";
 import { useServices } from "../state/services-context";
 import { usePreferences } from "../state/use-preferences";
 import { useSessionState } from "../state/use-session";
@@ -21,11 +22,13 @@ export function AppProviders({ children }: { readonly children: ReactNode }): Re
   return (
     <I18nextProvider i18n={i18n}>
       <QueryClientProvider client={queryClient}>
-        <LocaleProvider direction={direction}>
-          <UiProvider theme={theme} direction={direction} labels={labels}>
-            {children}
-          </UiProvider>
-        </LocaleProvider>
+        <UploadQueueProvider>
+          <LocaleProvider direction={direction}>
+            <UiProvider theme={theme} direction={direction} labels={labels}>
+              {children}
+            </UiProvider>
+          </LocaleProvider>
+        </UploadQueueProvider>
       </QueryClientProvider>
     </I18nextProvider>
   );

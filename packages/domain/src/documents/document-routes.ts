@@ -13,6 +13,9 @@ import {
   photoTagSchema,
 } from "./document-schemas";
 
+/** A page that fills the app's photo grid. */
+export const GALLERY_QUERY = { limit: 60 };
+
 const MAX_NOTE_LENGTH = 2000;
 const VIEW_ACCESS = requirePermission("jobs", "view");
 const jobDocumentParams = idParams.extend({ documentId: idField });

@@ -4,6 +4,8 @@ import type { documents as english } from "../en/documents";
 export const documents: ArabicCatalog<typeof english> = {
   tags: { before: "قبل العمل", during: "أثناء العمل", after: "بعد العمل", none: "صور أخرى" },
   files: "الملفات",
+  photo: "صورة",
+  fileSummary: "{{size}} · {{name, isolate}}",
   sizeInKilobytes: "{{size}} كيلوبايت",
   sizeInMegabytes: "{{size}} ميغابايت",
   emptyTitle: "لا صور أو ملفات بعد",
@@ -27,7 +29,7 @@ export const documents: ArabicCatalog<typeof english> = {
     uploading: "جارٍ الرفع {{percent}}",
     progress: "جارٍ رفع {{name, isolate}}",
     failed: "لم يُرفع الملف، وهو محفوظ على هذا الجهاز.",
-    notStored: "تعذّر حفظ الملف على هذا الجهاز. وفّر بعض المساحة ثم أضفه من جديد.",
+    signOutWarning: "بعض الصور أو الملفات لم تُرفع بعد، وتسجيل الخروج يحذفها.",
     retry: "إعادة المحاولة: {{name, isolate}}",
     retryAll: "إعادة رفع الكل",
     discard: "حذف",
@@ -60,7 +62,6 @@ export const documents: ArabicCatalog<typeof english> = {
   details: {
     title: "تعديل بيانات الصورة",
     tag: "المرحلة",
-    noTag: "بلا مرحلة",
     caption: "الوصف",
     saved: "حُفظت بيانات الصورة",
   },

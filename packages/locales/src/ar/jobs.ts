@@ -45,7 +45,7 @@ export const jobs: ArabicCatalog<typeof english> = {
     title: "المشروع",
     progress: "مراحل المشروع",
     sections: "أقسام المشروع",
-    tabs: { materials: "المواد", team: "الفريق", activity: "السجل" },
+    tabs: { materials: "المواد", team: "الفريق", activity: "السجل", documents: "المستندات" },
     plannedStart: "موعد البدء {{date}}",
     call: "اتصال بالعميل {{name, isolate}} على {{phone}}",
     cannotCall: "هذا الجهاز لا يجري المكالمات.",
@@ -131,6 +131,13 @@ export const jobs: ArabicCatalog<typeof english> = {
       selectedCount_few: "اخترت {{count, integer}} أشخاص",
       selectedCount_many: "اخترت {{count, integer}} شخصًا",
       selectedCount_other: "اخترت {{count, integer}} شخص",
+    },
+    documents: {
+      name: "المستندات",
+      title: "هل لديك مخططات أو صور؟",
+      description: "اختياري. صور أو ملفات PDF حتى ٢٠ ميغابايت للملف الواحد، وتُرفع عند الحفظ.",
+      none: "لا ملفات للرفع.",
+      existingKept: "تبقى مستندات المشروع الحالية كما هي، ويمكنك إدارتها من تبويب المستندات.",
     },
     review: {
       name: "المراجعة",

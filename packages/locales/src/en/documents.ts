@@ -1,6 +1,8 @@
 export const documents = {
   tags: { before: "Before", during: "During", after: "After", none: "Other photos" },
   files: "Files",
+  photo: "Photo",
+  fileSummary: "{{size}} · {{name, isolate}}",
   sizeInKilobytes: "{{size}} KB",
   sizeInMegabytes: "{{size}} MB",
   emptyTitle: "No photos or files yet",
@@ -24,7 +26,7 @@ export const documents = {
     uploading: "Uploading {{percent}}",
     progress: "Uploading {{name, isolate}}",
     failed: "Not uploaded. It's kept on this device.",
-    notStored: "This file couldn't be saved on this device. Free some space and add it again.",
+    signOutWarning: "Some photos or files haven't been uploaded. Signing out deletes them.",
     retry: "Retry {{name, isolate}}",
     retryAll: "Retry all",
     discard: "Discard",
@@ -53,7 +55,6 @@ export const documents = {
   details: {
     title: "Edit photo details",
     tag: "Stage",
-    noTag: "No stage",
     caption: "Caption",
     saved: "Photo details saved",
   },

@@ -42,8 +42,8 @@ export const jobs = {
     title: "Job",
     progress: "Job progress",
     sections: "Job sections",
-    tabs: { materials: "Materials", team: "Team", activity: "Activity" },
     plannedStart: "Start {{date}}",
+    tabs: { materials: "Materials", team: "Team", activity: "Activity", documents: "Documents" },
     call: "Call {{name, isolate}} on {{phone}}",
     cannotCall: "This device can't make calls.",
     waitingFor: {
@@ -125,6 +125,13 @@ export const jobs = {
       search: "Search people",
       selectedCount_one: "{{count, integer}} person selected",
       selectedCount_other: "{{count, integer}} people selected",
+    },
+    documents: {
+      name: "Documents",
+      title: "Any plans or photos?",
+      description: "Optional. PDF, JPEG or PNG, up to 20 MB each. They upload when you save.",
+      none: "No files to upload.",
+      existingKept: "The job's current documents stay. Manage them on its Documents tab.",
     },
     review: {
       name: "Review",

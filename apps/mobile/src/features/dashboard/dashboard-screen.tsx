@@ -7,6 +7,7 @@ import { View } from "react-native";
 import { QueryState } from "../../components/query-state";
 import { WriteButton } from "../../components/write-button";
 import { ScreenHeader } from "../../navigation/screen-header";
+import { UnsentUploadsBanner } from "../documents";
 import { SendToQcDialog } from "../job-materials";
 import { openNewJob } from "../jobs";
 import { DashboardSkeleton } from "./components/dashboard-skeleton";
@@ -34,6 +35,7 @@ export function DashboardScreen(): ReactElement {
         }
         onRefresh={() => query.refetch()}
       >
+        <UnsentUploadsBanner />
         <QueryState query={query} skeleton={<DashboardSkeleton />}>
           {(dashboard) => (
             <>

@@ -77,7 +77,9 @@ export function JobWizardScreen({ job, stepKey }: JobWizardScreenProps): ReactEl
         <StepFrame stepKey={step.key} direction={controller.direction}>
           <step.Content
             form={form}
+            job={job}
             warehouses={controller.warehouses}
+            attachments={controller.attachments}
             goToStep={goToStep}
             goToNextStep={goToNextStep}
           />

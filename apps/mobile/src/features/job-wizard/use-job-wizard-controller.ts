@@ -10,6 +10,7 @@ import { useWarehouseOptions } from "../../api/use-warehouse-options";
 import { useApiForm } from "../../forms/use-api-form";
 import { getErrorText } from "../../i18n/error-text";
 import { useServices } from "../../state/services-context";
+import { useDraftUploads } from "../documents";
 import { returnToJob } from "../jobs";
 import {
   buildJobFields,
@@ -45,6 +46,7 @@ export function useJobWizardController(
     () => restoredDraft?.idempotencyKey ?? randomUUID(),
   );
   const [isSaved, setIsSaved] = useState(false);
+  const attachments = useDraftUploads(`wizard:${job?.id ?? "new"}`);
 
   const liveWarehouses = useWarehouseOptions();
   const warehouseChoices =
@@ -65,7 +67,8 @@ export function useJobWizardController(
         tone: "success",
         message: t(job ? "jobs.wizard.saved" : "jobs.wizard.created"),
       });
-      returnToJob(savedJob.id);
+      attachments.submitUploads(savedJob.id);
+      returnToJob(savedJob.id, attachments.uploads.length > 0 ? "documents" : undefined);
     },
     onError: (error) => {
       setConflict(hasErrorCode(error, "version_conflict") ? "open" : "none");
@@ -85,6 +88,7 @@ export function useJobWizardController(
 
   function discardChanges(): void {
     discardDraft();
+    attachments.discardUploads();
     setBase(currentBase);
     setIdempotencyKey(randomUUID());
     if (conflict === "open") setConflict("resolved");
@@ -110,7 +114,9 @@ export function useJobWizardController(
 
   return {
     ...navigation,
+    job,
     form,
+    attachments,
     warehouses: { ...liveWarehouses, data: warehouseChoices },
     isDraftRestored: restoredDraft !== undefined,
     discardChanges,

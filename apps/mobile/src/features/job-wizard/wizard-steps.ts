@@ -2,6 +2,7 @@ import type { EditableJobField } from "@ridgeboard/domain/jobs/job-activity";
 import type { ComponentType } from "react";
 
 import { DetailsStep } from "./components/details-step";
+import { DocumentsStep } from "./components/documents-step";
 import { ReviewStep } from "./components/review-step";
 import { TeamStep } from "./components/team-step";
 import { WarehousesStep } from "./components/warehouses-step";
@@ -22,6 +23,7 @@ export const WIZARD_STEPS: readonly [WizardStep, ...WizardStep[]] = [
   },
   { key: "warehouses", fields: ["warehouseIds"], Content: WarehousesStep },
   { key: "team", fields: ["memberIds"], Content: TeamStep },
+  { key: "documents", fields: [], Content: DocumentsStep },
   { key: "review", fields: [], Content: ReviewStep },
 ];
 

@@ -19,6 +19,6 @@ export function openQcReview(jobId: string): void {
 }
 
 /** Closes a form and shows its job, whether or not the job is under it in the stack. */
-export function returnToJob(jobId: string): void {
-  router.dismissTo(`/jobs/${jobId}`);
+export function returnToJob(jobId: string, tab?: "documents"): void {
+  router.dismissTo(tab ? `/jobs/${jobId}?tab=${tab}` : `/jobs/${jobId}`);
 }

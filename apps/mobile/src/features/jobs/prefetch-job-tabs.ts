@@ -1,3 +1,4 @@
+import { documentRoutes, GALLERY_QUERY } from "@ridgeboard/domain/documents/document-routes";
 import { jobRoutes } from "@ridgeboard/domain/jobs/job-routes";
 import { movementRoutes } from "@ridgeboard/domain/movements/movement-routes";
 import type { QueryClient } from "@tanstack/react-query";
@@ -17,6 +18,9 @@ export async function prefetchJobTabs(
     queryClient.prefetchQuery(buildQueryOptions(api, movementRoutes.getJobMaterials, { params })),
     queryClient.prefetchInfiniteQuery(
       buildListOptions(api, jobRoutes.listJobActivity, { params, query: {} }),
+    ),
+    queryClient.prefetchInfiniteQuery(
+      buildListOptions(api, documentRoutes.listDocuments, { params, query: GALLERY_QUERY }),
     ),
   ]);
 }

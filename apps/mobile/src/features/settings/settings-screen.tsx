@@ -10,6 +10,7 @@ import { useTranslation } from "react-i18next";
 import { ScreenHeader } from "../../navigation/screen-header";
 import { useCanCall, useCompany, useProfile, useSession } from "../../state/use-session";
 import { WebOverviewRow } from "../accounts";
+import { useUnsentUploadCount } from "../documents";
 import { AccountCard } from "./components/account-card";
 import { LanguageRow, ThemeRow } from "./components/preference-rows";
 import { SETTINGS_LINKS, type SettingsLink } from "./settings-links";
@@ -20,6 +21,7 @@ export function SettingsScreen(): ReactElement {
   const { user } = useProfile();
   const company = useCompany();
   const canOpenWebOverview = useCanCall(sessionRoutes.createWebLink);
+  const unsentUploadCount = useUnsentUploadCount();
   const [isConfirmingSignOut, setIsConfirmingSignOut] = useState(false);
   const links = SETTINGS_LINKS.filter(({ access }) => access?.isAllowed(company.role) ?? true);
 
@@ -61,6 +63,7 @@ export function SettingsScreen(): ReactElement {
         <ConfirmDialog
           title={t("settings.signOutTitle")}
           message={t("settings.signOutMessage")}
+          error={unsentUploadCount > 0 ? t("documents.uploads.signOutWarning") : undefined}
           confirmLabel={t("settings.signOut")}
           isDestructive
           onConfirm={() => void signOut()}

@@ -12,11 +12,17 @@ import { useFormat } from "../../../i18n/use-format";
 import { getSelectedWarehouses, type JobFormValues } from "../job-form";
 import type { WizardStepKey, WizardStepProps } from "../wizard-step-props";
 
-export function ReviewStep({ form, warehouses, goToStep }: WizardStepProps): ReactElement {
+export function ReviewStep({
+  form,
+  warehouses,
+  attachments,
+  goToStep,
+}: WizardStepProps): ReactElement {
   const { t } = useTranslation();
   const { formatCalendarDate, isolateText } = useFormat();
   const values = useWatch({ control: form.control }) as JobFormValues;
   const members = values.knownMembers.filter(({ id }) => values.memberIds.includes(id));
+  const uploads = attachments.uploads.filter(({ status }) => status !== "refused");
 
   return (
     <View className="gap-2">
@@ -46,6 +52,12 @@ export function ReviewStep({ form, warehouses, goToStep }: WizardStepProps): Rea
         {members.length === 0 && <Banner tone="warning" message={t("jobs.detail.noTeam")} />}
         {members.map(({ id, displayName }) => (
           <Text key={id}>{displayName}</Text>
+        ))}
+      </ReviewCard>
+      <ReviewCard stepKey="documents" onEdit={goToStep}>
+        {uploads.length === 0 && <Text tone="muted">{t("jobs.wizard.documents.none")}</Text>}
+        {uploads.map(({ id, name }) => (
+          <Text key={id}>{name}</Text>
         ))}
       </ReviewCard>
     </View>

@@ -1,3 +1,4 @@
+import { isPhoto } from "@ridgeboard/domain/documents/document-rules";
 import { type Job, jobRoutes } from "@ridgeboard/domain/jobs/job-routes";
 import { Text } from "@ridgeboard/ui/components/text";
 import { TimelineItem } from "@ridgeboard/ui/components/timeline-item";
@@ -9,6 +10,7 @@ import { useApiList } from "../../../api/use-api-list";
 import { QueryState } from "../../../components/query-state";
 import { ShowMoreButton } from "../../../components/show-more-button";
 import { useFormat } from "../../../i18n/use-format";
+import { AddNoteButton, PhotoGrid } from "../../documents";
 import { describeActivity } from "../activity-presentation";
 
 export function JobActivityTab({ job }: { readonly job: Job }): ReactElement {
@@ -20,9 +22,11 @@ export function JobActivityTab({ job }: { readonly job: Job }): ReactElement {
     <QueryState query={list}>
       {(entries) => (
         <>
+          <AddNoteButton job={job} />
           <View>
             {entries.map((entry, index) => {
               const { detail, ...description } = describeActivity(t, format, entry);
+              const document = entry.kind === "document_added" ? entry.document : undefined;
               return (
                 <TimelineItem
                   key={entry.id}
@@ -35,7 +39,9 @@ export function JobActivityTab({ job }: { readonly job: Job }): ReactElement {
                     <View className="rounded-lg bg-surface px-3 py-2">
                       <Text selectable>{detail}</Text>
                     </View>
-                  ) : null}
+                  ) : (
+                    document && isPhoto(document) && <PhotoGrid photos={[document]} />
+                  )}
                 </TimelineItem>
               );
             })}

@@ -1,0 +1,80 @@
+import type { JobDocument } from "@ridgeboard/domain/documents/document-schemas";
+import { Icon } from "@ridgeboard/ui/components/icon";
+import { IconButton } from "@ridgeboard/ui/components/icon-button";
+import { Pressable } from "@ridgeboard/ui/components/pressable";
+import { Text } from "@ridgeboard/ui/components/text";
+import { useIsWide } from "@ridgeboard/ui/theme";
+import { Image } from "expo-image";
+import { router } from "expo-router";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { useSignedImage } from "../use-signed-image";
+
+export type GridPhoto = Pick<JobDocument, "id" | "name" | "caption" | "thumbnailUrl">;
+
+interface PhotoGridProps {
+  readonly photos: readonly GridPhoto[];
+  /** Adds a remove button to each photo. */
+  readonly onRemove?: (photoId: string) => void;
+}
+
+/** Square thumbnails that open the viewer. */
+export function PhotoGrid({ photos, onRemove }: PhotoGridProps): ReactElement | null {
+  const { t } = useTranslation();
+  const isWide = useIsWide();
+  if (photos.length === 0) return null;
+
+  return (
+    <View className="-m-1 flex-row flex-wrap">
+      {photos.map((photo) => (
+        <View key={photo.id} className={isWide ? "w-38 p-1" : "w-1/3 p-1"}>
+          <Thumbnail photo={photo} />
+          {onRemove && (
+            <View className="absolute end-1 top-1 rounded-xl bg-card">
+              <IconButton
+                icon="x"
+                variant="secondary"
+                label={t("documents.removal.action", { name: photo.name })}
+                onPress={() => onRemove(photo.id)}
+              />
+            </View>
+          )}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+function Thumbnail({ photo }: { readonly photo: GridPhoto }): ReactElement {
+  const { uri, reportFailure } = useSignedImage(photo.thumbnailUrl ?? "");
+
+  return (
+    <Pressable
+      aria-label={photo.caption || photo.name}
+      onPress={() => router.navigate(`/documents/${photo.id}`)}
+      className="gap-1 rounded-xl active:bg-transparent active:opacity-70 web:focus-visible:outline-offset-2"
+    >
+      <View className="aspect-square items-center justify-center overflow-hidden rounded-xl bg-surface">
+        <Icon name="image" tone="muted" />
+        {uri && (
+          // Crews share phones, so photos stay out of the disk cache.
+          <Image
+            source={{ uri, cacheKey: `${photo.id}:thumbnail` }}
+            cachePolicy="memory"
+            loading="eager"
+            accessibilityLabel=""
+            onError={reportFailure}
+            style={StyleSheet.absoluteFill}
+          />
+        )}
+      </View>
+      {photo.caption !== "" && (
+        <Text variant="caption" tone="muted" numberOfLines={2}>
+          {photo.caption}
+        </Text>
+      )}
+    </Pressable>
+  );
+}

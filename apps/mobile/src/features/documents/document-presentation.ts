@@ -1,0 +1,23 @@
+import { BYTES_PER_MEGABYTE } from "@ridgeboard/domain/documents/document-rules";
+import type { JobDocument } from "@ridgeboard/domain/documents/document-schemas";
+import type { TFunction } from "i18next";
+
+import type { Formatters } from "../../i18n/use-format";
+
+const BYTES_PER_KILOBYTE = 1024;
+
+export function formatFileSize(t: TFunction, format: Formatters, sizeBytes: number): string {
+  if (sizeBytes < BYTES_PER_MEGABYTE) {
+    const size = format.formatInteger(Math.ceil(sizeBytes / BYTES_PER_KILOBYTE));
+    return t("documents.sizeInKilobytes", { size });
+  }
+  const size = format.formatQuantity((sizeBytes / BYTES_PER_MEGABYTE).toFixed(1));
+  return t("documents.sizeInMegabytes", { size });
+}
+
+export function describeUploader(t: TFunction, format: Formatters, document: JobDocument): string {
+  return t("documents.viewer.addedBy", {
+    name: document.uploaderName,
+    time: format.formatDateTime(document.createdAt),
+  });
+}
