@@ -36,6 +36,7 @@ test("the wizard creates a job, and a warehouse when there is none", async ({
   await expect(page.getByRole("checkbox", { name: "North Yard" })).toBeChecked();
   await goToNextStep(page, "Team");
   await page.getByRole("checkbox", { name: worker.displayName }).click();
+  await goToNextStep(page, "Documents");
   await goToNextStep(page, "Review");
   await getButton(page, "Create job").click();
 
