@@ -64,7 +64,8 @@ export function decideRoute(routeName: string, context: RouteContext): RouteDeci
 
 function getStartPath({ isSignedIn, hasCompany, returnPath }: RouteContext): string {
   if (!isSignedIn) return "/sign-in";
-  const path = returnPath ?? "/dashboard";
+  // "/" redirects to the start path, so returning to it would loop.
+  const path = returnPath === null || returnPath === "/" ? "/dashboard" : returnPath;
   return !hasCompany && getRouteAccess(path.slice(1)) === "company" ? "/companies" : path;
 }
 

@@ -1,6 +1,5 @@
 export { NewPasswordField } from "./components/credential-fields";
 export { DeleteAccountDialog } from "./components/delete-account-dialog";
 export { LanguageSwitch } from "./components/language-switch";
-export { SignedOutPage } from "./components/signed-out-page";
 export { WebOverviewRow } from "./components/web-overview-row";
 export { setPendingEmail } from "./pending-email";

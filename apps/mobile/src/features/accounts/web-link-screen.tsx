@@ -41,7 +41,12 @@ interface RedemptionFailureProps {
 
 function RedemptionFailure({ error, onRetry }: RedemptionFailureProps): ReactElement {
   const { t } = useTranslation();
-  const { profile } = useSession();
+  const { profile, setReturnPath } = useSession();
+
+  function continueToOverview(): void {
+    setReturnPath(OVERVIEW_PATH);
+    router.replace("/");
+  }
 
   if (isRetryableError(error)) {
     return (
@@ -64,8 +69,7 @@ function RedemptionFailure({ error, onRetry }: RedemptionFailureProps): ReactEle
         label: profile
           ? t("accounts.webLink.continueAs", { name: profile.user.displayName })
           : t("accounts.signIn.title"),
-        // The route guard takes a signed-out user through sign-in first.
-        onPress: () => router.replace(OVERVIEW_PATH),
+        onPress: continueToOverview,
       }}
     />
   );

@@ -51,6 +51,15 @@ test("a link that arrives on the sign-in screen opens after sign-in", async () =
   expect(app.getPathname()).toBe(path);
 });
 
+test("a remembered root URL opens the dashboard after sign-in", async () => {
+  const app = await renderApp(server);
+  await runAction(() => app.services.session.setReturnPath("/"));
+
+  await runAction(() => app.services.session.signIn(company.admin));
+
+  expect(app.getPathname()).toBe("/dashboard");
+});
+
 test("a link opens after the company picker", async () => {
   createFakeCompany(server).addMember("worker", company.admin);
   const app = await renderApp(server, { url: "/settings/warehouses" });
