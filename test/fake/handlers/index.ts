@@ -2,6 +2,7 @@ import { equipmentHandlers } from "./equipment-handlers";
 import { inventoryHandlers } from "./inventory-handlers";
 import { jobHandlers } from "./job-handlers";
 import { roleHandlers } from "./role-handlers";
+import { movementHandlers } from "./movement-handlers";
 import { sessionHandlers } from "./session-handlers";
 import { signInHandlers } from "./sign-in-handlers";
 import { warehouseHandlers } from "./warehouse-handlers";
@@ -13,6 +14,7 @@ export const FAKE_HANDLERS = [
   ...signInHandlers,
   ...warehouseHandlers,
   ...jobHandlers,
+  ...movementHandlers,
   ...inventoryHandlers,
   ...equipmentHandlers,
 ];

@@ -1,3 +1,4 @@
+import { ApiError } from "../errors/api-error";
 import { serializeStockKey, type StockKey } from "../inventory/ledger";
 import { normalizeQuantity } from "../numbers/decimal";
 
@@ -16,6 +17,15 @@ export function getPlanLines(
 /** The order of lines does not matter. */
 export function arePlansEqual(first: readonly PlanLine[], second: readonly PlanLine[]): boolean {
   return serializePlan(first) === serializePlan(second);
+}
+
+export function assertExpectedPlan(
+  expectedLines: readonly PlanLine[] | undefined,
+  currentLines: readonly PlanLine[],
+): void {
+  if (expectedLines && !arePlansEqual(expectedLines, currentLines)) {
+    throw new ApiError("plan_changed");
+  }
 }
 
 function serializePlan(lines: readonly PlanLine[]): string {

@@ -57,20 +57,20 @@ export function MovementLogScreen({ jobId }: { readonly jobId: string }): ReactE
 
   const columns: Column<Movement>[] = [
     {
-      key: "at",
-      title: t("movements.log.when"),
-      flex: 1.6,
-      render: ({ at }) => formatDateTime(at),
-    },
-    { key: "type", title: t("movements.log.type"), render: renderType },
-    {
       key: "material",
       title: t("movements.log.material"),
       flex: 2,
       render: (row) => row.materialName,
     },
+    { key: "type", title: t("movements.log.type"), render: renderType },
     { key: "warehouse", title: t("movements.warehouse"), render: (row) => row.warehouseName },
     { key: "who", title: t("movements.log.who"), flex: 1.2, render: (row) => row.performerName },
+    {
+      key: "at",
+      title: t("movements.log.when"),
+      width: 192,
+      render: (row) => formatDateTime(row.at),
+    },
     {
       key: "quantity",
       title: t("movements.quantity"),

@@ -1,4 +1,4 @@
-import type { JobEvent } from "@ridgeboard/domain/jobs/job-activity";
+import { buildMovementEvent } from "@ridgeboard/domain/movements/build-movement-event";
 import type { PricedQuantity } from "@ridgeboard/domain/movements/allocate-return";
 import type { Movement, MovementType } from "@ridgeboard/domain/movements/movement-schemas";
 import { negateDecimal } from "@ridgeboard/domain/numbers/decimal";
@@ -45,14 +45,6 @@ export async function recordMovements(
       at: entry.at,
     };
   });
-  await recordJobActivity(context, jobId, movements.map(buildJobEvent));
+  await recordJobActivity(context, jobId, movements.map(buildMovementEvent));
   return movements;
-}
-
-function buildJobEvent(movement: Movement): JobEvent {
-  const { type, materialName, warehouseName, quantity, unit, unitPrice } = movement;
-  return {
-    kind: type === "pull" ? "material_pulled" : "material_returned",
-    payload: { materialName, warehouseName, quantity, unit, unitPrice },
-  };
 }

@@ -1,5 +1,8 @@
-import { ApiError } from "@ridgeboard/domain/errors/api-error";
-import { arePlansEqual, getPlanLines } from "@ridgeboard/domain/movements/plan-lines";
+import {
+  arePlansEqual,
+  assertExpectedPlan,
+  getPlanLines,
+} from "@ridgeboard/domain/movements/plan-lines";
 import {
   addFieldPaths,
   assertNoArchivedMaterials,
@@ -26,9 +29,7 @@ export async function replacePlan(
   const job = await lockVisibleJob(context, params.id);
   assertJobUnfinished(job);
   const currentLines = getPlanLines(await readJobLines(transaction, job.id));
-  if (body.expectedLines && !arePlansEqual(body.expectedLines, currentLines)) {
-    throw new ApiError("plan_changed");
-  }
+  assertExpectedPlan(body.expectedLines, currentLines);
 
   const lines = addFieldPaths(body.lines);
   await assertLinesInCompany(context, lines);

@@ -14,7 +14,7 @@ interface JobLineActionsProps {
   readonly onReturnPart: () => void;
 }
 
-/** A line with nothing out keeps a button, so a double tap on Return cannot hit the next line. */
+/** Pull is as wide as the two return buttons, so a return never shifts the lines below it. */
 export function JobLineActions({
   line,
   isReturning,
@@ -29,6 +29,7 @@ export function JobLineActions({
       <WriteButton
         variant="secondary"
         size="compact"
+        className="min-w-48"
         label={t("movements.pull.submit")}
         onPress={onPull}
       />

@@ -125,8 +125,8 @@ describe("leftovers", () => {
     expect(await getStock(admin, material)).toBe("47");
   });
 
-  test("may be empty", async () => {
-    await returnLeftovers(worker, startedJob, []);
+  test("of 0 return nothing", async () => {
+    await returnLeftovers(worker, startedJob, [buildLine(material, warehouse, "0")]);
 
     expect(await getJob(admin, job)).toMatchObject({ status: "qc", cost: "750.00" });
   });

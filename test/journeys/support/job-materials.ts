@@ -1,0 +1,27 @@
+import { expect } from "./fixtures";
+import { getButton } from "./job-page";
+
+export function getLine(scope, materialName) {
+  return scope.getByRole("group", { name: materialName, exact: true });
+}
+
+export function expectJobCost(page, cost) {
+  return expect(page.getByRole("group", { name: "Cost", exact: true })).toContainText(cost);
+}
+
+/** Takes two taps from the job's screen, and leaves the Pull button still to be pressed. */
+export async function enterPull(page, materialName, quantity) {
+  await getButton(page, "Pull material").click();
+  await getLine(page.getByRole("dialog"), materialName).getByRole("button").click();
+  await page.getByRole("textbox", { name: "Quantity" }).fill(quantity);
+}
+
+/** Resolves with the number of taps that reach the page while `performTask` runs. */
+export async function countTaps(page, performTask) {
+  await page.evaluate(() => {
+    window.tapCount = 0;
+    window.addEventListener("pointerdown", () => (window.tapCount += 1), { capture: true });
+  });
+  await performTask();
+  return page.evaluate(() => window.tapCount);
+}
