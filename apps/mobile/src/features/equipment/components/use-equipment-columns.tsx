@@ -32,7 +32,7 @@ export function useEquipmentColumns(): Column<Equipment>[] {
     {
       key: "status",
       title: t("equipment.fields.status"),
-      width: 144,
+      width: 156,
       render: (equipment) => (
         <View className="flex-row flex-wrap gap-1">
           <StatusBadges equipment={equipment} />
