@@ -13,6 +13,7 @@ import { expect, test } from "./support/fixtures";
 test("Acceptance check 10: Offline behaviour", async ({ page, context, company, signIn }) => {
   const { worker, job } = await createStockedJob(company, "100");
   const materialRow = page.getByRole("group", { name: "TPO membrane" });
+  const jobRow = page.getByRole("group", { name: job.title }).getByText(job.title);
   const pullButton = page.getByRole("button", { name: "Pull material" });
   const openTab = (name) => page.getByRole("link", { name }).click();
   await signIn(worker, `/jobs/${job.id}`);
@@ -20,6 +21,7 @@ test("Acceptance check 10: Offline behaviour", async ({ page, context, company, 
   await openTab("Inventory");
   await expect(materialRow).toBeVisible();
   await openTab("Jobs");
+  await expect(jobRow).toBeVisible();
 
   await context.setOffline(true);
 
@@ -27,6 +29,7 @@ test("Acceptance check 10: Offline behaviour", async ({ page, context, company, 
   await expect(page.getByRole("alert").filter({ hasText: "Offline" })).toBeVisible();
   await expect(materialRow).toContainText("100");
   await openTab("Jobs");
+  await jobRow.click();
   await expect(pullButton).toBeDisabled();
   await pullButton.click({ force: true });
   await expect(page.getByText("You're offline. Nothing was sent.")).toBeVisible();

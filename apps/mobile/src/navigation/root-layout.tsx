@@ -21,7 +21,8 @@ export function RootLayout(): ReactElement | null {
     if (areFontsReady && isRestored) SplashScreen.hide();
   }, [areFontsReady, isRestored]);
 
-  if (!areFontsReady) return null;
+  // A root stack that mounts while its guard still waits loses a deep link from the web URL.
+  if (!areFontsReady || !isRestored) return null;
   return (
     <AppProviders>
       <RootStack />
