@@ -21,8 +21,7 @@ export function RootLayout(): ReactElement | null {
     if (areFontsReady && isRestored) SplashScreen.hide();
   }, [areFontsReady, isRestored]);
 
-  // A root stack that mounts while its guard still waits loses a deep link from the web URL.
-  if (!areFontsReady || !isRestored) return null;
+  if (!areFontsReady) return null;
   return (
     <AppProviders>
       <RootStack />
