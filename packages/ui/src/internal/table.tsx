@@ -30,6 +30,7 @@ export interface SortProps {
   readonly onSortChange?: (sort: Sort) => void;
 }
 
+const CELL_PADDING_WIDTH = 24;
 const ARIA_SORT_VALUES = { asc: "ascending", desc: "descending" } as const;
 const SORT_ICONS = { asc: "arrow-up", desc: "arrow-down" } as const;
 
@@ -127,5 +128,7 @@ function HeaderCell<Item>({
 }
 
 function getColumnSize<Item>({ width, flex = 1 }: Column<Item>): ViewStyle {
-  return width === undefined ? { flex } : { width };
+  // A body cell cannot start narrower than its padding, so header cells need the same basis.
+  const flexibleSize = { flexGrow: flex, flexShrink: 1, flexBasis: CELL_PADDING_WIDTH };
+  return width === undefined ? flexibleSize : { width };
 }
