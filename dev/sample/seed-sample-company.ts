@@ -1,4 +1,5 @@
 import type { SampleServer, SampleTeam } from "./sample-context";
+import { seedDocuments } from "./seed-documents";
 import { seedEquipment } from "./seed-equipment";
 import { seedInventory } from "./seed-inventory";
 import { seedJobs } from "./seed-jobs";
@@ -8,7 +9,8 @@ import { seedPeople } from "./seed-people";
 export async function seedSampleCompany(server: SampleServer): Promise<SampleTeam> {
   const team = await seedPeople(server);
   const inventory = await seedInventory(team);
-  await seedJobs(team, inventory);
+  const jobs = await seedJobs(team, inventory);
+  await seedDocuments(team, jobs);
   await seedEquipment(team, inventory, server.databaseUrl);
   return team;
 }

@@ -42,7 +42,7 @@ export function buildJobResponse(database, job) {
     warehouses: job.warehouseIds.map((id) => database.find("warehouses", { id })),
     latestRejection:
       database.select("qcReviews", { jobId: job.id, decision: "rejected" }).at(-1) ?? null,
-    documentIds: [],
+    documentIds: database.select("documents", { jobId: job.id }).map(({ id }) => id),
     companyHasInspector: members.some(({ role, active }) => active && canReviewJobs(role)),
   };
 }

@@ -3,21 +3,7 @@ import { jobRoutes } from "@ridgeboard/domain/jobs/job-routes";
 import { createJob, getJob, updateJob } from "../support/job-fixtures";
 import { createWarehouse } from "../support/warehouse-fixtures";
 import { expect, test } from "./support/fixtures";
-import { getButton, getJobHeading } from "./support/job-page";
-
-async function fillDetails(page) {
-  await page.getByRole("textbox", { name: "Title" }).fill("Library reroof");
-  await page.getByRole("textbox", { name: "Site address" }).fill("2 Civic Square");
-  await page.getByRole("textbox", { name: "Customer name" }).fill("City of Alder");
-  await page.getByLabel("Planned start").fill("2099-03-01");
-}
-
-async function goToNextStep(page, expectedStep) {
-  await getButton(page, "Next").click();
-  await expect(page.getByRole("list", { name: "Steps" }).locator("[aria-current]")).toContainText(
-    expectedStep,
-  );
-}
+import { fillDetails, getButton, getJobHeading, goToNextStep } from "./support/job-page";
 
 test("the wizard creates a job, and a warehouse when there is none", async ({
   page,

@@ -1,3 +1,4 @@
+import { documentHandlers } from "./document-handlers";
 import { equipmentHandlers } from "./equipment-handlers";
 import { inventoryHandlers } from "./inventory-handlers";
 import { jobHandlers } from "./job-handlers";
@@ -17,4 +18,5 @@ export const FAKE_HANDLERS = [
   ...movementHandlers,
   ...inventoryHandlers,
   ...equipmentHandlers,
+  ...documentHandlers,
 ];

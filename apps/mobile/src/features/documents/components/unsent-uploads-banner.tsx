@@ -1,8 +1,8 @@
 import { Banner } from "@ridgeboard/ui/components/banner";
-import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { openScreen } from "../../../navigation/open-screen";
 import { useUploads } from "../uploads/use-uploads";
 
 /** A failed upload is never resent without a tap, so this keeps it from being forgotten. */
@@ -19,7 +19,7 @@ export function UnsentUploadsBanner(): ReactElement | null {
       message={t("documents.uploads.unsent", { count: failedUploads.length })}
       action={{
         label: t("documents.uploads.showUnsent"),
-        onPress: () => router.navigate(`/jobs/${jobId}?tab=documents`, { withAnchor: true }),
+        onPress: () => openScreen(`/jobs/${jobId}?tab=documents`),
       }}
     />
   );
