@@ -27,7 +27,7 @@ import {
   unitField,
 } from "./material-fields";
 
-export const MATERIAL_SORT_KEYS = ["name", "sku", "unitPrice", "quantity"] as const;
+const MATERIAL_SORT_KEYS = ["name", "sku", "unitPrice", "quantity"] as const;
 
 const stockLevelSchema = z.object({
   warehouseId: idValue,
@@ -36,7 +36,7 @@ const stockLevelSchema = z.object({
   minimumQuantity: quantityValue,
 });
 
-export const materialSchema = z.object({
+const materialSchema = z.object({
   id: idValue,
   companyId: idValue,
   name: z.string(),

@@ -9,7 +9,7 @@ import type { TFunction } from "i18next";
 
 import type { Formatters } from "../../i18n/use-format";
 
-export interface StockAlert {
+interface StockAlert {
   readonly label: string;
   readonly tone: "danger" | "warning";
 }
