@@ -5,6 +5,7 @@ const TRANSFORMED_PACKAGES = [
   "@gluestack-ui",
   "@gorhom",
   "@react-native",
+  "country-to-currency",
   "d3-",
   "expo",
   "internmap",

@@ -28,6 +28,12 @@ jest.mock("@gorhom/bottom-sheet", () => ({
   ),
 }));
 
+jest.mock("@react-native-community/datetimepicker", () => ({
+  __esModule: true,
+  default: "DateTimePicker",
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
+
 jest.mock("expo", () => ({ ...jest.requireActual("expo"), reloadAppAsync: jest.fn() }));
 jest.mock("expo-crypto", () => ({
   getRandomBytes: require("node:crypto").randomBytes,

@@ -3,6 +3,7 @@ import path from "node:path";
 import { AppProviders } from "@ridgeboard/mobile/src/navigation/app-providers";
 import { createServices } from "@ridgeboard/mobile/src/state/services";
 import { ServicesContext } from "@ridgeboard/mobile/src/state/services-context";
+import { StartupGate } from "@ridgeboard/mobile/src/state/startup-gate";
 import { act } from "@testing-library/react-native";
 import { renderRouter } from "expo-router/testing-library";
 
@@ -27,7 +28,11 @@ export async function renderApp(server, { member, url = "/" } = {}) {
     : createServices({ serverUrl: server.url, fetch: server.fetch });
   const view = renderRouter(APP_DIRECTORY, {
     initialUrl: url,
-    wrapper: ({ children }) => <ServicesContext value={services}>{children}</ServicesContext>,
+    wrapper: ({ children }) => (
+      <ServicesContext value={services}>
+        <StartupGate>{children}</StartupGate>
+      </ServicesContext>
+    ),
   });
   await advanceTime(0);
   return Object.assign(view, { services });

@@ -51,3 +51,10 @@ test("an unknown address offers the dashboard", async ({ page, company, signIn }
 
   await expect(page).toHaveURL("/dashboard");
 });
+
+test("a deep link stays in the address bar", async ({ page, company, signIn }) => {
+  await signIn(company.admin, "/settings/warehouses?q=yard");
+
+  await expect(page.getByText("No results")).toBeVisible();
+  await expect(page).toHaveURL("/settings/warehouses?q=yard");
+});

@@ -1,7 +1,12 @@
-import * as SplashScreen from "expo-splash-screen";
+import type { ReactElement } from "react";
 
-import { RootLayout } from "../src/navigation/root-layout";
+import { AppProviders } from "../src/navigation/app-providers";
+import { RootStack } from "../src/navigation/root-stack";
 
-void SplashScreen.preventAutoHideAsync();
-
-export default RootLayout;
+export default function RootLayout(): ReactElement {
+  return (
+    <AppProviders>
+      <RootStack />
+    </AppProviders>
+  );
+}

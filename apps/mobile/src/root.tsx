@@ -1,4 +1,5 @@
 import { ExpoRoot } from "expo-router";
+import * as SplashScreen from "expo-splash-screen";
 import { type ComponentProps, type ReactElement, useEffect } from "react";
 import { Platform } from "react-native";
 import { useStore } from "zustand";
@@ -6,6 +7,9 @@ import { useStore } from "zustand";
 import "../global.css";
 import type { Services } from "./state/services";
 import { ServicesContext } from "./state/services-context";
+import { StartupGate } from "./state/startup-gate";
+
+void SplashScreen.preventAutoHideAsync();
 
 type RouteContext = ComponentProps<typeof ExpoRoot>["context"];
 
@@ -25,7 +29,9 @@ export function Root({ routeContext, services }: RootProps): ReactElement {
 
   return (
     <ServicesContext value={services}>
-      <ExpoRoot context={routeContext} />
+      <StartupGate>
+        <ExpoRoot context={routeContext} />
+      </StartupGate>
     </ServicesContext>
   );
 }

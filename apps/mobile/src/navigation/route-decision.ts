@@ -17,7 +17,6 @@ const ACCESS_BY_SEGMENT: Readonly<Record<string, RouteAccess>> = {
 };
 
 export interface RouteContext {
-  readonly isRestored: boolean;
   readonly isSignedIn: boolean;
   readonly hasCompany: boolean;
   readonly signOutReason: SignOutReason | null;
@@ -35,7 +34,7 @@ export interface RedirectDecision {
   readonly remembersUrl: boolean;
 }
 
-export type RouteDecision = { readonly kind: "wait" | "allow" } | RedirectDecision;
+export type RouteDecision = { readonly kind: "allow" } | RedirectDecision;
 
 /** `routeName` names a screen of the root stack, such as "(tabs)" or "invite/[token]". */
 export function getRouteAccess(routeName: string): RouteAccess {
@@ -43,7 +42,6 @@ export function getRouteAccess(routeName: string): RouteAccess {
 }
 
 export function decideRoute(routeName: string, context: RouteContext): RouteDecision {
-  if (!context.isRestored) return { kind: "wait" };
   if (routeName === "index") return createRedirect(getStartPath(context));
 
   const access = getRouteAccess(routeName);

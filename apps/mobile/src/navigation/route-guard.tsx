@@ -26,7 +26,6 @@ export function RouteGuard({ routeName, children }: RouteGuardProps): ReactNode 
   const [wasAllowed, setWasAllowed] = useState(false);
 
   const decision = decideRoute(routeName, {
-    isRestored: session.isRestored,
     isSignedIn: session.profile !== null,
     hasCompany: session.company !== null,
     signOutReason: session.signOutReason,
@@ -42,7 +41,7 @@ export function RouteGuard({ routeName, children }: RouteGuardProps): ReactNode 
   }, [isDestination, setReturnPath]);
 
   if (decision.kind === "redirect") return <StackRedirect routeName={routeName} {...decision} />;
-  return decision.kind === "allow" ? children : null;
+  return children;
 }
 
 /** Replaces the whole root stack, so Back cannot return to a screen that would redirect again. */
@@ -62,7 +61,7 @@ function StackRedirect({
   const replaceStack = useEffectEvent(() => {
     if (remembersUrl) setReturnPath(requestedUrl);
     if (navigation.getState()?.index) router.dismissAll();
-    // Lazily loaded web layouts have no anchor; BackButton covers for it there.
+    // Web stacks have no anchor; BackButton leads to the parent there.
     router.replace(path as Href, { withAnchor: Platform.OS !== "web" });
   });
   useEffect(() => {

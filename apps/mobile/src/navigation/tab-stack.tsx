@@ -10,8 +10,8 @@ import { OfflineBanner } from "../components/offline-banner";
 import { OFFICE_SECTIONS } from "./sections";
 import { useStackOptions } from "./use-stack-options";
 
-/** Puts the tab's first screen under a deep link, so that the system back gesture has a target. */
-export const TAB_STACK_SETTINGS = { anchor: "index" };
+/** Puts the tab's first screen under a deep link, as the target of a phone's back gesture. */
+export const TAB_STACK_SETTINGS = Platform.OS === "web" ? {} : { anchor: "index" };
 
 /** The layout of every tab. It lists no screens: each sets its own header with ScreenHeader. */
 export function TabStack(): ReactElement {

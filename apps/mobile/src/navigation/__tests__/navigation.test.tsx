@@ -1,3 +1,5 @@
+import { randomUUID } from "node:crypto";
+
 import { advanceTime, renderApp } from "@ridgeboard/test/app/render-app";
 import { createFakeCompany } from "@ridgeboard/test/fake/fake-company";
 import { createFakeServer } from "@ridgeboard/test/fake/fake-server";
@@ -42,7 +44,7 @@ test("a link opens after sign-in, with its query", async () => {
 
 test("a link that arrives on the sign-in screen opens after sign-in", async () => {
   const app = await renderApp(server);
-  const path = "/settings/warehouses";
+  const path = `/jobs/${randomUUID()}`;
   await runAction(() => router.navigate(path));
   expect(app.getPathname()).toBe("/sign-in");
 
