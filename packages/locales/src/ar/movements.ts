@@ -25,7 +25,7 @@ export const movements: ArabicCatalog<typeof english> = {
     submit: "صرف",
     from: "صرف من {{name, isolate}}",
     inStock: "الرصيد في المستودع",
-    addedCost: "يُضاف إلى تكلفة المشروع",
+    addedCost: "التكلفة المضافة",
     noWarehouseTitle: "لا يوجد مستودع للصرف منه",
     noWarehouseMessage: "أُرشفت مستودعات هذا المشروع. عدّل المشروع لاختيار مستودع آخر.",
   },
@@ -87,7 +87,7 @@ export const movements: ArabicCatalog<typeof english> = {
     done_other: "تم تحميل {{count, integer}} صنف",
   },
   leftovers: {
-    title: "إرسال إلى فحص الجودة",
+    title: "إرسال للفحص",
     message: "أدخل الكميات التي ستعود إلى المستودع، ويُحسب الباقي مستهلكًا.",
     quantity: "الفائض",
     sent: "أُرسل المشروع إلى فحص الجودة",

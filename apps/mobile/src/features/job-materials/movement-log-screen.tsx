@@ -64,11 +64,11 @@ export function MovementLogScreen({ jobId }: { readonly jobId: string }): ReactE
     },
     { key: "type", title: t("movements.log.type"), render: renderType },
     { key: "warehouse", title: t("movements.warehouse"), render: (row) => row.warehouseName },
-    { key: "who", title: t("movements.log.who"), flex: 1.2, render: (row) => row.performerName },
+    { key: "who", title: t("movements.log.who"), flex: 1.4, render: (row) => row.performerName },
     {
       key: "at",
       title: t("movements.log.when"),
-      width: 192,
+      width: 168,
       render: (row) => formatDateTime(row.at),
     },
     {
