@@ -7,8 +7,9 @@ import { fireEvent, screen } from "@testing-library/react-native";
 
 import { WIZARD_STEPS } from "../wizard-steps";
 
+/** The job list under the wizard also has a "Create job" button. */
 async function pressButton(name) {
-  fireEvent.press(await screen.findByRole("button", { name }));
+  fireEvent.press((await screen.findAllByRole("button", { name })).at(-1));
   await advanceTime(1000);
 }
 
