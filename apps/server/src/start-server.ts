@@ -33,6 +33,8 @@ export async function startServer(settings: Settings): Promise<RunningServer> {
   async function stop(): Promise<void> {
     // Node closes idle connections only once, so a response that ends later would keep its own open.
     const idleSweep = setInterval(() => app.server.closeIdleConnections(), IDLE_SWEEP_INTERVAL_MS);
+    // An event stream is a request in flight that never finishes by itself.
+    await services.eventHub.close();
     await app.close();
     clearInterval(idleSweep);
     await taskRunner.stop();

@@ -2,6 +2,7 @@ import type { Logger } from "pino";
 
 import { createDatabase, type Database } from "./database/create-database";
 import { ChangeBus } from "./events/change-bus";
+import { EventHub } from "./events/event-hub";
 import { createFileStore } from "./files/create-file-store";
 import type { FileStore } from "./files/file-store";
 import { createLogger } from "./logger";
@@ -13,6 +14,7 @@ export interface Services {
   readonly logger: Logger;
   readonly database: Database;
   readonly changeBus: ChangeBus;
+  readonly eventHub: EventHub;
   readonly fileStore: FileStore;
 }
 
@@ -22,7 +24,8 @@ export async function createServices(settings: Settings): Promise<Services> {
   const database = createDatabase(settings.DATABASE_URL, settings.DATABASE_POOL_SIZE);
   const changeBus = new ChangeBus(settings.DATABASE_URL, database, logger);
   await changeBus.connect();
-  return { settings, logger, database, changeBus, fileStore };
+  const eventHub = new EventHub(changeBus, database, logger);
+  return { settings, logger, database, changeBus, eventHub, fileStore };
 }
 
 export async function closeServices(services: Services): Promise<void> {

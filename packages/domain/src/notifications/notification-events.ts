@@ -16,6 +16,8 @@ export const NOTIFICATION_EVENTS = {
 export type NotificationEvent = keyof typeof NOTIFICATION_EVENTS;
 export type NotificationTargetType = (typeof NOTIFICATION_EVENTS)[NotificationEvent]["targetType"];
 
+export const NOTIFICATION_EVENT_NAMES = Object.keys(NOTIFICATION_EVENTS) as NotificationEvent[];
+
 /** The values that the text of a notification is rendered from, in the reader's language. */
 export interface NotificationPayload {
   readonly targetName: string;

@@ -1,4 +1,42 @@
 import type { notifications as english } from "../en/notifications";
 import type { ArabicCatalog } from "../catalog-types";
 
-export const notifications: ArabicCatalog<typeof english> = {};
+export const notifications: ArabicCatalog<typeof english> = {
+  title: "الإشعارات",
+  bellLabel_zero: "الإشعارات، لا جديد",
+  bellLabel_one: "الإشعارات، إشعار واحد غير مقروء",
+  bellLabel_two: "الإشعارات، إشعاران غير مقروءين",
+  bellLabel_few: "الإشعارات، {{count, integer}} إشعارات غير مقروءة",
+  bellLabel_many: "الإشعارات، {{count, integer}} إشعارًا غير مقروء",
+  bellLabel_other: "الإشعارات، {{count, integer}} إشعار غير مقروء",
+  badgeOverflow: "{{limit, integer}}+",
+  unread: "غير مقروء",
+  markAllRead: "تحديد الكل كمقروء",
+  emptyTitle: "لا جديد",
+  emptyMessage: "تظهر هنا مستجدات مشاريعك وفحص الجودة والمعدات.",
+  permission: {
+    title: "الإشعارات متوقفة على هذا الجهاز",
+    requestable: "فعّلها لتصلك مستجدات المشاريع وفحص الجودة والمعدات دون أن تتفقّد الجرس.",
+    denied: "تبقى المستجدات ظاهرة عند رمز الجرس. لتصلك التنبيهات، اسمح بها من إعدادات الهاتف.",
+    deniedInBrowser:
+      "تبقى المستجدات ظاهرة عند رمز الجرس. لتصلك التنبيهات، اسمح بها من إعدادات الموقع في المتصفح.",
+    turnOn: "تفعيل",
+    openSettings: "فتح الإعدادات",
+  },
+  events: {
+    job_assigned: "تمت إضافتك إلى الفريق بواسطة {{actorName, isolate}}.",
+    job_updated: "عُدّلت بيانات المشروع بواسطة {{actorName, isolate}}.",
+    job_started: "بدأ تنفيذ المشروع بواسطة {{actorName, isolate}}.",
+    job_sent_to_qc: "أُرسل المشروع إلى فحص الجودة بواسطة {{actorName, isolate}}.",
+    qc_approved: "اكتمل المشروع بعد اعتماده من {{actorName, isolate}}.",
+    qc_rejected: "رُفض المشروع في فحص الجودة بقرار من {{actorName, isolate}}.",
+    equipment_requested: "طلب استلام من {{actorName, isolate}} حتى {{date}}.",
+    equipment_approved: "اعتُمد طلبك من {{actorName, isolate}}. موعد الإرجاع {{date}}.",
+    equipment_declined: "رُفض طلبك لاستلام المعدّة.",
+    equipment_due_tomorrow: "تذكير: موعد إرجاعها {{date}}.",
+    equipment_overdue: "متأخرة. كان موعد إرجاعها {{date}}.",
+    stock_low:
+      "المخزون منخفض في {{warehouseName, isolate}}: المتبقي {{quantity}} {{unit, isolate}}.",
+  },
+  quotedNotes: "«{{notes, isolate}}»",
+};

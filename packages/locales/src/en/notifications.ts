@@ -1,1 +1,35 @@
-export const notifications = {};
+export const notifications = {
+  title: "Notifications",
+  bellLabel_one: "Notifications, {{count, integer}} unread",
+  bellLabel_other: "Notifications, {{count, integer}} unread",
+  badgeOverflow: "{{limit, integer}}+",
+  unread: "Unread",
+  markAllRead: "Mark all as read",
+  emptyTitle: "Nothing new",
+  emptyMessage: "Updates about your jobs, QC and equipment will appear here.",
+  permission: {
+    title: "Notifications are off on this device",
+    requestable: "Turn them on to hear about jobs, QC and equipment without checking the bell.",
+    denied:
+      "Updates still appear under the bell. To get alerts, allow them in the phone's settings.",
+    deniedInBrowser:
+      "Updates still appear under the bell. To get alerts, allow them in the browser's site settings.",
+    turnOn: "Turn on",
+    openSettings: "Open settings",
+  },
+  events: {
+    job_assigned: "{{actorName, isolate}} added you to the team.",
+    job_updated: "{{actorName, isolate}} changed the job's details.",
+    job_started: "{{actorName, isolate}} started the job.",
+    job_sent_to_qc: "{{actorName, isolate}} sent the job to QC.",
+    qc_approved: "{{actorName, isolate}} approved the job. It is now completed.",
+    qc_rejected: "{{actorName, isolate}} rejected the job in QC.",
+    equipment_requested: "{{actorName, isolate}} asked to check it out until {{date}}.",
+    equipment_approved: "{{actorName, isolate}} approved your request. Return it by {{date}}.",
+    equipment_declined: "Your checkout request was declined.",
+    equipment_due_tomorrow: "Reminder: due back on {{date}}.",
+    equipment_overdue: "Overdue. It was due back on {{date}}.",
+    stock_low: "Low stock in {{warehouseName, isolate}}: {{quantity}} {{unit, isolate}} left.",
+  },
+  quotedNotes: "“{{notes, isolate}}”",
+};

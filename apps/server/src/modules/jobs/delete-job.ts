@@ -26,7 +26,7 @@ export async function deleteJob(
     columns: { archived: true },
     event: { kind: "job_deleted", payload: {} },
   });
-  // Nobody may see an archived job, so the job's own change event reaches no listener.
-  context.publishChange({ topics: ["jobs"], companyId: actor.companyId });
+  // The job's notifications are hidden with it.
+  context.publishChange({ topics: ["notifications"], companyId: actor.companyId, jobId: job.id });
   return {};
 }

@@ -17,10 +17,12 @@ export interface VisibleJob extends JobAccessFields {
   readonly version: number;
 }
 
+export type CompanyViewer = Pick<CompanyActor, "companyId" | "userId" | "role">;
+
 type MemberKey = Pick<CompanyActor, "companyId" | "userId">;
 
 /** A condition on the `jobs` table: the company's, not archived, and visible to `actor`. */
-export function isJobVisibleTo(actor: CompanyActor): Expression<SqlBool> {
+export function isJobVisibleTo(actor: CompanyViewer): Expression<SqlBool> {
   const isLive = sql`jobs.company_id = ${actor.companyId} and not jobs.archived`;
   switch (getJobVisibility(actor.role)) {
     case "none":

@@ -52,6 +52,10 @@ async function notifyTeam(
   });
   // A removed member may no longer see the job, so the job's own change event skips them.
   for (const userId of subtractIds(oldJob.memberIds, newJob.memberIds)) {
-    context.publishChange({ topics: ["jobs"], companyId: newJob.companyId, userId });
+    context.publishChange({
+      topics: ["jobs", "notifications"],
+      companyId: newJob.companyId,
+      userId,
+    });
   }
 }

@@ -2,6 +2,7 @@ import type {
   NotificationEvent,
   NotificationPayload,
 } from "@ridgeboard/domain/notifications/notification-events";
+import type { DevicePlatform } from "@ridgeboard/domain/notifications/notification-routes";
 import type { Generated } from "kysely";
 
 export interface NotificationsTables {
@@ -14,5 +15,12 @@ export interface NotificationsTables {
     payload: NotificationPayload;
     read: Generated<boolean>;
     at: Generated<string>;
+  };
+  deviceTokens: {
+    token: string;
+    userId: string;
+    sessionId: string;
+    platform: DevicePlatform;
+    updatedAt: string;
   };
 }

@@ -19,7 +19,7 @@ export interface Change {
   readonly companyId?: string;
   /** Limits the change to one user. */
   readonly userId?: string;
-  /** Limits the "jobs" topic to the users who may see this job. */
+  /** Limits the "jobs" and "notifications" topics to the users who may see this job. */
   readonly jobId?: string;
 }
 

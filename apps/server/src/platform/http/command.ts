@@ -60,6 +60,9 @@ function describeChange(
   response: unknown,
 ): Change {
   if (!("companyId" in actor)) return { topics, userId: actor.userId };
+  if (path.startsWith("/notifications")) {
+    return { topics, companyId: actor.companyId, userId: actor.userId };
+  }
   if (!path.startsWith("/jobs")) return { topics, companyId: actor.companyId };
   const jobId = (params as { id?: string }).id ?? (response as { id?: string }).id;
   return { topics, companyId: actor.companyId, jobId };

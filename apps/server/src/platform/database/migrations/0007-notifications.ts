@@ -12,4 +12,13 @@ create table notifications (
 );
 create index notifications_by_user on notifications (user_id, company_id, at, id);
 create index notifications_unread on notifications (user_id, company_id) where not read;
+
+create table device_tokens (
+  token text primary key,
+  user_id uuid not null,
+  session_id uuid not null unique,
+  platform text not null check (platform in ('ios', 'android')),
+  updated_at timestamptz not null,
+  foreign key (user_id, session_id) references sessions (user_id, id) on delete cascade
+);
 `;

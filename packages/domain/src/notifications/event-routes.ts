@@ -1,0 +1,25 @@
+import { MEMBER_ACCESS } from "../api/access";
+import { defineRoute } from "../api/route";
+import type { Topic } from "../api/topics";
+
+export const HEARTBEAT_INTERVAL_MS = 25_000;
+
+/** The JSON data of a server-sent event. It names stale topics and carries no records. */
+export interface ChangeEvent {
+  readonly topics: readonly Topic[];
+}
+
+export const eventRoutes = {
+  streamEvents: defineRoute({
+    method: "GET",
+    path: "/events",
+    summary: "Stream the topics that change. The first event names every topic the caller may read",
+    access: MEMBER_ACCESS,
+    topics: [],
+    responseContentType: "text/event-stream",
+  }),
+};
+
+export function encodeChangeEvent(event: ChangeEvent): string {
+  return `data: ${JSON.stringify(event)}\n\n`;
+}
