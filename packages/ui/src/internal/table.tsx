@@ -104,13 +104,11 @@ function HeaderCell<Item>({
     <View
       role="columnheader"
       aria-sort={direction && ARIA_SORT_VALUES[direction]}
-      // The same padding as a body cell, because padding is part of a flex item's base size.
-      className="px-3"
       style={getColumnSize(column)}
     >
       <OptionalPressable
         onPress={isSortable ? toggleSort : undefined}
-        className={`-mx-3 items-center gap-1 rounded-lg px-3 ${column.align === "end" ? "flex-row-reverse" : "flex-row"}`}
+        className={`items-center gap-1 rounded-lg px-3 ${column.align === "end" ? "flex-row-reverse" : "flex-row"}`}
       >
         <Text variant="label" tone={direction ? "accent" : "muted"} align={column.align}>
           {column.title}
