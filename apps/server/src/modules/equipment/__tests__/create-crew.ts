@@ -9,13 +9,3 @@ export async function createCrew(server, companyFields = {}) {
   const coworker = await company.addMember("worker", { displayName: "Luis Ortega" });
   return { company, manager, worker, coworker, welder: await createEquipment(manager) };
 }
-
-export async function listNotificationEvents(server, member) {
-  const notifications = await server.database
-    .selectFrom("notifications")
-    .select("event")
-    .where("userId", "=", member.id)
-    .orderBy("at")
-    .execute();
-  return notifications.map((notification) => notification.event);
-}
