@@ -7,6 +7,7 @@ import { createFileStore } from "./files/create-file-store";
 import type { FileStore } from "./files/file-store";
 import { createLogger } from "./logger";
 import type { Settings } from "./settings";
+import { WorkerPool } from "./workers/worker-pool";
 
 /** The process-wide resources that handlers and background tasks use. */
 export interface Services {
@@ -16,6 +17,7 @@ export interface Services {
   readonly changeBus: ChangeBus;
   readonly eventHub: EventHub;
   readonly fileStore: FileStore;
+  readonly workerPool: WorkerPool;
 }
 
 export async function createServices(settings: Settings): Promise<Services> {
@@ -25,11 +27,13 @@ export async function createServices(settings: Settings): Promise<Services> {
   const changeBus = new ChangeBus(settings.DATABASE_URL, database, logger);
   await changeBus.connect();
   const eventHub = new EventHub(changeBus, database, logger);
-  return { settings, logger, database, changeBus, eventHub, fileStore };
+  const workerPool = new WorkerPool();
+  return { settings, logger, database, changeBus, eventHub, fileStore, workerPool };
 }
 
 export async function closeServices(services: Services): Promise<void> {
   await services.changeBus.close();
   await services.database.destroy();
   services.fileStore.close();
+  await services.workerPool.close();
 }

@@ -1,0 +1,8 @@
+import { createTaskDispatcher } from "./platform/workers/task-dispatcher";
+
+/** Each task is imported on first use, so a thread loads only the libraries that it needs. */
+const TASK_LOADERS = {};
+
+export type TaskLoaders = typeof TASK_LOADERS;
+
+export const runWorkerTask = createTaskDispatcher(TASK_LOADERS);
