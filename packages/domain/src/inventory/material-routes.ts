@@ -36,7 +36,7 @@ const stockLevelSchema = z.object({
   minimumQuantity: quantityValue,
 });
 
-const materialSchema = z.object({
+export const materialSchema = z.object({
   id: idValue,
   companyId: idValue,
   name: z.string(),

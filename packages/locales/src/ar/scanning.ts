@@ -1,4 +1,51 @@
 import type { scanning as english } from "../en/scanning";
 import type { ArabicCatalog } from "../catalog-types";
 
-export const scanning: ArabicCatalog<typeof english> = { errors: {} };
+export const scanning: ArabicCatalog<typeof english> = {
+  scan: "مسح ضوئي",
+  code: "الباركود أو رمز الصنف أو الرقم التسلسلي",
+  submitCode: "استخدام هذا الرمز",
+  searchByName: "البحث بالاسم",
+  keyboard: {
+    title: "جاهز للمسح",
+    message: "استخدم قارئ باركود سلكيًا أو لاسلكيًا، أو اكتب الرمز واضغط مفتاح الإدخال.",
+  },
+  camera: {
+    hint: "وجّه الكاميرا نحو الملصق أو الباركود.",
+    torchOn: "تشغيل الإضاءة",
+    torchOff: "إطفاء الإضاءة",
+    deniedTitle: "إذن الكاميرا غير مفعّل",
+    deniedMessage: "اسمح باستخدام الكاميرا لقراءة الملصقات، أو اكتب الرمز أدناه.",
+    allow: "السماح بالكاميرا",
+    openSettings: "فتح الإعدادات",
+    failed: "تعذّر تشغيل الكاميرا. أعد المحاولة أو اكتب الرمز أدناه.",
+  },
+  result: {
+    unknown: "لا يوجد صنف أو معدّة بهذا الرمز.",
+    unknownLabel: "هذا الملصق لصنف أو معدّة حُذفت، أو تتبع شركة أخرى، أو لا يتيح دورك عرضها.",
+    unreadable: "هذا ليس ملصقًا ولا باركود ولا رمز صنف ولا رقمًا تسلسليًا.",
+    ambiguousTitle: "أيّها تقصد؟",
+    material: "صنف · الرمز {{sku, isolate}}",
+    equipment: "معدّة · الرقم التسلسلي {{serial, isolate}}",
+    added: "تمت الإضافة",
+    alreadyAdded: "موجود في القائمة",
+    outOfStock: "لا رصيد له في هذا المستودع",
+    notMaterial: "هذه معدّة، ولا تُضاف هنا إلا أصناف المخزون.",
+  },
+  barcodes: {
+    title: "الباركود",
+    empty: "اربط الباركود المطبوع على العبوة لتصل إلى الصنف بمسحه.",
+    add: "ربط باركود",
+    linkToItem: "ربط بصنف",
+    linked: "تم ربط الباركود بالصنف {{name, isolate}}",
+    unlink: "فك الربط",
+    unlinkNamed: "فك ربط {{code, isolate}}",
+    unlinkTitle: "فك ربط هذا الباركود؟",
+    unlinkMessage: "لن يظهر الصنف {{name, isolate}} بعد الآن عند مسح الرمز {{code, isolate}}.",
+  },
+  errors: {
+    duplicate_barcode: "هذا الرمز مستخدم لصنف آخر.",
+    barcode_is_label: "هذا من ملصقات التطبيق. امسح باركود الشركة المصنّعة.",
+    too_many_barcodes: "بلغ الصنف الحد الأقصى من رموز الباركود. فُكّ ربط أحدها أولًا.",
+  },
+};

@@ -1,1 +1,49 @@
-export const scanning = { errors: {} };
+export const scanning = {
+  scan: "Scan",
+  code: "Barcode, SKU or serial number",
+  submitCode: "Use this code",
+  searchByName: "Search by name",
+  keyboard: {
+    title: "Ready to scan",
+    message: "Use a USB or Bluetooth scanner, or type the code and press Enter.",
+  },
+  camera: {
+    hint: "Point the camera at a label or barcode.",
+    torchOn: "Turn the light on",
+    torchOff: "Turn the light off",
+    deniedTitle: "Camera access is off",
+    deniedMessage: "Allow the camera to scan labels, or type the code below.",
+    allow: "Allow camera",
+    openSettings: "Open settings",
+    failed: "The camera didn't start. Try again, or type the code below.",
+  },
+  result: {
+    unknown: "No item or tool has this code.",
+    unknownLabel:
+      "This label's item or tool was deleted, is in another company or is hidden from your role.",
+    unreadable: "This isn't a label, barcode, SKU or serial number.",
+    ambiguousTitle: "Which one did you scan?",
+    material: "Item · SKU {{sku, isolate}}",
+    equipment: "Tool · Serial {{serial, isolate}}",
+    added: "Added",
+    alreadyAdded: "Already on the list",
+    outOfStock: "None in stock in this warehouse",
+    notMaterial: "This is a tool. Only inventory items go here.",
+  },
+  barcodes: {
+    title: "Barcodes",
+    empty: "Link the barcode on the packaging to find this item with a scan.",
+    add: "Link a barcode",
+    linkToItem: "Link to an item",
+    linked: "Barcode linked to {{name, isolate}}",
+    unlink: "Unlink",
+    unlinkNamed: "Unlink {{code, isolate}}",
+    unlinkTitle: "Unlink this barcode?",
+    unlinkMessage: "Scanning {{code, isolate}} will no longer find {{name, isolate}}.",
+  },
+  errors: {
+    duplicate_barcode: "Another item already has this code.",
+    barcode_is_label: "This is a Ridgeboard label. Scan the maker's barcode instead.",
+    too_many_barcodes: "This item can't take more barcodes. Unlink one first.",
+  },
+};

@@ -47,7 +47,7 @@ export function getMaterial(
 }
 
 /** The company's materials that are not archived, each with its stock. */
-function selectMaterials(
+export function selectMaterials(
   database: Database,
   companyId: string,
 ): SelectQueryBuilder<DatabaseSchema, "materials", Material> {
