@@ -67,6 +67,7 @@ export const documentHandlers = [
   defineHandler(documentRoutes.deleteDocument, (context) => {
     const { database, actor } = context;
     const document = findChangeableDocument(context);
+    if (isUsedByQcResult(database, document)) throw new ApiError("document_in_use");
     database.remove("documents", { id: document.id });
     delete database.find("jobActivity", { document }).document;
     recordJobActivity(database, actor, document.jobId, buildEvent("document_removed", document));
@@ -90,6 +91,12 @@ function findChangeableDocument({ database, actor, params }) {
   const document = database.findOrThrow("documents", { id: params.documentId, jobId: job.id });
   if (!canChangeDocument(actor, job, document)) throw new ApiError("forbidden");
   return document;
+}
+
+function isUsedByQcResult(database, document) {
+  return database
+    .select("qcResults")
+    .some(({ photos, fix }) => photos.includes(document) || fix?.photos.includes(document));
 }
 
 async function detectMime(file) {

@@ -26,6 +26,7 @@ const entrySchema = z.object({
 const emptyPayload = z.object({});
 const updatePayload = z.object({ fields: z.array(z.enum(EDITABLE_JOB_FIELDS)) });
 const reviewPayload = z.object({ notes: z.string() });
+const punchItemPayload = z.object({ title: z.string() });
 const movementPayload = z.object({
   materialName: z.string(),
   warehouseName: z.string(),
@@ -48,6 +49,11 @@ export const jobActivitySchema = z.discriminatedUnion("kind", [
   entrySchema.extend({ kind: z.literal("job_deleted"), payload: emptyPayload }),
   entrySchema.extend({ kind: z.literal("qc_approved"), payload: reviewPayload }),
   entrySchema.extend({ kind: z.literal("qc_rejected"), payload: reviewPayload }),
+  entrySchema.extend({
+    kind: z.literal("punch_item_fixed"),
+    payload: punchItemPayload.extend({ note: z.string() }),
+  }),
+  entrySchema.extend({ kind: z.literal("punch_item_reopened"), payload: punchItemPayload }),
   entrySchema.extend({ kind: z.literal("plan_updated"), payload: emptyPayload }),
   entrySchema.extend({ kind: z.literal("material_pulled"), payload: movementPayload }),
   entrySchema.extend({ kind: z.literal("material_returned"), payload: movementPayload }),

@@ -1,30 +1,84 @@
 import { z } from "zod";
 
-import { requireRole } from "../api/access";
-import { createMultilineField, idParams, versionField } from "../api/request-fields";
-import { idValue, instantValue } from "../api/response-fields";
+import { requirePermission, requireRole } from "../api/access";
+import { createMultilineField, idField, idParams, versionField } from "../api/request-fields";
 import { defineRoute } from "../api/route";
 import { createIssue } from "../errors/field-errors";
 import { canReviewJobs } from "../jobs/job-transitions";
+import { isFailure } from "./qc-rules";
+import {
+  decisionSchema,
+  itemTitleField,
+  MAX_CHECKLIST_ITEM_COUNT,
+  outcomeSchema,
+  qcResultSchema,
+  qcReviewSchema,
+} from "./qc-schemas";
 
 const MIN_REJECTION_NOTES_LENGTH = 3;
 const MAX_NOTES_LENGTH = 1000;
+const MAX_ITEM_NOTE_LENGTH = 500;
+const MAX_PHOTO_COUNT = 20;
+/** A review also covers failed items that have since been removed from the checklist. */
+const MAX_RESULT_COUNT = 2 * MAX_CHECKLIST_ITEM_COUNT;
 
-const decisionSchema = z.enum(["approved", "rejected"]);
+const VIEW_ACCESS = requirePermission("jobs", "view");
 
-const qcReviewSchema = z.object({
-  id: idValue,
-  jobId: idValue,
-  reviewerId: idValue,
-  decision: decisionSchema,
-  notes: z.string(),
-  at: instantValue,
+const itemNoteField = createMultilineField(MAX_ITEM_NOTE_LENGTH).default("");
+const photoIdsField = z
+  .array(idField)
+  .max(MAX_PHOTO_COUNT)
+  .overwrite((ids) => [...new Set(ids)]);
+const punchItemParams = idParams.extend({ resultId: idField });
+
+const resultInputSchema = z.object({
+  itemId: idField,
+  title: itemTitleField
+    .optional()
+    .meta({ description: "The title that the inspector saw; defaults to the current title" }),
+  outcome: outcomeSchema,
+  note: itemNoteField,
+  photoIds: photoIdsField.default([]),
 });
 
-export type QcDecision = z.infer<typeof decisionSchema>;
-export type QcReview = z.infer<typeof qcReviewSchema>;
+const reviewInputSchema = z
+  .object({
+    decision: decisionSchema,
+    notes: createMultilineField(MAX_NOTES_LENGTH).default(""),
+    version: versionField,
+    results: z
+      .array(resultInputSchema)
+      .max(MAX_RESULT_COUNT)
+      .refine(
+        (results) => new Set(results.map(({ itemId }) => itemId)).size === results.length,
+        createIssue("duplicate_items"),
+      )
+      .default([]),
+  })
+  .refine(
+    ({ decision, notes }) => decision === "approved" || notes.length >= MIN_REJECTION_NOTES_LENGTH,
+    {
+      ...createIssue("rejection_notes_required", { min: MIN_REJECTION_NOTES_LENGTH }),
+      path: ["notes"],
+    },
+  )
+  .refine(({ decision, results }) => decision === "rejected" || !results.some(isFailure), {
+    ...createIssue("approval_has_failures"),
+    path: ["decision"],
+  });
+
+export type QcResultInput = z.infer<typeof resultInputSchema>;
 
 export const qcRoutes = {
+  listQcReviews: defineRoute({
+    method: "GET",
+    path: "/jobs/:id/qc-reviews",
+    summary: "List all of a job's reviews with their results and fixes, newest first",
+    access: VIEW_ACCESS,
+    topics: ["jobs"],
+    params: idParams,
+    response: z.object({ items: z.array(qcReviewSchema) }),
+  }),
   createQcReview: defineRoute({
     method: "POST",
     path: "/jobs/:id/qc-reviews",
@@ -32,20 +86,29 @@ export const qcRoutes = {
     access: requireRole("the QC inspector role", canReviewJobs),
     topics: ["jobs"],
     params: idParams,
-    body: z
-      .object({
-        decision: decisionSchema,
-        notes: createMultilineField(MAX_NOTES_LENGTH).default(""),
-        version: versionField,
-      })
-      .refine(
-        ({ decision, notes }) =>
-          decision === "approved" || notes.length >= MIN_REJECTION_NOTES_LENGTH,
-        {
-          ...createIssue("rejection_notes_required", { min: MIN_REJECTION_NOTES_LENGTH }),
-          path: ["notes"],
-        },
-      ),
+    body: reviewInputSchema,
     response: qcReviewSchema,
+  }),
+  createFix: defineRoute({
+    method: "POST",
+    path: "/jobs/:id/qc-results/:resultId/fix",
+    summary: "Mark a punch list item as fixed, with a photo (the team, or jobs.edit)",
+    access: VIEW_ACCESS,
+    topics: ["jobs"],
+    params: punchItemParams,
+    body: z.object({
+      note: itemNoteField,
+      photoIds: photoIdsField.refine((ids) => ids.length > 0, createIssue("fix_photo_required")),
+    }),
+    response: qcResultSchema,
+  }),
+  deleteFix: defineRoute({
+    method: "DELETE",
+    path: "/jobs/:id/qc-results/:resultId/fix",
+    summary: "Reopen a punch list item (the team, or jobs.edit)",
+    access: VIEW_ACCESS,
+    topics: ["jobs"],
+    params: punchItemParams,
+    response: qcResultSchema,
   }),
 };

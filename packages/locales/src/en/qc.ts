@@ -12,7 +12,20 @@ export const qc = {
   notInQcMessage: "This job isn't waiting for QC.",
   notInspectorMessage: "Only a QC inspector can approve or reject a job.",
   openJob: "Open job",
+  outcomes: { pass: "Pass", fail: "Fail", not_applicable: "N/A" },
+  decisions: { approved: "Approved", rejected: "Rejected" },
+  activity: {
+    punch_item_fixed: "{{actor, isolate}} fixed “{{title, isolate}}”",
+    punch_item_reopened: "{{actor, isolate}} reopened “{{title, isolate}}”",
+  },
   errors: {
+    approval_has_failures:
+      "A job with failed items can't be approved. Change them or reject the job.",
+    fix_photo_required: "Add a photo of the fix.",
+    checklist_not_empty: "The checklist already has items.",
+    already_fixed: "Someone has already marked this item as fixed.",
+    checklist_full: "The checklist is full. It holds up to {{max, integer}} items.",
+    photo_not_on_job: "One of these photos is no longer on the job. Remove it and try again.",
     rejection_notes_required: "Tell the team what to fix, in at least {{min, integer}} characters.",
   },
 };

@@ -36,6 +36,17 @@ export function describeActivity(
         message: t(`jobs.activity.${kind}`, { actor }),
         detail: payload.notes,
       };
+    case "punch_item_fixed":
+      return {
+        tone: "success",
+        message: t("qc.activity.punch_item_fixed", { actor, title: payload.title }),
+        detail: payload.note,
+      };
+    case "punch_item_reopened":
+      return {
+        tone: "warning",
+        message: t("qc.activity.punch_item_reopened", { actor, title: payload.title }),
+      };
     case "job_updated":
       return {
         message: t("jobs.activity.job_updated", { actor }),

@@ -1,5 +1,6 @@
 import type { Job } from "@ridgeboard/domain/jobs/job-routes";
-import { type QcDecision, qcRoutes } from "@ridgeboard/domain/qc/qc-routes";
+import { qcRoutes } from "@ridgeboard/domain/qc/qc-routes";
+import type { QcDecision } from "@ridgeboard/domain/qc/qc-schemas";
 import { useToast } from "@ridgeboard/ui/components/toast";
 import { useState } from "react";
 import { useWatch } from "react-hook-form";

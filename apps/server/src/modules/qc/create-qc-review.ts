@@ -1,17 +1,20 @@
 import { ApiError } from "@ridgeboard/domain/errors/api-error";
 import { assertJobVersion } from "@ridgeboard/domain/jobs/job-transitions";
-import type { QcReview, qcRoutes } from "@ridgeboard/domain/qc/qc-routes";
+import type { qcRoutes } from "@ridgeboard/domain/qc/qc-routes";
 import { STATUS_AFTER_REVIEW } from "@ridgeboard/domain/qc/qc-rules";
+import type { QcReview } from "@ridgeboard/domain/qc/qc-schemas";
 
 import type { CommandContext } from "../../platform/http/command";
 import { lockVisibleJob } from "../jobs/job-access";
 import { saveJobChange } from "../jobs/save-job-change";
 import { createNotifications } from "../notifications/create-notifications";
+import { insertResults } from "./insert-results";
+import { readQcReviews } from "./list-qc-reviews";
 
 export async function createQcReview(
   context: CommandContext<typeof qcRoutes.createQcReview>,
 ): Promise<QcReview> {
-  const { transaction, actor } = context;
+  const { transaction, services, actor } = context;
   const { decision, notes, version } = context.body;
   const job = await lockVisibleJob(context, context.params.id);
   assertJobVersion(job, version);
@@ -28,7 +31,7 @@ export async function createQcReview(
     payload: { targetName: job.title, notes },
     recipients: { userIds: job.memberIds },
   });
-  return transaction
+  const { id: reviewId } = await transaction
     .insertInto("qcReviews")
     .values({
       companyId: actor.companyId,
@@ -37,6 +40,12 @@ export async function createQcReview(
       decision,
       notes,
     })
-    .returningAll()
+    .returning("id")
     .executeTakeFirstOrThrow();
+  await insertResults(context, reviewId);
+
+  const reviews = await readQcReviews(transaction, services.settings, job.id);
+  const review = reviews.find(({ id }) => id === reviewId);
+  if (!review) throw new Error(`Review ${reviewId} is missing after its insert`);
+  return review;
 }
