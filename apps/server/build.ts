@@ -8,7 +8,11 @@ const OUTPUT_DIRECTORY = "dist";
 
 await rm(OUTPUT_DIRECTORY, { recursive: true, force: true });
 await build({
-  entryPoints: ["src/main.ts", { in: "src/worker-tasks.ts", out: "worker" }],
+  entryPoints: [
+    "src/main.ts",
+    "src/image-converter.ts",
+    { in: "src/worker-tasks.ts", out: "worker" },
+  ],
   outdir: OUTPUT_DIRECTORY,
   bundle: true,
   splitting: true,

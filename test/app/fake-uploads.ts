@@ -11,6 +11,12 @@ export function writePickedFile(name, content) {
 
 /** Connects XMLHttpRequest to the fake server. Like React Native's, it reads a part from its `uri`. */
 export function routeUploadsTo(server) {
+  // Node's FormData would turn a `{ uri }` part into a string.
+  globalThis.FormData = class extends Map {
+    append(name, part) {
+      this.set(name, part);
+    }
+  };
   globalThis.XMLHttpRequest = class {
     upload = {};
     headers = {};

@@ -141,6 +141,18 @@ test("a photo is captioned, retagged and removed from the viewer", async ({
   await expect(page.getByText("No photos or files yet")).toBeVisible();
 });
 
+test("the viewer steps to the next photo of the gallery", async ({ page, company, signIn }) => {
+  const { worker, job } = await createStaffedJob(company);
+  const firstPhoto = await uploadPhoto(worker, job, { tag: "before" });
+  await uploadPhoto(worker, job, { tag: "after", caption: "Ridge capped" });
+  await signIn(worker, `/documents/${firstPhoto.id}`);
+
+  await getButton(page, "Next photo").click();
+
+  await expect(page.getByText("Ridge capped")).toBeVisible();
+  await expect(getButton(page, "Next photo")).toBeDisabled();
+});
+
 test("a PDF opens in a new tab through its signed URL", async ({ page, company, signIn }) => {
   const { admin, worker, job } = await createStaffedJob(company);
   await uploadDocument(admin, job, createPdf());

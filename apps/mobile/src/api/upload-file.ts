@@ -42,6 +42,7 @@ function postFormData(
   if (signal.aborted) return Promise.reject(new NetworkError("cancelled"));
   const request = new XMLHttpRequest();
   let stallTimer: ReturnType<typeof setTimeout> | undefined;
+  let cancelUpload: () => void;
 
   return new Promise<XMLHttpRequest>((resolve, reject) => {
     function abortUpload(kind: NetworkErrorKind): void {
@@ -61,11 +62,15 @@ function postFormData(
     request.onload = () => resolve(request);
     request.onerror = () => reject(new NetworkError("unreachable"));
     request.ontimeout = () => reject(new NetworkError("timeout"));
-    signal.addEventListener("abort", () => abortUpload("cancelled"));
+    cancelUpload = () => abortUpload("cancelled");
+    signal.addEventListener("abort", cancelUpload);
 
     request.open("POST", url);
     for (const [name, value] of Object.entries(headers)) request.setRequestHeader(name, value);
     restartStallTimer();
     request.send(formData);
-  }).finally(() => clearTimeout(stallTimer));
+  }).finally(() => {
+    clearTimeout(stallTimer);
+    signal.removeEventListener("abort", cancelUpload);
+  });
 }

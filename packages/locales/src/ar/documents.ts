@@ -56,6 +56,8 @@ export const documents: ArabicCatalog<typeof english> = {
     loadFailedMessage: "تحقق من اتصالك ثم حاول مرة أخرى.",
     openPdf: "فتح ملف PDF",
     openFailed: "تعذّر فتح الملف. إن كان متصفحك يحظر النوافذ المنبثقة فاسمح بها هنا.",
+    previous: "الصورة السابقة",
+    next: "الصورة التالية",
     zoomIn: "تكبير",
     zoomOut: "تصغير",
   },

@@ -49,6 +49,8 @@ export const documents = {
     loadFailedMessage: "Check your connection and try again.",
     openPdf: "Open PDF",
     openFailed: "The PDF didn't open. If your browser blocks pop-ups, allow them here.",
+    previous: "Previous photo",
+    next: "Next photo",
     zoomIn: "Zoom in",
     zoomOut: "Zoom out",
   },

@@ -1,10 +1,27 @@
-import { BYTES_PER_MEGABYTE } from "@ridgeboard/domain/documents/document-rules";
-import type { JobDocument } from "@ridgeboard/domain/documents/document-schemas";
+import { BYTES_PER_MEGABYTE, isPhoto } from "@ridgeboard/domain/documents/document-rules";
+import {
+  type JobDocument,
+  PHOTO_TAGS,
+  type PhotoTag,
+} from "@ridgeboard/domain/documents/document-schemas";
 import type { TFunction } from "i18next";
 
 import type { Formatters } from "../../i18n/use-format";
 
 const BYTES_PER_KILOBYTE = 1024;
+
+interface PhotoGroup {
+  readonly tag: PhotoTag | null;
+  readonly photos: readonly JobDocument[];
+}
+
+/** The non-empty groups in the order of the work, with untagged photos last. */
+export function groupPhotosByTag(documents: readonly JobDocument[]): PhotoGroup[] {
+  const photos = documents.filter(isPhoto);
+  return [...PHOTO_TAGS, null]
+    .map((tag) => ({ tag, photos: photos.filter((photo) => photo.tag === tag) }))
+    .filter((group) => group.photos.length > 0);
+}
 
 export function formatFileSize(t: TFunction, format: Formatters, sizeBytes: number): string {
   if (sizeBytes < BYTES_PER_MEGABYTE) {

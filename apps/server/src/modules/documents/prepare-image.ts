@@ -1,64 +1,32 @@
-import { createReadStream } from "node:fs";
+import { execFile } from "node:child_process";
+import { promisify } from "node:util";
 
 import { ApiError } from "@ridgeboard/domain/errors/api-error";
 import pLimit from "p-limit";
-import sharp, { type Metadata, type ResizeOptions, type Sharp } from "sharp";
+import type { Metadata } from "sharp";
 
-const THUMBNAIL_SIZE = 480;
-/** Rotation needs the whole image in memory, which this bounds at about 20 MB. */
-const MAX_ROTATED_SIZE = 3072;
+import { IMAGE_CONVERTER_ARGUMENTS } from "../../paths";
+import { convertImage, openImage, type PreparedImage } from "./convert-image";
+
 const MAX_MEGAPIXELS = 110;
 /** A progressive JPEG or an interlaced PNG cannot be decoded row by row. */
-const MAX_PROGRESSIVE_MEGAPIXELS = 25;
+const MAX_PROGRESSIVE_MEGAPIXELS = 16;
+/** Covers every photo that the app has shrunk. */
+const MAX_IN_PROCESS_PIXELS = 2048 * 2048;
+const CHILD_PROCESS_TIMEOUT_MS = 60_000;
 
-/** The markers of EXIF, XMP and IPTC in JPEG, and of the PNG chunks that can hold them. */
-const METADATA_MARKERS = [
-  "Exif\0",
-  "ns.adobe.com",
-  "Photoshop 3.0",
-  "eXIf",
-  "tEXt",
-  "zTXt",
-  "iTXt",
-];
-const MAX_MARKER_LENGTH = Math.max(...METADATA_MARKERS.map((marker) => marker.length));
-
-// Each upload is read once, so libvips's cache would only hold memory and file descriptors.
-sharp.cache(false);
-sharp.concurrency(1);
 const runExclusively = pLimit(1);
 
-interface PreparedImage {
-  readonly path: string;
-  readonly thumbnailPath: string;
-  readonly width: number;
-  readonly height: number;
-}
-
-/**
- * Produces an upright image without metadata and a JPEG thumbnail, beside `uploadPath`. Images are
- * processed one at a time, so memory does not grow with the number of simultaneous uploads.
- */
+/** Converts one image at a time, so memory does not grow with the number of simultaneous uploads. */
 export function prepareImage(uploadPath: string): Promise<PreparedImage> {
-  return runExclusively(() => convertImage(uploadPath)).catch((error) => {
+  return runExclusively(async () => {
+    const metadata = await openImage(uploadPath).metadata();
+    assertPixelCount(metadata);
+    const isLarge = metadata.width * metadata.height > MAX_IN_PROCESS_PIXELS;
+    return isLarge ? convertInChildProcess(uploadPath) : convertImage(uploadPath);
+  }).catch((error) => {
     throw error instanceof ApiError ? error : new ApiError("unreadable_image");
   });
-}
-
-async function convertImage(uploadPath: string): Promise<PreparedImage> {
-  const metadata = await openImage(uploadPath).metadata();
-  assertPixelCount(metadata);
-  const image = (await containsMetadata(uploadPath))
-    ? await removeMetadata(uploadPath, metadata)
-    : { path: uploadPath, width: metadata.width, height: metadata.height };
-
-  const thumbnailPath = `${uploadPath}.thumbnail`;
-  await openImage(image.path)
-    .resize(buildResizeOptions(THUMBNAIL_SIZE))
-    .flatten({ background: "white" })
-    .jpeg({ quality: 75 })
-    .toFile(thumbnailPath);
-  return { ...image, thumbnailPath };
 }
 
 function assertPixelCount({ width, height, isProgressive }: Metadata): void {
@@ -68,43 +36,12 @@ function assertPixelCount({ width, height, isProgressive }: Metadata): void {
   }
 }
 
-/**
- * Scans the whole file, because sharp reports no metadata that follows the pixel data. A false
- * positive only costs a re-encoding.
- */
-async function containsMetadata(path: string): Promise<boolean> {
-  let previousTail = Buffer.alloc(0);
-  for await (const chunk of createReadStream(path)) {
-    const boundary = Buffer.concat([previousTail, chunk.subarray(0, MAX_MARKER_LENGTH)]);
-    if (METADATA_MARKERS.some((marker) => chunk.includes(marker) || boundary.includes(marker))) {
-      return true;
-    }
-    previousTail = chunk.subarray(-MAX_MARKER_LENGTH);
-  }
-  return false;
-}
-
-/** sharp writes no metadata, so the EXIF orientation is applied to the pixels first. */
-async function removeMetadata(
-  uploadPath: string,
-  { format, orientation = 1 }: Metadata,
-): Promise<Omit<PreparedImage, "thumbnailPath">> {
-  const image = openImage(uploadPath);
-  if (orientation !== 1) image.resize(buildResizeOptions(MAX_ROTATED_SIZE)).autoOrient();
-  // Optimized Huffman coding would buffer the whole image.
-  if (format === "jpeg") image.jpeg({ quality: 85, optimizeCoding: false });
-  else image.png();
-
-  const path = `${uploadPath}.stripped`;
-  const { width, height } = await image.toFile(path);
-  return { path, width, height };
-}
-
-/** Tolerates the decoder warnings that some cameras' files cause. `assertPixelCount` is the limit. */
-function openImage(path: string): Sharp {
-  return sharp(path, { failOn: "error", limitInputPixels: false });
-}
-
-function buildResizeOptions(maxSize: number): ResizeOptions {
-  return { width: maxSize, height: maxSize, fit: "inside", withoutEnlargement: true };
+/** glibc keeps the memory that libvips frees, about 150 MB after a few large images, until exit. */
+async function convertInChildProcess(uploadPath: string): Promise<PreparedImage> {
+  const { stdout } = await promisify(execFile)(
+    process.execPath,
+    [...IMAGE_CONVERTER_ARGUMENTS, uploadPath],
+    { timeout: CHILD_PROCESS_TIMEOUT_MS },
+  );
+  return JSON.parse(stdout) as PreparedImage;
 }

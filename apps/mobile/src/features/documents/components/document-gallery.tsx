@@ -1,5 +1,5 @@
 import { canChangeDocument, isPhoto } from "@ridgeboard/domain/documents/document-rules";
-import { type JobDocument, PHOTO_TAGS } from "@ridgeboard/domain/documents/document-schemas";
+import type { JobDocument } from "@ridgeboard/domain/documents/document-schemas";
 import type { Job } from "@ridgeboard/domain/jobs/job-routes";
 import { IconTile } from "@ridgeboard/ui/components/icon-tile";
 import { ListRow } from "@ridgeboard/ui/components/list-row";
@@ -11,7 +11,7 @@ import { View } from "react-native";
 
 import { useFormat } from "../../../i18n/use-format";
 import { useViewer } from "../../../state/use-session";
-import { formatFileSize } from "../document-presentation";
+import { formatFileSize, groupPhotosByTag } from "../document-presentation";
 import { useOpenPdf } from "../use-open-pdf";
 import { PhotoGrid } from "./photo-grid";
 import { RemoveDocumentButton } from "./remove-document-button";
@@ -24,12 +24,6 @@ interface DocumentGalleryProps {
 export function DocumentGallery({ job, documents }: DocumentGalleryProps): ReactElement {
   const { t } = useTranslation();
   const pdfs = documents.filter((document) => !isPhoto(document));
-  const photoGroups = [...PHOTO_TAGS, null]
-    .map((tag) => ({
-      tag,
-      photos: documents.filter((document) => isPhoto(document) && document.tag === tag),
-    }))
-    .filter(({ photos }) => photos.length > 0);
 
   return (
     <View className="gap-6">
@@ -40,7 +34,7 @@ export function DocumentGallery({ job, documents }: DocumentGalleryProps): React
           ))}
         </Section>
       )}
-      {photoGroups.map(({ tag, photos }) => {
+      {groupPhotosByTag(documents).map(({ tag, photos }) => {
         const title = t(`documents.tags.${tag ?? "none"}`);
         return (
           <View key={title} role="group" aria-label={title}>

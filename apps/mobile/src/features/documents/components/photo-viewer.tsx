@@ -6,6 +6,7 @@ import { useTranslation } from "react-i18next";
 import { Image, StyleSheet, View } from "react-native";
 
 import { useSignedImage } from "../use-signed-image";
+import { PhotoPager } from "./photo-pager";
 import { ZoomableView } from "./zoomable-view";
 
 interface PhotoViewerProps {
@@ -51,6 +52,7 @@ export function PhotoViewer({ photo, isRetrying, onRetry }: PhotoViewerProps): R
           <Spinner size="large" />
         </View>
       )}
+      <PhotoPager photo={photo} />
     </View>
   );
 }

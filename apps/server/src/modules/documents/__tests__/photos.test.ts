@@ -94,6 +94,12 @@ test.each(["jpeg", "png"])("stores a %s without metadata unchanged", async (form
   expect(await downloadBytes(document.url)).toEqual(content);
 });
 
+test("reduces a full-size photo that needs rotation to 2,048 pixels", async () => {
+  const document = await uploadImage(await createPortraitPhoto(4032, 3024));
+
+  expect(document).toMatchObject({ width: 1536, height: 2048 });
+});
+
 test("fits a thumbnail within 480 pixels", async () => {
   const { thumbnailUrl } = await uploadImage(await createJpeg(2000, 1000));
 
