@@ -65,6 +65,7 @@ const config: ExpoConfig = {
         microphonePermission: false,
       },
     ],
+    "expo-background-task",
     ["expo-notifications", { icon: "./assets/notification-icon.png", color: "#3C6EC8" }],
     // `supportsRTL` stays unset: on iOS it resets forceRTL to the device's language at each start.
     ["expo-localization", { supportedLocales: ["en", "ar"] }],

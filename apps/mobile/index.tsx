@@ -1,4 +1,5 @@
 import "@expo/metro-runtime";
+import { ServerPushGateway } from "@ridgeboard/push";
 import { registerRootComponent } from "expo";
 import type { ReactElement } from "react";
 
@@ -8,9 +9,10 @@ import { Root } from "./src/root";
 import { createServices } from "./src/state/services";
 
 const services = createServices({ serverUrl: getServerUrl(), fetch });
+const pushGateway = new ServerPushGateway(services);
 
 function App(): ReactElement {
-  return <Root routeContext={routeContext} services={services} />;
+  return <Root routeContext={routeContext} services={services} pushGateway={pushGateway} />;
 }
 
 registerRootComponent(App);

@@ -1,8 +1,11 @@
 /* eslint-disable @typescript-eslint/no-require-imports -- A jest.mock factory cannot use imports. */
+import { setMaxListeners } from "node:events";
+
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { I18nManager } from "react-native";
 import "react-native-gesture-handler/jestSetup";
 
+import { notificationSystem } from "./fake-notification-system";
 import { secureStoreItems } from "./secure-store-items";
 
 jest.mock("@react-native-async-storage/async-storage", () =>
@@ -40,6 +43,12 @@ jest.mock("expo-crypto", () => ({
   randomUUID: require("node:crypto").randomUUID,
 }));
 jest.mock("expo-network", () => ({ addNetworkStateListener: () => ({ remove() {} }) }));
+jest.mock("expo-notifications", () => require("./fake-notification-system").expoNotificationsMock);
+jest.mock(
+  "expo-background-task",
+  () => require("./fake-notification-system").expoBackgroundTaskMock,
+);
+jest.mock("expo-task-manager", () => require("./fake-notification-system").expoTaskManagerMock);
 jest.mock("expo-secure-store", () => {
   const { secureStoreItems: items } = require("./secure-store-items");
   return {
@@ -61,8 +70,12 @@ jest.mock("@legendapp/list/react-native", () => {
   return { LegendList: (props) => <FlatList {...props} initialNumToRender={100} /> };
 });
 
+// Each request in flight listens to one AbortSignal, and Node warns above 10 listeners.
+setMaxListeners(50);
+
 beforeEach(async () => {
   secureStoreItems.clear();
+  notificationSystem.reset();
   await AsyncStorage.clear();
   I18nManager.isRTL = false;
   jest.clearAllMocks();

@@ -1,9 +1,11 @@
 import path from "node:path";
 
+import { PushGatewayContext } from "@ridgeboard/mobile/src/device/push-gateway";
 import { AppProviders } from "@ridgeboard/mobile/src/navigation/app-providers";
 import { createServices } from "@ridgeboard/mobile/src/state/services";
 import { ServicesContext } from "@ridgeboard/mobile/src/state/services-context";
 import { StartupGate } from "@ridgeboard/mobile/src/state/startup-gate";
+import { ServerPushGateway } from "@ridgeboard/push";
 import { act } from "@testing-library/react-native";
 import { renderRouter } from "expo-router/testing-library";
 
@@ -26,11 +28,14 @@ export async function renderApp(server, { member, url = "/" } = {}) {
   const services = member
     ? await createTestServices(server, member)
     : createServices({ serverUrl: server.url, fetch: server.fetch });
+  const pushGateway = new ServerPushGateway(services);
   const view = renderRouter(APP_DIRECTORY, {
     initialUrl: url,
     wrapper: ({ children }) => (
       <ServicesContext value={services}>
-        <StartupGate>{children}</StartupGate>
+        <PushGatewayContext value={pushGateway}>
+          <StartupGate>{children}</StartupGate>
+        </PushGatewayContext>
       </ServicesContext>
     ),
   });

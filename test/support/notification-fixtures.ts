@@ -1,3 +1,7 @@
+import { eventRoutes } from "@ridgeboard/domain/notifications/event-routes";
+import { notificationRoutes } from "@ridgeboard/domain/notifications/notification-routes";
+import { EventSourceParserStream } from "eventsource-parser/stream";
+
 export async function listNotificationEvents(server, member) {
   const notifications = await server.database
     .selectFrom("notifications")
@@ -6,4 +10,27 @@ export async function listNotificationEvents(server, member) {
     .orderBy("at")
     .execute();
   return notifications.map((notification) => notification.event);
+}
+
+export function listNotifications(member, query = {}) {
+  return member.call(notificationRoutes.listNotifications, { query });
+}
+
+/** `topics` collects the topics of every event after the first, which is in `initialTopics`. */
+export async function openEventStream(member, options = {}) {
+  const response = await member.fetch(eventRoutes.streamEvents, {}, options);
+  if (!response.ok) throw new Error(`GET /events returned status ${response.status}`);
+  const events = response.body
+    .pipeThrough(new TextDecoderStream())
+    .pipeThrough(new EventSourceParserStream())
+    .values();
+  const initialTopics = JSON.parse((await events.next()).value.data).topics;
+  const topics = [];
+
+  async function collectTopics() {
+    for await (const { data } of events) topics.push(...JSON.parse(data).topics);
+    return "ended";
+  }
+
+  return { initialTopics, topics, completion: collectTopics().catch(() => "failed") };
 }

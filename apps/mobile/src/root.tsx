@@ -5,6 +5,7 @@ import { Platform } from "react-native";
 import { useStore } from "zustand";
 
 import "../global.css";
+import { type PushGateway, PushGatewayContext } from "./device/push-gateway";
 import type { Services } from "./state/services";
 import { ServicesContext } from "./state/services-context";
 import { StartupGate } from "./state/startup-gate";
@@ -17,10 +18,11 @@ interface RootProps {
   /** A `require.context` of the app/ directory. */
   readonly routeContext: RouteContext;
   readonly services: Services;
+  readonly pushGateway: PushGateway;
 }
 
 /** The whole app. An entry point passes in everything that talks to the outside. */
-export function Root({ routeContext, services }: RootProps): ReactElement {
+export function Root({ routeContext, services, pushGateway }: RootProps): ReactElement {
   const hasCompany = useStore(services.session.store, (state) => state.company !== null);
 
   useEffect(() => {
@@ -29,9 +31,11 @@ export function Root({ routeContext, services }: RootProps): ReactElement {
 
   return (
     <ServicesContext value={services}>
-      <StartupGate>
-        <ExpoRoot context={routeContext} />
-      </StartupGate>
+      <PushGatewayContext value={pushGateway}>
+        <StartupGate>
+          <ExpoRoot context={routeContext} />
+        </StartupGate>
+      </PushGatewayContext>
     </ServicesContext>
   );
 }

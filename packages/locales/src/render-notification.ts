@@ -32,6 +32,6 @@ export function renderNotification(
     ...notification,
     ...NOTIFICATION_EVENTS[notification.event],
     title: targetName,
-    body: notes ? `${sentence} ${t("notifications.quotedNotes", { notes })}` : sentence,
+    body: notes ? `${sentence}\n${t("notifications.quotedNotes", { notes })}` : sentence,
   };
 }

@@ -4,6 +4,7 @@ import { inventoryHandlers } from "./inventory-handlers";
 import { jobHandlers } from "./job-handlers";
 import { roleHandlers } from "./role-handlers";
 import { movementHandlers } from "./movement-handlers";
+import { notificationHandlers } from "./notification-handlers";
 import { sessionHandlers } from "./session-handlers";
 import { signInHandlers } from "./sign-in-handlers";
 import { warehouseHandlers } from "./warehouse-handlers";
@@ -19,4 +20,5 @@ export const FAKE_HANDLERS = [
   ...inventoryHandlers,
   ...equipmentHandlers,
   ...documentHandlers,
+  ...notificationHandlers,
 ];

@@ -25,7 +25,16 @@ export async function runRequest<Result>(
   if (isCancelled()) throw new NetworkError("cancelled");
 
   const controller = new AbortController();
-  const abortRequest = (): void => controller.abort();
+
+  function abortRequest(): void {
+    controller.abort();
+    removeAbortListeners();
+  }
+
+  function removeAbortListeners(): void {
+    for (const signal of signals) signal?.removeEventListener("abort", abortRequest);
+  }
+
   for (const signal of signals) signal?.addEventListener("abort", abortRequest);
   const timer = timeoutMs === null ? null : setTimeout(abortRequest, timeoutMs);
   try {
@@ -40,7 +49,7 @@ export async function runRequest<Result>(
     // A request without a timeout may return an open stream, which `signals` must still abort.
     if (timer !== null) {
       clearTimeout(timer);
-      for (const signal of signals) signal?.removeEventListener("abort", abortRequest);
+      removeAbortListeners();
     }
   }
 }

@@ -4,6 +4,7 @@ import { StatusBar } from "expo-status-bar";
 import type { ReactElement } from "react";
 
 import { OwnJobsPrefetcher } from "../features/jobs/own-jobs-prefetcher";
+import { PushListener } from "../features/notifications/push-listener";
 import { useLayoutDirection } from "../i18n/use-layout-direction";
 import { CrashScreen } from "./crash-screen";
 import { RouteGuard } from "./route-guard";
@@ -37,6 +38,7 @@ export function RootStack(): ReactElement {
         unstable_screenErrorBoundary={CrashScreen}
       />
       <OwnJobsPrefetcher />
+      <PushListener />
       <StatusBar style={isDark ? "light" : "dark"} />
     </ThemeProvider>
   );

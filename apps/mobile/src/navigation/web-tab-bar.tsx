@@ -8,6 +8,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
 
+import { NotificationBell } from "../features/notifications";
 import { useCompany } from "../state/use-session";
 import { SectionLink } from "./section-link";
 import { canViewSection, OFFICE_SECTIONS, type Section, TABS } from "./sections";
@@ -65,7 +66,7 @@ export function WebTabBar({ state, navigation }: BottomTabBarProps): ReactElemen
       className="w-60 border-e border-border bg-surface"
     >
       <ScrollView contentContainerClassName="gap-1 p-3">
-        <View className="flex-row items-center gap-3 px-2 pb-4 pt-1">
+        <View className="flex-row items-center gap-2 pb-4 ps-2 pt-1">
           <Logo size={36} />
           <View className="flex-1">
             <Text variant="rowTitle">{t("common.appName")}</Text>
@@ -73,6 +74,7 @@ export function WebTabBar({ state, navigation }: BottomTabBarProps): ReactElemen
               {company.name}
             </Text>
           </View>
+          <NotificationBell />
         </View>
         {tabs.slice(0, -1).map(renderLink)}
         <View className="py-2">

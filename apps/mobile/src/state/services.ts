@@ -12,6 +12,7 @@ import type { ServerConnection } from "../api/run-request";
 import { createTokenManager } from "../api/token-manager";
 import { createTokenStorage } from "../api/token-storage";
 import "../i18n/intl-polyfills";
+import { createLiveUpdates, type LiveUpdates } from "./live-updates";
 import { createPreferences, type Preferences } from "./preferences";
 import { createSession, type Session } from "./session";
 
@@ -22,6 +23,7 @@ export interface Services {
   readonly session: Session;
   readonly preferences: Preferences;
   readonly connection: ConnectionMonitor;
+  readonly liveUpdates: LiveUpdates;
   readonly i18n: I18n;
   /** Refetches what is on screen for `topics`, the profile included. Never rejects. */
   readonly invalidateTopics: (topics: readonly Topic[]) => Promise<void>;
@@ -60,6 +62,7 @@ export function createServices(server: ServerConnection): Services {
     tokens,
     onSignIn: ({ user }) => preferences.adoptAccountPreferences(user),
   });
+  const liveUpdates = createLiveUpdates({ api, session, connection, invalidateTopics });
   const i18n = createI18n(preferences.store.getState().locale);
   preferences.store.subscribe(({ locale }) => {
     if (locale !== i18n.language) void i18n.changeLanguage(locale);
@@ -103,6 +106,7 @@ export function createServices(server: ServerConnection): Services {
       connection.store.subscribe(({ isOnline }) => {
         if (isOnline) void refreshAllData();
       }),
+      liveUpdates.start(),
       tokenStorage.sharing?.subscribeToSignOut(() => void session.endSession(null)),
     ];
     return () => stopFunctions.forEach((stop) => stop?.());
@@ -114,6 +118,7 @@ export function createServices(server: ServerConnection): Services {
     session,
     preferences,
     connection,
+    liveUpdates,
     i18n,
     invalidateTopics,
     restore: () => (restoration ??= restoreState()),

@@ -2,7 +2,7 @@ import { Screen } from "@ridgeboard/ui/components/screen";
 import { useIsWide } from "@ridgeboard/ui/theme";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { Platform, View } from "react-native";
 
 import { QueryState } from "../../components/query-state";
 import { WriteButton } from "../../components/write-button";
@@ -10,6 +10,7 @@ import { ScreenHeader } from "../../navigation/screen-header";
 import { UnsentUploadsBanner } from "../documents";
 import { SendToQcDialog } from "../job-materials";
 import { openNewJob } from "../jobs";
+import { NotificationBell } from "../notifications";
 import { DashboardSkeleton } from "./components/dashboard-skeleton";
 import { JobTiles } from "./components/job-tiles";
 import { RecentJobs } from "./components/recent-jobs";
@@ -20,12 +21,13 @@ import { useDashboardController } from "./use-dashboard-controller";
 export function DashboardScreen(): ReactElement {
   const { t } = useTranslation();
   const isWide = useIsWide();
+  const hasSidebar = isWide && Platform.OS === "web";
   const { companyName, query, canViewJobs, getNextStepButton, jobToSend, closeSendDialog } =
     useDashboardController();
 
   return (
     <>
-      <ScreenHeader title={companyName} />
+      <ScreenHeader title={companyName} actions={!hasSidebar && <NotificationBell />} />
       <Screen
         width="full"
         footer={

@@ -11,6 +11,7 @@ import { ScreenHeader } from "../../navigation/screen-header";
 import { useCanCall, useCompany, useProfile, useSession } from "../../state/use-session";
 import { WebOverviewRow } from "../accounts";
 import { useUnsentUploadCount } from "../documents";
+import { PushPermissionHint } from "../notifications";
 import { AccountCard } from "./components/account-card";
 import { LanguageRow, ThemeRow } from "./components/preference-rows";
 import { SETTINGS_LINKS, type SettingsLink } from "./settings-links";
@@ -50,6 +51,7 @@ export function SettingsScreen(): ReactElement {
         <LanguageRow />
         <ThemeRow />
       </SettingsGroup>
+      <PushPermissionHint />
       <SettingsGroup title={t("settings.accountGroup")}>
         {renderLinks("account")}
         <SettingsRow

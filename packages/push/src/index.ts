@@ -1,0 +1,2 @@
+export { notificationDisplay } from "./notification-display";
+export { ServerPushGateway } from "./server-push-gateway";

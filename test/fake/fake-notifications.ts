@@ -1,0 +1,28 @@
+import { encodeChangeEvent } from "@ridgeboard/domain/notifications/event-routes";
+
+/** The fake's writes publish nothing, so a test decides when the app learns of a change. */
+export function publishChange({ database }, member, topics) {
+  for (const { controller } of database.select("eventStreams", { userId: member.id })) {
+    controller.enqueue(new TextEncoder().encode(encodeChangeEvent({ topics })));
+  }
+}
+
+export function endEventStreams({ database }) {
+  for (const { controller } of database.select("eventStreams")) controller.close();
+  database.remove("eventStreams", {});
+}
+
+export function addJobNotification(server, member, job, fields = {}) {
+  const notification = server.database.insert("notifications", {
+    companyId: member.companyId,
+    userId: member.id,
+    event: "job_assigned",
+    targetId: job.id,
+    payload: { targetName: job.title, actorName: "Dana Reyes" },
+    read: false,
+    at: new Date().toISOString(),
+    ...fields,
+  });
+  publishChange(server, member, ["notifications"]);
+  return notification;
+}
