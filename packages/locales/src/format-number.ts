@@ -35,7 +35,9 @@ export function formatMoney(value: string, currency: string, locale: Locale): st
     minimumFractionDigits: 0,
     maximumFractionDigits: 0,
   }).format(amount.startsWith("-") ? -1 : 1);
-  return template.replace(/[1١]/, formatMagnitude(amount, locale));
+  const text = template.replace(/[1١]/, formatMagnitude(amount, locale));
+  // Without a left-to-right mark after it, "US$" is displayed as "$US" in right-to-left text.
+  return locale === "ar" ? text.replace(/[A-Z]\p{Sc}/u, "$&\u200e") : text;
 }
 
 /** For the initial value of an input: no group marks, so that parsing it back is unambiguous. */

@@ -14,6 +14,10 @@ test.each([
   expect(formatMoney(value, currency, "en")).toBe(expected);
 });
 
+test("a Latin currency symbol keeps its order in Arabic", () => {
+  expect(formatMoney("500", "USD", "ar")).toContain("US$\u200e");
+});
+
 test("Arabic quantities use Arabic-Indic digits and marks", () => {
   expect(formatQuantity("1250.500", "ar")).toBe("١٬٢٥٠٫٥");
 });
