@@ -40,3 +40,9 @@ export function getItemAt<Item>(items: readonly Item[], index: number): Item {
   if (item === undefined) throw new Error("items must not be empty");
   return item;
 }
+
+export function buildFormData(fileName: string, content: Buffer): FormData {
+  const formData = new FormData();
+  formData.append("file", new Blob([new Uint8Array(content)]), fileName);
+  return formData;
+}

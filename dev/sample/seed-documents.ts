@@ -6,7 +6,7 @@ import { JOB_STATUSES, type JobStatus } from "@ridgeboard/domain/jobs/job-rules"
 import { createElement } from "react";
 
 import { drawRoofPhoto } from "./draw-roof-photo";
-import type { SampleTeam } from "./sample-context";
+import { buildFormData, type SampleTeam } from "./sample-context";
 
 const JOBS_PER_STATUS = 2;
 
@@ -64,10 +64,4 @@ function renderScopeOfWork(job: Job): Promise<Buffer> {
   const texts = paragraphs.map((paragraph) => createElement(Text, { key: paragraph }, paragraph));
   const page = createElement(Page, { style: { padding: 56, fontSize: 13, gap: 12 } }, texts);
   return renderToBuffer(createElement(Document, { title: "Scope of work" }, page));
-}
-
-function buildFormData(fileName: string, content: Buffer): FormData {
-  const formData = new FormData();
-  formData.append("file", new Blob([new Uint8Array(content)]), fileName);
-  return formData;
 }

@@ -1,24 +1,17 @@
 import { addDays, getToday } from "@ridgeboard/domain/dates/calendar-date";
 import { type Job, jobRoutes } from "@ridgeboard/domain/jobs/job-routes";
 import { movementRoutes } from "@ridgeboard/domain/movements/movement-routes";
-import { qcRoutes } from "@ridgeboard/domain/qc/qc-routes";
 
 import { getItemAt, type SampleTeam } from "./sample-context";
 import { MATERIALS_BY_ROOF_TYPE, SAMPLE_JOBS, type SampleJob } from "./sample-jobs";
 import type { SampleInventory } from "./seed-inventory";
+import { seedChecklist, seedReview } from "./seed-qc";
 
 const CREW_SIZE = 3;
 
-const REVIEWS_BY_STAGE = {
-  completed: { decision: "approved", notes: "Seams and flashing checked. Site is clean." },
-  rejected: {
-    decision: "rejected",
-    notes: "Exposed nails along the north ridge, and the pipe boot by the chimney is not sealed.",
-  },
-} as const;
-
 /** Returns the jobs in their final state, in the order of SAMPLE_JOBS. */
 export async function seedJobs(team: SampleTeam, inventory: SampleInventory): Promise<Job[]> {
+  await seedChecklist(team);
   const jobs: Job[] = [];
   for (const [index, sampleJob] of SAMPLE_JOBS.entries()) {
     const id = await seedJob(team, inventory, sampleJob, index * CREW_SIZE);
@@ -70,10 +63,6 @@ async function seedJob(
   });
   if (stage === "qc") return job.id;
 
-  const { version } = await inspector.call(jobRoutes.getJob, { params });
-  await inspector.call(qcRoutes.createQcReview, {
-    params,
-    body: { ...REVIEWS_BY_STAGE[stage], version },
-  });
+  await seedReview({ inspector, foreman }, job.id, stage);
   return job.id;
 }

@@ -5,6 +5,7 @@ import { jobHandlers } from "./job-handlers";
 import { roleHandlers } from "./role-handlers";
 import { movementHandlers } from "./movement-handlers";
 import { notificationHandlers } from "./notification-handlers";
+import { qcHandlers } from "./qc-handlers";
 import { sessionHandlers } from "./session-handlers";
 import { signInHandlers } from "./sign-in-handlers";
 import { warehouseHandlers } from "./warehouse-handlers";
@@ -16,6 +17,7 @@ export const FAKE_HANDLERS = [
   ...signInHandlers,
   ...warehouseHandlers,
   ...jobHandlers,
+  ...qcHandlers,
   ...movementHandlers,
   ...inventoryHandlers,
   ...equipmentHandlers,

@@ -7,8 +7,6 @@ import { parseJobNumber } from "@ridgeboard/domain/jobs/job-search";
 import { assertJobVersion, assertTransitionAllowed } from "@ridgeboard/domain/jobs/job-transitions";
 import { isZero, roundMoney, sumDecimals } from "@ridgeboard/domain/numbers/decimal";
 import { hasPermission } from "@ridgeboard/domain/permissions/permissions";
-import { qcRoutes } from "@ridgeboard/domain/qc/qc-routes";
-import { STATUS_AFTER_REVIEW } from "@ridgeboard/domain/qc/qc-rules";
 import { matchesSearch } from "@ridgeboard/domain/text/search";
 
 import { defineHandler } from "../define-handler";
@@ -113,27 +111,6 @@ export const jobHandlers = [
     saveTransition(database, actor, job, body.to);
     return buildJobResponse(database, job);
   }),
-
-  defineHandler(
-    qcRoutes.createQcReview,
-    ({ database, actor, params, body: { decision, notes, version } }) => {
-      const job = findVisibleJob(database, actor, params.id);
-      assertJobVersion(job, version);
-      if (job.status !== "qc") throw new ApiError("invalid_state");
-      saveJobChange(database, actor, job, {
-        columns: { status: STATUS_AFTER_REVIEW[decision] },
-        event: { kind: `qc_${decision}`, payload: { notes } },
-      });
-      return database.insert("qcReviews", {
-        jobId: job.id,
-        reviewerId: actor.userId,
-        reviewerName: actor.displayName,
-        decision,
-        notes,
-        at: job.updatedAt,
-      });
-    },
-  ),
 ];
 
 function matchesFilters(job, { status, memberId, q }) {

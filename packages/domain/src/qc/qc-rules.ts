@@ -10,7 +10,7 @@ export const STATUS_AFTER_REVIEW: Readonly<Record<QcDecision, JobStatus>> = {
   rejected: "in_progress",
 };
 
-export function isFailure({ outcome }: { readonly outcome: QcOutcome | null }): boolean {
+export function isFailure({ outcome }: { readonly outcome: QcOutcome }): boolean {
   return outcome === "fail";
 }
 

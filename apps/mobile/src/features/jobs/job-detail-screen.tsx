@@ -11,6 +11,7 @@ import { StaleDataBanner } from "../../components/query-state";
 import { ScreenHeader } from "../../navigation/screen-header";
 import { usePreferences } from "../../state/use-preferences";
 import { SendToQcDialog } from "../job-materials";
+import { PunchListSummary, QcHistoryLink } from "../qc";
 import { DeleteJobDialog } from "./components/delete-job-dialog";
 import { JobHeaderActions } from "./components/job-header-actions";
 import { JobHeading } from "./components/job-heading";
@@ -69,9 +70,11 @@ function JobDetail({ job, query, tabKey }: JobDetailProps): ReactElement {
           <StaleDataBanner query={query} />
           <JobNotices job={job} />
           <JobHeading job={job} action={isWide && nextStep} />
+          <PunchListSummary job={job} />
           <View className={isWide ? "flex-row items-start gap-6" : "gap-2"}>
-            <View className={isWide ? "w-1/3 min-w-72 max-w-md" : undefined}>
+            <View className={isWide ? "w-1/3 min-w-72 max-w-md gap-2" : "gap-2"}>
               <JobOverviewCard job={job} isWaitingForOthers={nextStepButton === null} />
+              <QcHistoryLink jobId={job.id} />
             </View>
             <View className={isWide ? "flex-1" : undefined}>
               <JobTabView job={job} tabKey={tabKey} />

@@ -1,42 +1,97 @@
 import type { Job } from "@ridgeboard/domain/jobs/job-routes";
 import { qcRoutes } from "@ridgeboard/domain/qc/qc-routes";
-import type { QcDecision } from "@ridgeboard/domain/qc/qc-schemas";
+import { isFailure } from "@ridgeboard/domain/qc/qc-rules";
+import type { ChecklistItem, QcDecision, QcResult } from "@ridgeboard/domain/qc/qc-schemas";
 import { useToast } from "@ridgeboard/ui/components/toast";
 import { useState } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { type ApiForm, useApiForm } from "../../forms/use-api-form";
+import { useFormField } from "../../forms/use-form-field";
+import { useDraft } from "../../state/use-draft";
 import { returnToJob } from "../jobs";
+import {
+  buildReviewRows,
+  passRemainingRows,
+  replaceResult,
+  type ResultValues,
+  type ReviewRow,
+  type ReviewValues,
+} from "./review-form";
+import { useFormChanges } from "./use-form-changes";
+import { type ResultError, useResultError } from "./use-result-error";
+import { buildResultGroupKey, useHasUnsentPhotos } from "./use-unsent-photos";
 
-interface QcReviewValues {
-  decision: QcDecision;
-  notes: string;
+export interface QcReviewData {
+  readonly job: Job;
+  readonly checklistItems: readonly ChecklistItem[];
+  readonly punchList: readonly QcResult[];
 }
 
-interface QcReviewController {
-  readonly form: ApiForm<QcReviewValues>;
+interface ReviewDraft {
+  /** The time of the job's latest rejection. A draft from before another rejection is ignored. */
+  readonly rejectedAt: string | null;
+  readonly values: ReviewValues;
+}
+
+export interface QcReviewController {
+  readonly form: ApiForm<ReviewValues>;
+  readonly rows: readonly ReviewRow[];
+  readonly resultError: ResultError | undefined;
+  readonly setResult: (result: ResultValues) => void;
+  readonly passRemainingItems: () => void;
   readonly pendingDecision: QcDecision | null;
-  readonly submitDecision: (decision: QcDecision) => void;
+  /** Submits a rejection, or asks to confirm an approval. */
+  readonly requestDecision: (decision: QcDecision) => void;
   readonly isConfirmingApproval: boolean;
-  readonly setIsConfirmingApproval: (isConfirming: boolean) => void;
+  readonly confirmApproval: () => void;
+  readonly cancelApproval: () => void;
 }
 
-const DEFAULT_VALUES: QcReviewValues = { decision: "approved", notes: "" };
+const EMPTY_VALUES: ReviewValues = { decision: "approved", notes: "", results: [] };
 
-export function useQcReviewController(job: Job): QcReviewController {
+export function useQcReviewController({
+  job,
+  checklistItems,
+  punchList,
+}: QcReviewData): QcReviewController {
   const { t } = useTranslation();
   const toast = useToast();
   const [isConfirmingApproval, setIsConfirmingApproval] = useState(false);
+  const { draft, saveDraft, clearDraft } = useDraft<ReviewDraft>(`qc-review:${job.id}`);
+  const rejectedAt = job.latestRejection?.at ?? null;
   const form = useApiForm(qcRoutes.createQcReview, {
-    defaultValues: DEFAULT_VALUES,
+    defaultValues: draft?.rejectedAt === rejectedAt ? draft.values : EMPTY_VALUES,
     toInput: (values) => ({ params: { id: job.id }, body: { ...values, version: job.version } }),
     onSuccess: ({ decision }) => {
+      clearDraft();
       toast.show({ tone: "success", message: t(`qc.${decision}`) });
       returnToJob(job.id);
     },
   });
+  useFormChanges(form, (values) => saveDraft({ rejectedAt, values }));
+
   const chosenDecision = useWatch({ control: form.control, name: "decision" });
+  const { value: results, onChange: setResults } = useFormField(form, "results");
+  const resultError = useResultError(form, results);
+  const rows = buildReviewRows(checklistItems, punchList, results);
+  const groupKeys = results.map(({ itemId }) => buildResultGroupKey(itemId));
+  const hasUnsentPhotos = useHasUnsentPhotos(job.id, groupKeys);
+
+  function setResult(result: ResultValues): void {
+    // Two photo fields can report a change before the next render, so `rows` may be stale.
+    const currentRows = buildReviewRows(checklistItems, punchList, form.getValues("results"));
+    setResults(replaceResult(currentRows, result));
+  }
+
+  function requestDecision(decision: QcDecision): void {
+    if (hasUnsentPhotos) toast.show({ tone: "warning", message: t("qc.unsentPhotos") });
+    else if (decision === "rejected") submitDecision(decision);
+    else if (results.some(isFailure))
+      toast.show({ tone: "warning", message: t("errors.approval_has_failures") });
+    else setIsConfirmingApproval(true);
+  }
 
   function submitDecision(decision: QcDecision): void {
     setIsConfirmingApproval(false);
@@ -46,9 +101,14 @@ export function useQcReviewController(job: Job): QcReviewController {
 
   return {
     form,
+    rows,
+    resultError,
+    setResult,
+    passRemainingItems: () => setResults(passRemainingRows(rows)),
     pendingDecision: form.isSubmitting ? chosenDecision : null,
-    submitDecision,
+    requestDecision,
     isConfirmingApproval,
-    setIsConfirmingApproval,
+    confirmApproval: () => submitDecision("approved"),
+    cancelApproval: () => setIsConfirmingApproval(false),
   };
 }

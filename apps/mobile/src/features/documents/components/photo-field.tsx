@@ -1,6 +1,5 @@
 import { documentRoutes } from "@ridgeboard/domain/documents/document-routes";
 import { DEFAULT_PHOTO_TAGS } from "@ridgeboard/domain/documents/document-rules";
-import type { JobDocument } from "@ridgeboard/domain/documents/document-schemas";
 import type { Job } from "@ridgeboard/domain/jobs/job-routes";
 import { useQueries } from "@tanstack/react-query";
 import { type ReactElement, useEffect, useEffectEvent } from "react";
@@ -33,13 +32,14 @@ export function PhotoField({ job, groupKey, photoIds, onChange }: PhotoFieldProp
     upload.jobId === job.id && upload.groupKey === groupKey;
   const uploads = useUploads(isOwnUpload);
 
-  const handleCompletion = useEffectEvent((upload: PendingUpload, { id }: JobDocument) => {
-    if (isOwnUpload(upload) && !photoIds.includes(id)) onChange([...photoIds, id]);
+  const addCompletedPhotos = useEffectEvent(() => {
+    const documentIds = queue.takeCompletedDocumentIds(isOwnUpload);
+    if (documentIds.length > 0) onChange([...new Set([...photoIds, ...documentIds])]);
   });
-  useEffect(
-    () => queue.subscribeToCompletions((upload, document) => handleCompletion(upload, document)),
-    [queue],
-  );
+  useEffect(() => {
+    addCompletedPhotos();
+    return queue.subscribeToCompletions(() => addCompletedPhotos());
+  }, [queue]);
 
   const queries = useQueries({
     queries: photoIds.map((id) =>

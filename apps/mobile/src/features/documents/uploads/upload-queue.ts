@@ -27,7 +27,7 @@ const REFUSAL_CODES = [
   "unreadable_image",
 ] as const;
 
-type CompletionListener = (upload: PendingUpload, document: JobDocument) => void;
+type CompletionListener = () => void;
 
 /**
  * The signed-in user's files that the server does not have yet. Files are prepared and sent one at
@@ -39,6 +39,8 @@ export class UploadQueue {
   }));
   private readonly services: Services;
   private readonly completionListeners = new Set<CompletionListener>();
+  /** Completed uploads that no form field has taken yet, by document id. */
+  private readonly completedUploads = new Map<string, PendingUpload>();
   private readonly abortControllers = new Map<string, AbortController>();
   private lastPreparation = Promise.resolve();
   private lastTransfer = Promise.resolve();
@@ -52,6 +54,7 @@ export class UploadQueue {
   async switchUser(userId: string | null): Promise<void> {
     if (userId === this.userId) return;
     this.userId = userId;
+    this.completedUploads.clear();
     await Promise.all(this.store.getState().uploads.map(({ id }) => this.discardUpload(id)));
     if (userId === null) return;
 
@@ -99,6 +102,14 @@ export class UploadQueue {
   subscribeToCompletions(listener: CompletionListener): () => void {
     this.completionListeners.add(listener);
     return () => this.completionListeners.delete(listener);
+  }
+
+  /** Returns each document id once, also when its upload completed while the caller was unmounted. */
+  takeCompletedDocumentIds(isIncluded: (upload: PendingUpload) => boolean): string[] {
+    const entries = [...this.completedUploads].filter(([, upload]) => isIncluded(upload));
+    const documentIds = entries.map(([documentId]) => documentId);
+    for (const documentId of documentIds) this.completedUploads.delete(documentId);
+    return documentIds;
   }
 
   private async prepareUpload(id: string, source: AttachmentSource): Promise<void> {
@@ -165,7 +176,8 @@ export class UploadQueue {
 
   /** The row stays until the refetched list shows the document in its place. */
   private async completeUpload(upload: PendingUpload, document: JobDocument): Promise<void> {
-    for (const listener of this.completionListeners) listener(upload, document);
+    if (upload.groupKey) this.completedUploads.set(document.id, upload);
+    for (const listener of this.completionListeners) listener();
     await this.services.invalidateTopics(documentRoutes.uploadDocument.topics);
     await this.discardUpload(upload.id);
   }

@@ -2,6 +2,7 @@ import { serializeStockKey } from "@ridgeboard/domain/inventory/ledger";
 import type { JobSummary } from "@ridgeboard/domain/jobs/job-routes";
 import { movementRoutes } from "@ridgeboard/domain/movements/movement-routes";
 import type { JobLine } from "@ridgeboard/domain/movements/movement-schemas";
+import type { QcResult } from "@ridgeboard/domain/qc/qc-schemas";
 import { Dialog } from "@ridgeboard/ui/components/dialog";
 import { SkeletonList } from "@ridgeboard/ui/components/skeleton";
 import { Text } from "@ridgeboard/ui/components/text";
@@ -14,30 +15,32 @@ import { QueryPlaceholder } from "../../../components/query-state";
 import { FormDialog } from "../../../forms/form-dialog";
 import { useFormat } from "../../../i18n/use-format";
 import { MaterialLine } from "../../inventory";
+import { OpenPunchItemsBanner, usePunchList } from "../../qc";
 import { useLeftoversController } from "../use-leftovers-controller";
 import { JobLineRow } from "./job-line-row";
 import { OutdatedBanner } from "./outdated-banner";
 
 interface SendToQcDialogProps {
   readonly job: JobSummary;
-  /** Defaults to true, for a dialog that is mounted only while it is open. */
-  readonly isOpen?: boolean;
   readonly onClose: () => void;
 }
 
 /** Lists what is out, takes the unused part of each line, and sends the job to QC. */
-export function SendToQcDialog({
-  job,
-  isOpen = true,
-  onClose,
-}: SendToQcDialogProps): ReactElement | null {
+export function SendToQcDialog({ job, onClose }: SendToQcDialogProps): ReactElement {
   const { t } = useTranslation();
   const input = { params: { id: job.id } };
-  const materials = useApiQuery(movementRoutes.getJobMaterials, input, { enabled: isOpen });
+  const materials = useApiQuery(movementRoutes.getJobMaterials, input);
+  const punchList = usePunchList(job.id);
 
-  if (!isOpen) return null;
   if (materials.data)
-    return <LeftoversDialog job={job} jobLines={materials.data.items} onClose={onClose} />;
+    return (
+      <LeftoversDialog
+        job={job}
+        jobLines={materials.data.items}
+        punchList={punchList}
+        onClose={onClose}
+      />
+    );
   return (
     <Dialog title={t("movements.leftovers.title")} subtitle={job.title} onClose={onClose}>
       <QueryPlaceholder query={materials} skeleton={<SkeletonList rowCount={2} />} />
@@ -45,11 +48,17 @@ export function SendToQcDialog({
   );
 }
 
-interface LeftoversDialogProps extends Omit<SendToQcDialogProps, "isOpen"> {
+interface LeftoversDialogProps extends SendToQcDialogProps {
   readonly jobLines: readonly JobLine[];
+  readonly punchList: readonly QcResult[];
 }
 
-function LeftoversDialog({ job, jobLines, onClose }: LeftoversDialogProps): ReactElement {
+function LeftoversDialog({
+  job,
+  jobLines,
+  punchList,
+  onClose,
+}: LeftoversDialogProps): ReactElement {
   const { t } = useTranslation();
   const { formatQuantity } = useFormat();
   const controller = useLeftoversController(job, jobLines, onClose);
@@ -87,6 +96,7 @@ function LeftoversDialog({ job, jobLines, onClose }: LeftoversDialogProps): Reac
       submitLabel={t("movements.leftovers.title")}
       onClose={onClose}
     >
+      <OpenPunchItemsBanner punchList={punchList} />
       {controller.isOutdated && <OutdatedBanner onUpdate={controller.updateLines} />}
       <Text tone="muted">{getMessage()}</Text>
       {lines.length > 0 && <View className="gap-2">{lines.map(renderLine)}</View>}

@@ -1,4 +1,4 @@
-import type { Job } from "@ridgeboard/domain/jobs/job-routes";
+import { Banner } from "@ridgeboard/ui/components/banner";
 import { Card } from "@ridgeboard/ui/components/card";
 import { ConfirmDialog } from "@ridgeboard/ui/components/confirm-dialog";
 import { Screen } from "@ridgeboard/ui/components/screen";
@@ -9,33 +9,41 @@ import { View } from "react-native";
 import { WriteButton } from "../../../components/write-button";
 import { FormErrorBanner } from "../../../forms/form-error-banner";
 import { FormTextField } from "../../../forms/form-fields";
-import { UnsavedChangesGuard } from "../../../forms/unsaved-changes-guard";
 import { OutstandingMaterials } from "../../job-materials";
 import { JobFacts, JobHeading, RejectionBanner } from "../../jobs";
-import { useQcReviewController } from "../use-qc-review-controller";
+import { type QcReviewData, useQcReviewController } from "../use-qc-review-controller";
+import { ReviewChecklist } from "./review-checklist";
 
-export function QcReviewForm({ job }: { readonly job: Job }): ReactElement {
+export function QcReviewForm({ job, checklistItems, punchList }: QcReviewData): ReactElement {
   const { t } = useTranslation();
-  const { form, pendingDecision, submitDecision, isConfirmingApproval, setIsConfirmingApproval } =
-    useQcReviewController(job);
+  const controller = useQcReviewController({ job, checklistItems, punchList });
+  const { form, rows, resultError, pendingDecision, requestDecision } = controller;
+  const unmarkedCount = rows.filter(({ result }) => result === undefined).length;
 
   const footer = (
     <>
-      <FormErrorBanner form={form} />
+      {(resultError !== undefined || form.errorText !== null) && (
+        <View className="w-full gap-2">
+          {resultError && (
+            <Banner tone="danger" title={resultError.title} message={resultError.message} />
+          )}
+          <FormErrorBanner form={form} />
+        </View>
+      )}
       <WriteButton
         variant="secondary"
         icon="x"
         label={t("qc.reject")}
         isBusy={pendingDecision === "rejected"}
         isDisabled={pendingDecision === "approved"}
-        onPress={() => submitDecision("rejected")}
+        onPress={() => requestDecision("rejected")}
       />
       <WriteButton
         icon="check"
         label={t("qc.approve")}
         isBusy={pendingDecision === "approved"}
         isDisabled={pendingDecision === "rejected"}
-        onPress={() => setIsConfirmingApproval(true)}
+        onPress={() => requestDecision("approved")}
       />
     </>
   );
@@ -50,6 +58,7 @@ export function QcReviewForm({ job }: { readonly job: Job }): ReactElement {
           </Card>
           <RejectionBanner job={job} />
         </View>
+        <ReviewChecklist job={job} controller={controller} />
         <FormTextField
           form={form}
           name="notes"
@@ -60,16 +69,18 @@ export function QcReviewForm({ job }: { readonly job: Job }): ReactElement {
         <OutstandingMaterials job={job} />
       </Screen>
       <ConfirmDialog
-        isOpen={isConfirmingApproval}
+        isOpen={controller.isConfirmingApproval}
         title={t("qc.confirmTitle", { title: job.title })}
         message={t("qc.confirmMessage")}
         confirmLabel={t("qc.approve")}
-        onConfirm={() => submitDecision("approved")}
-        onClose={() => setIsConfirmingApproval(false)}
+        onConfirm={controller.confirmApproval}
+        onClose={controller.cancelApproval}
       >
+        {unmarkedCount > 0 && (
+          <Banner tone="warning" message={t("qc.unmarkedItems", { count: unmarkedCount })} />
+        )}
         <OutstandingMaterials job={job} />
       </ConfirmDialog>
-      <UnsavedChangesGuard isDirty={form.isDirty} />
     </>
   );
 }

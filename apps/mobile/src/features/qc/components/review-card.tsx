@@ -1,0 +1,67 @@
+import { isFailure } from "@ridgeboard/domain/qc/qc-rules";
+import type { QcResult, QcReview } from "@ridgeboard/domain/qc/qc-schemas";
+import { Avatar } from "@ridgeboard/ui/components/avatar";
+import { Badge } from "@ridgeboard/ui/components/badge";
+import { Button } from "@ridgeboard/ui/components/button";
+import { Card } from "@ridgeboard/ui/components/card";
+import { Divider } from "@ridgeboard/ui/components/divider";
+import { Text } from "@ridgeboard/ui/components/text";
+import { type ReactElement, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { useFormat } from "../../../i18n/use-format";
+import { OUTCOME_APPEARANCES } from "../qc-presentation";
+import { ResultDetails } from "./result-details";
+
+/** A past review. Only its failed results show until it is expanded. */
+export function ReviewCard({ review }: { readonly review: QcReview }): ReactElement {
+  const { t } = useTranslation();
+  const { formatDateTime } = useFormat();
+  const [isExpanded, setIsExpanded] = useState(false);
+  const { decision, reviewerName, at, notes, results } = review;
+  const visibleResults = isExpanded ? results : results.filter(isFailure);
+  const decisionLabel = t(`qc.decisions.${decision}`);
+
+  return (
+    <Card role="group" aria-label={decisionLabel} className="gap-3">
+      <View className="flex-row items-center gap-3">
+        <Avatar name={reviewerName} />
+        <View className="flex-1">
+          <Text variant="rowTitle">{reviewerName}</Text>
+          <Text variant="caption" tone="muted">
+            {formatDateTime(at)}
+          </Text>
+        </View>
+        <Badge tone={decision === "approved" ? "success" : "danger"} label={decisionLabel} />
+      </View>
+      {notes !== "" && <Text selectable>{notes}</Text>}
+      {visibleResults.map((result) => (
+        <ResultRow key={result.id} result={result} />
+      ))}
+      {visibleResults.length < results.length && (
+        <Button
+          variant="secondary"
+          icon="chevron-down"
+          label={t("qc.history.showAllItems", { total: results.length })}
+          onPress={() => setIsExpanded(true)}
+        />
+      )}
+    </Card>
+  );
+}
+
+function ResultRow({ result }: { readonly result: QcResult }): ReactElement {
+  const { t } = useTranslation();
+  const { title, outcome } = result;
+  return (
+    <View role="group" aria-label={title} className="gap-3">
+      <Divider />
+      <View className="flex-row items-center justify-between gap-2">
+        <Text variant="strong">{title}</Text>
+        <Badge {...OUTCOME_APPEARANCES[outcome]} label={t(`qc.outcomes.${outcome}`)} />
+      </View>
+      <ResultDetails result={result} />
+    </View>
+  );
+}
