@@ -1,7 +1,12 @@
 import { createTaskDispatcher } from "./platform/workers/task-dispatcher";
 
 /** Each task is imported on first use, so a thread loads only the libraries that it needs. */
-const TASK_LOADERS = {};
+const TASK_LOADERS = {
+  renderJobReport: async () =>
+    (await import("./modules/job-report/pdf/render-job-report")).renderJobReport,
+  renderLabelSheets: async () =>
+    (await import("./modules/labels/render-label-sheets")).renderLabelSheets,
+};
 
 export type TaskLoaders = typeof TASK_LOADERS;
 

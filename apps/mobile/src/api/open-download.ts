@@ -1,14 +1,13 @@
-import type { RouteInput } from "@ridgeboard/domain/api/route";
+import type { RouteDefinition, RouteInput } from "@ridgeboard/domain/api/route";
 import { ApiError } from "@ridgeboard/domain/errors/api-error";
 
 import type { ApiClient } from "./api-client";
 import { NetworkError } from "./network-error";
-import type { ReadRoute } from "./use-api-query";
 
 /** Applies to each chunk, so a slow download continues for as long as it advances. */
 const STALL_TIMEOUT_MS = 60_000;
 
-export type FileRoute = ReadRoute & { readonly responseContentType: string };
+export type FileRoute = RouteDefinition & { readonly responseContentType: string };
 
 /** Resolves to the response body. Both the call and the stream fail with an ApiError or a NetworkError. */
 export async function openDownload<Route extends FileRoute>(

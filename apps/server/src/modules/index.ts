@@ -7,6 +7,7 @@ import { importsModule } from "./imports";
 import { inventoryModule } from "./inventory";
 import { jobReportModule } from "./job-report";
 import { jobsModule } from "./jobs";
+import { labelsModule } from "./labels";
 import { movementsModule } from "./movements";
 import { notificationsModule } from "./notifications";
 import { peopleModule } from "./people";
@@ -25,6 +26,7 @@ export const SERVER_MODULES: readonly ServerModule[] = [
   inventoryModule,
   jobReportModule,
   jobsModule,
+  labelsModule,
   movementsModule,
   notificationsModule,
   peopleModule,

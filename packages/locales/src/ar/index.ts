@@ -9,6 +9,7 @@ import { imports } from "./imports";
 import { inventory } from "./inventory";
 import { jobReport } from "./job-report";
 import { jobs } from "./jobs";
+import { labels } from "./labels";
 import { mail } from "./mail";
 import { movements } from "./movements";
 import { notifications } from "./notifications";
@@ -47,6 +48,7 @@ export const arabicCatalog = {
   inventory,
   jobReport,
   jobs,
+  labels,
   mail,
   movements,
   notifications,

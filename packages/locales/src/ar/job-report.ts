@@ -1,4 +1,43 @@
-import type { jobReport as english } from "../en/job-report";
 import type { ArabicCatalog } from "../catalog-types";
+import type { jobReport as english } from "../en/job-report";
 
-export const jobReport: ArabicCatalog<typeof english> = {};
+export const jobReport: ArabicCatalog<typeof english> = {
+  title: "تقرير المشروع",
+  numberedTitle: "تقرير المشروع رقم {{number}}",
+  copy: "لمن التقرير؟",
+  copies: { customer: "نسخة العميل", office: "نسخة المكتب" },
+  copyHints: {
+    customer: "بلا أسعار أو ملاحظات داخلية، وتظهر فيها أوصاف الصور.",
+    office: "كاملة، مع التكاليف وملاحظات الفحص وملاحظات الفريق.",
+  },
+  language: "اللغة",
+  create: "إنشاء ملف PDF",
+  pdf: {
+    page: "صفحة {{pageNumber, integer}} من {{pageCount, integer}}",
+    customer: "العميل",
+    started: "تاريخ البدء",
+    completed: "تاريخ الإنجاز",
+    materials: "المواد",
+    noMaterials: "لم تُستخدم أي مواد في هذا المشروع.",
+    material: "المادة",
+    sku: "رمز الصنف",
+    warehouse: "المستودع",
+    planned: "المخطط",
+    used: "المستخدم",
+    unit: "الوحدة",
+    plannedCost: "التكلفة المخططة",
+    totalCost: "إجمالي تكلفة المواد",
+    roundingNote: "يُقرَّب الإجمالي مرة واحدة، لذا يختلف قليلًا عن مجموع البنود.",
+    reviews: "سجل فحص الجودة",
+    noReviews: "لم يُفحص هذا المشروع بعد.",
+    fixed: "تم الإصلاح",
+    notes: "الملاحظات",
+    photos: {
+      before: "صور قبل التنفيذ",
+      during: "صور أثناء التنفيذ",
+      after: "صور بعد التنفيذ",
+      none: "صور أخرى",
+    },
+    omittedPhotos: "عدد الصور غير المعروضة في هذا التقرير: {{photoCount, integer}}",
+  },
+};

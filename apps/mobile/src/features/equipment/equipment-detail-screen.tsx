@@ -12,6 +12,7 @@ import { QueryPlaceholder } from "../../components/query-state";
 import { WriteButton } from "../../components/write-button";
 import { ScreenHeader } from "../../navigation/screen-header";
 import { useViewer } from "../../state/use-session";
+import { PrintLabelButton } from "../labels";
 import {
   ArchiveDialog,
   ExtendDialog,
@@ -74,7 +75,12 @@ export function EquipmentDetailScreen({
     <>
       <ScreenHeader
         title={t("equipment.detailTitle")}
-        actions={<ActionsMenu actions={menuActions} />}
+        actions={
+          <>
+            <PrintLabelButton type="equipment" id={equipment.id} />
+            <ActionsMenu actions={menuActions} />
+          </>
+        }
       />
       <PagedList
         list={history}

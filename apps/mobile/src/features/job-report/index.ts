@@ -1,0 +1,1 @@
+export { JobReportDialog } from "./components/job-report-dialog";

@@ -1,0 +1,18 @@
+import { equipmentRoutes } from "@ridgeboard/domain/equipment/equipment-routes";
+import { materialRoutes } from "@ridgeboard/domain/inventory/material-routes";
+import { labelRoutes } from "@ridgeboard/domain/labels/label-routes";
+
+export const LABEL_SOURCES = {
+  material: {
+    listRoute: materialRoutes.listMaterials,
+    printRoute: labelRoutes.printMaterialLabels,
+    screenPath: "/inventory/labels",
+  },
+  equipment: {
+    listRoute: equipmentRoutes.listEquipment,
+    printRoute: labelRoutes.printEquipmentLabels,
+    screenPath: "/equipment/labels",
+  },
+} as const;
+
+export type LabelType = keyof typeof LABEL_SOURCES;

@@ -1,0 +1,113 @@
+import { MAX_SEARCH_LENGTH } from "@ridgeboard/domain/api/pagination";
+import { MAX_LABEL_COUNT } from "@ridgeboard/domain/labels/label-routes";
+import { Banner } from "@ridgeboard/ui/components/banner";
+import { Button } from "@ridgeboard/ui/components/button";
+import { ChoiceRow } from "@ridgeboard/ui/components/choice-row";
+import { EmptyState } from "@ridgeboard/ui/components/empty-state";
+import { SearchField } from "@ridgeboard/ui/components/search-field";
+import { Text } from "@ridgeboard/ui/components/text";
+import { type ReactElement, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { PagedList } from "../../components/paged-list";
+import { PermissionGate } from "../../components/permission-gate";
+import { WriteButton } from "../../components/write-button";
+import { ScreenHeader } from "../../navigation/screen-header";
+import { PrintLabelsDialog } from "./components/print-labels-dialog";
+import { LABEL_SOURCES, type LabelType } from "./label-sources";
+import { useLabelsController } from "./use-labels-controller";
+
+interface LabelsScreenProps {
+  readonly type: LabelType;
+}
+
+export function LabelsScreen({ type }: LabelsScreenProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <>
+      <ScreenHeader title={t("labels.title")} />
+      <PermissionGate route={LABEL_SOURCES[type].printRoute}>
+        <LabelSelection type={type} />
+      </PermissionGate>
+    </>
+  );
+}
+
+function LabelSelection({ type }: LabelsScreenProps): ReactElement {
+  const { t } = useTranslation();
+  const controller = useLabelsController(type);
+  const [isDialogOpen, setIsDialogOpen] = useState(false);
+  const { selectedIds } = controller;
+
+  const header = (
+    <>
+      <SearchField
+        label={t(`labels.search.${type}`)}
+        maxLength={MAX_SEARCH_LENGTH}
+        value={controller.searchText}
+        onChangeText={controller.setSearchText}
+      />
+      <View className="flex-row flex-wrap items-center">
+        <Text variant="label" tone="muted" className="grow" aria-live="polite">
+          {t("labels.selectedCount", { selectedCount: selectedIds.length })}
+        </Text>
+        {selectedIds.length > 0 && (
+          <Button
+            variant="ghost"
+            size="compact"
+            label={t("common.actions.clear")}
+            onPress={controller.clearSelection}
+          />
+        )}
+        <Button
+          variant="ghost"
+          size="compact"
+          label={t("labels.selectAll")}
+          isBusy={controller.isSelectingAll}
+          onPress={controller.selectAll}
+        />
+      </View>
+      {selectedIds.length === MAX_LABEL_COUNT && (
+        <Banner tone="warning" message={t("labels.limitReached", { max: MAX_LABEL_COUNT })} />
+      )}
+    </>
+  );
+
+  return (
+    <>
+      <PagedList
+        list={controller.list}
+        isFiltered={controller.isFiltered}
+        header={header}
+        renderCard={(item) => (
+          <ChoiceRow
+            kind="checkbox"
+            label={item.name}
+            description={"sku" in item ? item.sku : item.serial}
+            isSelected={selectedIds.includes(item.id)}
+            onPress={() => controller.toggleSelection(item.id)}
+          />
+        )}
+        empty={
+          <EmptyState
+            icon="printer"
+            title={t("labels.emptyTitle")}
+            message={t(`labels.emptyMessage.${type}`)}
+          />
+        }
+        footer={
+          <WriteButton
+            icon="printer"
+            label={t("labels.title")}
+            isDisabled={selectedIds.length === 0}
+            onPress={() => setIsDialogOpen(true)}
+          />
+        }
+      />
+      {isDialogOpen && (
+        <PrintLabelsDialog type={type} ids={selectedIds} onClose={() => setIsDialogOpen(false)} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,78 @@
+import { View } from "@react-pdf/renderer";
+import type { QcOutcome, QcResult } from "@ridgeboard/domain/qc/qc-schemas";
+import { type ReactElement, type ReactNode, use } from "react";
+
+import { COLORS, type Tone, TONES } from "../../../platform/pdf/pdf-theme";
+import { DirectionContext, Row } from "../../../platform/pdf/row";
+import { Text } from "../../../platform/pdf/text";
+import { PhotoGrid } from "./photo-grid";
+import { Paragraphs } from "./report-components";
+import type { ReportProps } from "./report-format";
+
+const STATUS_WIDTH = 60;
+const OUTCOME_TONES: Readonly<Record<QcOutcome, Tone>> = {
+  pass: "success",
+  fail: "danger",
+  not_applicable: "neutral",
+};
+
+/** One checklist item of a review, followed by the crew's fix if there is one. */
+export function ChecklistResult({
+  result,
+  ...props
+}: ReportProps & { readonly result: QcResult }): ReactElement {
+  const { t, formatDateTime } = props.format;
+  const { outcome, fix } = result;
+  return (
+    <>
+      <StatusRow tone={OUTCOME_TONES[outcome]} status={t(`qc.outcomes.${outcome}`)}>
+        <Text style={{ flex: 1 }}>{result.title}</Text>
+      </StatusRow>
+      <Details {...props} note={result.note} photos={result.photos} />
+      {fix && (
+        <>
+          <StatusRow tone="accent" status={t("jobReport.pdf.fixed")}>
+            <Text style={{ flex: 1 }}>{fix.fixerName}</Text>
+            <Text size={9} color={COLORS.muted}>
+              {formatDateTime(fix.at)}
+            </Text>
+          </StatusRow>
+          <Details {...props} note={fix.note} photos={fix.photos} />
+        </>
+      )}
+    </>
+  );
+}
+
+interface StatusRowProps {
+  readonly tone: Tone;
+  readonly status: string;
+  readonly children: ReactNode;
+}
+
+function StatusRow({ tone, status, children }: StatusRowProps): ReactElement {
+  return (
+    <Row style={{ marginTop: 4 }}>
+      <Text font="strong" color={TONES[tone].color} style={{ width: STATUS_WIDTH }}>
+        {status}
+      </Text>
+      {children}
+    </Row>
+  );
+}
+
+function Details({
+  note,
+  photos,
+  report,
+  format,
+}: ReportProps & Pick<QcResult, "note" | "photos">): ReactElement {
+  const isRtl = use(DirectionContext) === "rtl";
+  const reportPhotos = report.photos.filter(({ id }) => photos.some((photo) => photo.id === id));
+  return (
+    <View style={isRtl ? { marginRight: STATUS_WIDTH } : { marginLeft: STATUS_WIDTH }}>
+      <Paragraphs text={note} color={COLORS.muted} />
+      <PhotoGrid photos={reportPhotos} format={format} />
+    </View>
+  );
+}

@@ -1,0 +1,72 @@
+import { Text as PdfText } from "@react-pdf/renderer";
+import type { TextDirection } from "@ridgeboard/locales/text-direction";
+import { type ReactElement, use } from "react";
+
+import { COLORS } from "./pdf-theme";
+import { DirectionContext, type Style } from "./row";
+
+const ARABIC_CHARACTER = /\p{Script=Arabic}/u;
+const CONTROL_CHARACTERS = /\p{Cc}/gu;
+const EMOJI_AND_DIRECTION_MARKS =
+  /\p{Extended_Pictographic}?\uFE0F|[\p{Emoji_Presentation}\p{Bidi_Control}\u200D]/gu;
+/** Optional in writing, and React PDF draws them over the neighboring letter. */
+const ARABIC_VOWEL_MARKS = /[\u064B-\u0652]/g;
+const UNSUPPORTED_SCRIPTS =
+  /[^\p{sc=Latin}\p{sc=Greek}\p{sc=Cyrillic}\p{sc=Arabic}\p{sc=Common}\p{sc=Inherited}]/gu;
+/** Cairo's ascent exceeds that of the Latin fonts by this much, in ems. */
+const ARABIC_BASELINE_OFFSET = 0.28;
+
+interface Typography {
+  readonly font?: "body" | "strong" | "title";
+  readonly size?: number;
+  readonly color?: string;
+}
+
+interface TextProps extends Typography {
+  /** Relative to the document, whatever script the text is in. */
+  readonly align?: "start" | "end";
+  readonly style?: Style;
+  /** One value. Its first letter sets its direction, so join no user's text to a label. */
+  readonly children: string;
+}
+
+export function Text({
+  align = "start",
+  style = {},
+  children,
+  ...typography
+}: TextProps): ReactElement {
+  const textAlign = (use(DirectionContext) === "ltr") === (align === "start") ? "left" : "right";
+  const text = replaceUnprintableCharacters(children);
+  return <PdfText style={[getTextStyle(text, typography), { textAlign }, style]}>{text}</PdfText>;
+}
+
+export function getTextStyle(
+  text: string,
+  { font = "body", size = 10, color = COLORS.foreground }: Typography,
+): Style {
+  const isArabic = ARABIC_CHARACTER.test(text);
+  return {
+    color,
+    fontSize: size,
+    fontFamily: isArabic ? [`arabic-${font}`, "body"] : [font, "body"],
+    lineHeight: isArabic ? 1.6 : 1.35,
+    top: isArabic ? -ARABIC_BASELINE_OFFSET * size : 0,
+    direction: detectDirection(text),
+  };
+}
+
+/** A character that no font has would be drawn as an unrelated glyph. */
+function replaceUnprintableCharacters(text: string): string {
+  return text
+    .replace(CONTROL_CHARACTERS, " ")
+    .replace(EMOJI_AND_DIRECTION_MARKS, "")
+    .replace(ARABIC_VOWEL_MARKS, "")
+    .replace(UNSUPPORTED_SCRIPTS, "?");
+}
+
+/** Text without letters, such as a phone number, runs left to right in both languages. */
+function detectDirection(text: string): TextDirection {
+  const firstLetter = /\p{L}/u.exec(text)?.[0] ?? "";
+  return ARABIC_CHARACTER.test(firstLetter) ? "rtl" : "ltr";
+}

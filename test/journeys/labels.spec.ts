@@ -1,0 +1,49 @@
+import { createEquipment } from "../support/equipment-fixtures";
+import { createMaterial } from "../support/inventory-fixtures";
+import { getLabelBox } from "../support/label-boxes";
+import { readPdfText, scanQrCode } from "../support/read-pdf";
+import { downloadPdf } from "./support/download-pdf";
+import { expect, test } from "./support/fixtures";
+
+test("a manager prints labels for all matches of a search on a partly used sheet", async ({
+  page,
+  company,
+  signIn,
+}) => {
+  const manager = await company.addMember("warehouse_manager");
+  await createMaterial(manager, { name: "Adhesive" });
+  const nails = await Promise.all(
+    Array.from({ length: 25 }, (_, index) =>
+      createMaterial(manager, { name: `Nail ${index + 10} mm` }),
+    ),
+  );
+  await signIn(manager, "/inventory");
+  await page.getByRole("button", { name: "Actions" }).click();
+  await page.getByRole("button", { name: "Print labels" }).click();
+
+  await page.getByRole("searchbox", { name: "Find items to label" }).fill("nail");
+  await page.getByRole("button", { name: "Select all" }).click();
+  await expect(page.getByText("Selected: 25")).toBeVisible();
+  await page.getByRole("checkbox", { name: "Nail 10 mm" }).click();
+  await page.getByRole("button", { name: "Print labels", exact: true }).click();
+  await page.getByRole("radio", { name: "A4, 21 labels" }).click();
+  await page.getByRole("checkbox", { name: "The first sheet is partly used" }).click();
+  await page.getByRole("radio", { name: "Label 5", exact: true }).click();
+  await expect(page.getByText("Labels: 24 · Sheets: 2")).toBeVisible();
+
+  const { content } = await downloadPdf(page);
+  expect((await readPdfText(content)).match(/Nail|Adhesive/g)).toEqual(Array(24).fill("Nail"));
+  expect(await scanQrCode(content, getLabelBox("a4", 5))).toContain(nails[1].id);
+});
+
+test("a label printed from a tool's page links back to that page", async ({
+  page,
+  company,
+  signIn,
+}) => {
+  const equipment = await createEquipment(company.admin);
+  await signIn(company.admin, `/equipment/${equipment.id}`);
+  await page.getByRole("button", { name: "Print label", exact: true }).click();
+  const { content } = await downloadPdf(page);
+  await expect(page).toHaveURL(await scanQrCode(content, getLabelBox("letter", 1)));
+});
