@@ -1,5 +1,7 @@
 import type { ExpoConfig } from "expo/config";
 
+import englishTexts from "./locales/en.json";
+
 const isDevelopment = process.env.APP_VARIANT === "development";
 const baseIdentifier = process.env.APP_IDENTIFIER ?? "com.ridgeboard.app";
 const identifier = isDevelopment ? `${baseIdentifier}.development` : baseIdentifier;
@@ -17,10 +19,12 @@ const config: ExpoConfig = {
   version: "0.1.0",
   userInterfaceStyle: "automatic",
   icon: "./assets/icon.png",
+  locales: { en: "./locales/en.json", ar: "./locales/ar.json" },
   ios: {
     bundleIdentifier: identifier,
     buildNumber,
     supportsTablet: true,
+    infoPlist: englishTexts.ios,
     icon: {
       light: "./assets/icon.png",
       dark: "./assets/icon-dark.png",
@@ -46,6 +50,9 @@ const config: ExpoConfig = {
   },
   web: { output: "single", favicon: "./assets/favicon.png" },
   plugins: [
+    // Plugins edit the native files in reverse order, so these see the libraries' changes.
+    "./plugins/disable-remote-push.ts",
+    "./plugins/block-unused-permissions.ts",
     ["expo-router", { asyncRoutes: { web: "production" }, sitemap: false }],
     ["expo-secure-store", { faceIDPermission: false }],
     [
@@ -57,14 +64,8 @@ const config: ExpoConfig = {
         dark: { image: "./assets/splash-dark.png", backgroundColor: "#131313" },
       },
     ],
-    [
-      "expo-image-picker",
-      {
-        cameraPermission: "Ridgeboard uses the camera to photograph jobs and scan labels.",
-        photosPermission: "Ridgeboard adds the photos that you choose to a job.",
-        microphonePermission: false,
-      },
-    ],
+    ["expo-image-picker", { microphonePermission: false }],
+    ["expo-camera", { microphonePermission: false, recordAudioAndroid: false }],
     "expo-background-task",
     ["expo-notifications", { icon: "./assets/notification-icon.png", color: "#3C6EC8" }],
     // `supportsRTL` stays unset: on iOS it resets forceRTL to the device's language at each start.
