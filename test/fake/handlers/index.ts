@@ -6,6 +6,7 @@ import { roleHandlers } from "./role-handlers";
 import { movementHandlers } from "./movement-handlers";
 import { notificationHandlers } from "./notification-handlers";
 import { qcHandlers } from "./qc-handlers";
+import { scanningHandlers } from "./scanning-handlers";
 import { sessionHandlers } from "./session-handlers";
 import { signInHandlers } from "./sign-in-handlers";
 import { warehouseHandlers } from "./warehouse-handlers";
@@ -22,5 +23,6 @@ export const FAKE_HANDLERS = [
   ...inventoryHandlers,
   ...equipmentHandlers,
   ...documentHandlers,
+  ...scanningHandlers,
   ...notificationHandlers,
 ];

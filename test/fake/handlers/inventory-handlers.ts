@@ -98,11 +98,11 @@ export const inventoryHandlers = [
   }),
 ];
 
-function selectMaterials(database, { companyId }) {
+export function selectMaterials(database, { companyId }) {
   return database.select("materials", { companyId, archived: false });
 }
 
-function findMaterial(database, { companyId }, id) {
+export function findMaterial(database, { companyId }, id) {
   return database.findOrThrow("materials", { id, companyId, archived: false });
 }
 
@@ -112,7 +112,7 @@ function assertSkuUnused(materials, sku) {
   }
 }
 
-function attachStock(database, material) {
+export function attachStock(database, material) {
   const stock = database.select("stock", { materialId: material.id }).map((level) => ({
     ...level,
     warehouseName: database.findOrThrow("warehouses", { id: level.warehouseId }).name,

@@ -11,6 +11,7 @@ import { UnsentUploadsBanner } from "../documents";
 import { SendToQcDialog } from "../job-materials";
 import { openNewJob } from "../jobs";
 import { NotificationBell } from "../notifications";
+import { ScanButton } from "../scanning";
 import { DashboardSkeleton } from "./components/dashboard-skeleton";
 import { JobTiles } from "./components/job-tiles";
 import { RecentJobs } from "./components/recent-jobs";
@@ -27,7 +28,15 @@ export function DashboardScreen(): ReactElement {
 
   return (
     <>
-      <ScreenHeader title={companyName} actions={!hasSidebar && <NotificationBell />} />
+      <ScreenHeader
+        title={companyName}
+        actions={
+          <>
+            <ScanButton />
+            {!hasSidebar && <NotificationBell />}
+          </>
+        }
+      />
       <Screen
         width="full"
         footer={

@@ -11,6 +11,7 @@ import { PagedList } from "../../components/paged-list";
 import { QueryPlaceholder } from "../../components/query-state";
 import { WriteIconButton } from "../../components/write-button";
 import { ScreenHeader } from "../../navigation/screen-header";
+import { BarcodesSection } from "../scanning";
 import { DeleteMaterialButton } from "./components/delete-material-button";
 import { HistoryEntryRow } from "./components/history-entry-row";
 import { MaterialJobsSection } from "./components/material-jobs-section";
@@ -82,6 +83,9 @@ export function MaterialDetailScreen({
             </View>
             <StockLevelsSection material={material} />
             <MaterialJobsSection jobs={controller.jobs} unit={material.unit} />
+            {controller.barcodes && (
+              <BarcodesSection material={material} barcodes={controller.barcodes} />
+            )}
             <Section title={t("inventory.history.title")}>
               {material.stock.length > 1 && (
                 <FilterChips

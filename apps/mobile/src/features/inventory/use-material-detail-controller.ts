@@ -5,6 +5,7 @@ import {
   type MaterialJob,
   materialRoutes,
 } from "@ridgeboard/domain/inventory/material-routes";
+import { type Barcode, scanningRoutes } from "@ridgeboard/domain/scanning/scanning-routes";
 import { useState } from "react";
 
 import { type ApiList, useApiList } from "../../api/use-api-list";
@@ -22,6 +23,7 @@ export type MaterialJobList = ApiList<
 interface MaterialDetailController {
   readonly materialQuery: QueryStatus<MaterialDetail>;
   readonly jobs: MaterialJobList;
+  readonly barcodes: readonly Barcode[] | undefined;
   /** Its `refetch` refreshes the whole page. */
   readonly history: ApiList<MaterialHistoryEntry>;
   readonly historyWarehouseId: string | undefined;
@@ -39,6 +41,7 @@ export function useMaterialDetailController(materialId: string): MaterialDetailC
     params,
     query: { limit: JOBS_PAGE_SIZE },
   });
+  const barcodes = useApiQuery(scanningRoutes.listBarcodes, { params });
   const history = useApiList(materialRoutes.listMaterialHistory, {
     params,
     query: { warehouseId },
@@ -50,9 +53,16 @@ export function useMaterialDetailController(materialId: string): MaterialDetailC
   return {
     materialQuery,
     jobs,
+    barcodes: barcodes.data?.items,
     history: {
       ...history,
-      refetch: () => Promise.all([materialQuery.refetch(), jobs.refetch(), history.refetch()]),
+      refetch: () =>
+        Promise.all([
+          materialQuery.refetch(),
+          jobs.refetch(),
+          barcodes.refetch(),
+          history.refetch(),
+        ]),
     },
     historyWarehouseId: warehouseId,
     setHistoryWarehouseId: setWarehouseId,

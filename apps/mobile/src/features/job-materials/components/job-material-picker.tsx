@@ -6,7 +6,7 @@ import { Sheet } from "@ridgeboard/ui/components/sheet";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { MaterialPicker } from "../../inventory";
+import { MaterialPickerWithScanner } from "../../scanning";
 import { createLineFromMaterial, type DraftLine } from "../draft-lines";
 import { getLiveWarehouses } from "../job-lines";
 
@@ -52,7 +52,7 @@ export function JobMaterialPicker({
 
   const hasWarehouseChoice = warehouses.length > 1;
   return (
-    <MaterialPicker
+    <MaterialPickerWithScanner
       title={title}
       subtitle={hasWarehouseChoice ? undefined : warehouse.name}
       warehouseId={warehouse.id}

@@ -8,7 +8,7 @@ import { View } from "react-native";
 
 import { DiscardDialog } from "../../../forms/discard-dialog";
 import { FormFooter } from "../../../forms/form-footer";
-import { MaterialPicker } from "../../inventory";
+import { MaterialPickerWithScanner } from "../../scanning";
 import type { StockFormController } from "../use-stock-form-controller";
 import { StockLine, type StockLineProps } from "./stock-line";
 
@@ -79,7 +79,7 @@ export function StockFormPage({
         {hasLines && summary}
       </Screen>
       {overlay === "picker" && (
-        <MaterialPicker
+        <MaterialPickerWithScanner
           title={t("stock.addItems")}
           subtitle={controller.warehouseName}
           warehouseId={warehouseId || undefined}
