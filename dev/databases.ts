@@ -18,6 +18,16 @@ export async function ensureDatabase(databaseName: string): Promise<string> {
   return buildDatabaseUrl(databaseName);
 }
 
+/** Replaces `databaseName` with a copy of `templateName`, and returns its URL. */
+export async function copyDatabase(templateName: string, databaseName: string): Promise<string> {
+  await dropDatabase(databaseName);
+  await executeStatement(
+    `create database ${pg.escapeIdentifier(databaseName)}
+      template ${pg.escapeIdentifier(templateName)} strategy file_copy`,
+  );
+  return buildDatabaseUrl(databaseName);
+}
+
 export async function dropDatabase(databaseName: string): Promise<void> {
   await executeStatement(`drop database if exists ${pg.escapeIdentifier(databaseName)} (force)`);
 }
