@@ -84,6 +84,7 @@ test("an admin deletes a job", async ({ page, company, signIn }) => {
   const job = await createJob(company.admin);
   await signIn(company.admin, `/jobs/${job.id}`);
 
+  await getButton(page, "More actions").click();
   await getButton(page, "Delete job").click();
   await getButton(page.getByRole("dialog", { name: job.title }), "Delete").click();
 

@@ -12,6 +12,7 @@ import { QueryPlaceholder } from "../../components/query-state";
 import { WriteIconButton } from "../../components/write-button";
 import { ScreenHeader } from "../../navigation/screen-header";
 import { BarcodesSection } from "../scanning";
+import { PrintLabelButton } from "../labels";
 import { DeleteMaterialButton } from "./components/delete-material-button";
 import { HistoryEntryRow } from "./components/history-entry-row";
 import { MaterialJobsSection } from "./components/material-jobs-section";
@@ -54,6 +55,7 @@ export function MaterialDetailScreen({
           (canEdit || canDelete) && (
             <>
               {canDelete && <DeleteMaterialButton material={material} />}
+              <PrintLabelButton type="material" id={materialId} />
               {canEdit && (
                 <WriteIconButton
                   icon="edit-2"

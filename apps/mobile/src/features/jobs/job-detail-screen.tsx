@@ -2,16 +2,18 @@ import type { Job } from "@ridgeboard/domain/jobs/job-routes";
 import { Button } from "@ridgeboard/ui/components/button";
 import { Screen } from "@ridgeboard/ui/components/screen";
 import { useIsWide } from "@ridgeboard/ui/theme";
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import type { QueryStatus } from "../../api/use-api-query";
 import { StaleDataBanner } from "../../components/query-state";
+import { WriteButton } from "../../components/write-button";
 import { ScreenHeader } from "../../navigation/screen-header";
 import { usePreferences } from "../../state/use-preferences";
 import { SendToQcDialog } from "../job-materials";
 import { PunchListSummary, QcHistoryLink } from "../qc";
+import { JobReportDialog } from "../job-report";
 import { DeleteJobDialog } from "./components/delete-job-dialog";
 import { JobHeaderActions } from "./components/job-header-actions";
 import { JobHeading } from "./components/job-heading";
@@ -49,7 +51,14 @@ function JobDetail({ job, query, tabKey }: JobDetailProps): ReactElement {
   const isWide = useIsWide();
   const controller = useJobDetailController(job);
   const nextStepButton = controller.getNextStepButton(job);
-  const nextStep = nextStepButton && <Button {...nextStepButton} />;
+  const [isReportDialogOpen, setIsReportDialogOpen] = useState(false);
+  const openReportDialog = (): void => setIsReportDialogOpen(true);
+  const nextStep =
+    job.status === "completed" ? (
+      <WriteButton icon="file-text" label={t("jobReport.title")} onPress={openReportDialog} />
+    ) : (
+      nextStepButton && <Button {...nextStepButton} />
+    );
 
   return (
     <>
@@ -59,9 +68,9 @@ function JobDetail({ job, query, tabKey }: JobDetailProps): ReactElement {
           <JobHeaderActions
             onShare={() => void controller.shareJob()}
             onEdit={controller.canEdit ? () => openJobEditor(job.id) : undefined}
-            onDelete={
-              controller.canDelete ? () => controller.setIsDeleteDialogOpen(true) : undefined
-            }
+            onOpenReport={openReportDialog}
+            canDelete={controller.canDelete}
+            onDelete={() => controller.setIsDeleteDialogOpen(true)}
           />
         }
       />
@@ -83,6 +92,9 @@ function JobDetail({ job, query, tabKey }: JobDetailProps): ReactElement {
         </View>
       </Screen>
       {controller.jobToSend && <SendToQcDialog job={job} onClose={controller.closeSendDialog} />}
+      {isReportDialogOpen && (
+        <JobReportDialog job={job} onClose={() => setIsReportDialogOpen(false)} />
+      )}
       {controller.isDeleteDialogOpen && (
         <DeleteJobDialog job={job} onClose={() => controller.setIsDeleteDialogOpen(false)} />
       )}

@@ -20,10 +20,10 @@ export function PhotoGrid({ photos, heading, format }: PhotoGridProps): ReactEle
     <Grid
       heading={heading}
       items={photos}
-      rowGap={10}
+      rowGap={6}
       renderItem={({ jpeg, caption, createdAt }) => (
         <>
-          <View style={{ backgroundColor: COLORS.surface, marginBottom: 4 }}>
+          <View style={{ backgroundColor: COLORS.surface, marginVertical: 3 }}>
             <Image
               src={{ data: Buffer.from(jpeg), format: "jpg" }}
               cache={false}
