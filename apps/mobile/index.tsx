@@ -3,6 +3,7 @@ import { ServerPushGateway } from "@ridgeboard/push";
 import { registerRootComponent } from "expo";
 import type { ReactElement } from "react";
 
+import "./src/configure-zod";
 import { getServerUrl } from "./src/api/server-url";
 import { routeContext } from "./src/navigation/route-context";
 import { Root } from "./src/root";

@@ -10,6 +10,18 @@ export function formatCalendarDate(calendarDate: string, locale: Locale): string
   return formatDate(calendarDate, "UTC", locale);
 }
 
+export function formatMonth(calendarDate: string, locale: Locale): string {
+  return formatCalendarFields(calendarDate, locale, { month: "long", year: "numeric" });
+}
+
+export function formatMonthName(calendarDate: string, locale: Locale): string {
+  return formatCalendarFields(calendarDate, locale, { month: "short" });
+}
+
+export function formatYear(calendarDate: string, locale: Locale): string {
+  return formatCalendarFields(calendarDate, locale, { year: "numeric" });
+}
+
 export function formatDate(instant: string, timeZone: string, locale: Locale): string {
   return getDateFormatter(locale, { ...DATE_OPTIONS, timeZone }).format(new Date(instant));
 }
@@ -21,4 +33,12 @@ export function formatDateTime(instant: string, timeZone: string, locale: Locale
 
 export function formatTime(instant: string, timeZone: string, locale: Locale): string {
   return getDateFormatter(locale, { ...TIME_OPTIONS, timeZone }).format(new Date(instant));
+}
+
+function formatCalendarFields(
+  calendarDate: string,
+  locale: Locale,
+  fields: Intl.DateTimeFormatOptions,
+): string {
+  return getDateFormatter(locale, { ...fields, timeZone: "UTC" }).format(new Date(calendarDate));
 }

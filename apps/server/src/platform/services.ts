@@ -9,11 +9,18 @@ import { createLogger } from "./logger";
 import type { Settings } from "./settings";
 import { WorkerPool } from "./workers/worker-pool";
 
+const REPORT_POOL_SIZE = 3;
+const EXPORT_POOL_SIZE = 6;
+
 /** The process-wide resources that handlers and background tasks use. */
 export interface Services {
   readonly settings: Settings;
   readonly logger: Logger;
   readonly database: Database;
+  /** A separate pool for aggregates over the ledger, so they never hold `database`'s connections. */
+  readonly reportDatabase: Database;
+  /** A separate pool for exports, which hold a connection for as long as the client reads. */
+  readonly exportDatabase: Database;
   readonly changeBus: ChangeBus;
   readonly eventHub: EventHub;
   readonly fileStore: FileStore;
@@ -24,16 +31,30 @@ export async function createServices(settings: Settings): Promise<Services> {
   const logger = createLogger(settings.LOG_LEVEL);
   const fileStore = await createFileStore(settings);
   const database = createDatabase(settings.DATABASE_URL, settings.DATABASE_POOL_SIZE);
+  const reportDatabase = createDatabase(settings.DATABASE_URL, REPORT_POOL_SIZE);
+  const exportDatabase = createDatabase(settings.DATABASE_URL, EXPORT_POOL_SIZE);
   const changeBus = new ChangeBus(settings.DATABASE_URL, database, logger);
   await changeBus.connect();
   const eventHub = new EventHub(changeBus, database, logger);
   const workerPool = new WorkerPool();
-  return { settings, logger, database, changeBus, eventHub, fileStore, workerPool };
+  return {
+    settings,
+    logger,
+    database,
+    reportDatabase,
+    exportDatabase,
+    changeBus,
+    eventHub,
+    fileStore,
+    workerPool,
+  };
 }
 
 export async function closeServices(services: Services): Promise<void> {
   await services.changeBus.close();
   await services.database.destroy();
+  await services.reportDatabase.destroy();
+  await services.exportDatabase.destroy();
   services.fileStore.close();
   await services.workerPool.close();
 }

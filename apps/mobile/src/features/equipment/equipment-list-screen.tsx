@@ -10,6 +10,7 @@ import { ActionsMenu, type MenuAction } from "../../components/actions-menu";
 import { PagedList } from "../../components/paged-list";
 import { WriteIconButton } from "../../components/write-button";
 import { ScreenHeader } from "../../navigation/screen-header";
+import { useExportAction } from "../reports";
 import { EquipmentFilters } from "./components/equipment-filters";
 import { EquipmentRow } from "./components/equipment-row";
 import { useEquipmentColumns } from "./components/use-equipment-columns";
@@ -21,6 +22,7 @@ export function EquipmentListScreen(): ReactElement {
   const columns = useEquipmentColumns();
   const controller = useEquipmentListController();
   const { canAdd, canApprove, canViewAll, filter, hasOpenRequests } = controller;
+  const { exportAction, exportDialog } = useExportAction({ dataset: "equipment" });
 
   const menuActions: MenuAction[] = [
     {
@@ -29,6 +31,7 @@ export function EquipmentListScreen(): ReactElement {
       isVisible: canApprove,
       onPress: openRequests,
     },
+    exportAction,
   ];
 
   const header = (
@@ -101,6 +104,7 @@ export function EquipmentListScreen(): ReactElement {
         )}
         empty={emptyState}
       />
+      {exportDialog}
     </>
   );
 }

@@ -1,8 +1,9 @@
 import { createFieldError } from "@ridgeboard/domain/errors/api-error";
 import { type RefObject, useRef } from "react";
 import { PixelRatio, Platform, View } from "react-native";
-import { captureRef } from "react-native-view-shot";
 
+import { NetworkError } from "../../api/network-error";
+import { captureView } from "./capture-view";
 import { SIGNATURE_HEIGHT, SIGNATURE_WIDTH } from "./signature-strokes";
 
 interface SignedInput {
@@ -35,13 +36,14 @@ async function capturePng(canvasRef: RefObject<View | null>): Promise<string> {
   // view-shot reads the size as points on iOS, and as pixels elsewhere.
   const scale = Platform.OS === "ios" ? PixelRatio.get() : 1;
   try {
-    return await captureRef(canvasRef, {
+    return await captureView(canvasRef, {
       format: "png",
       result: "base64",
       width: SIGNATURE_WIDTH / scale,
       height: SIGNATURE_HEIGHT / scale,
     });
-  } catch {
+  } catch (error) {
+    if (error instanceof NetworkError) throw error;
     throw createFieldError("signature", "signature_not_png");
   }
 }

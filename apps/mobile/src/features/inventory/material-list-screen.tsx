@@ -7,6 +7,7 @@ import { ActionsMenu } from "../../components/actions-menu";
 import { PagedList } from "../../components/paged-list";
 import { WriteIconButton } from "../../components/write-button";
 import { ScreenHeader } from "../../navigation/screen-header";
+import { useExportAction } from "../reports";
 import { MaterialFilters } from "./components/material-filters";
 import { MaterialRow } from "./components/material-row";
 import { useInventoryActions } from "./use-inventory-actions";
@@ -18,7 +19,11 @@ export function MaterialListScreen(): ReactElement {
   const { getWriteProps } = useWriteGuard();
   const controller = useMaterialListController();
   const { filters, canAdd, openAddForm, openMaterial } = controller;
-  const actions = useInventoryActions(filters.warehouseId);
+  const { exportAction, exportDialog } = useExportAction({
+    dataset: "materials",
+    warehouseId: filters.warehouseId,
+  });
+  const actions = [...useInventoryActions(filters.warehouseId), exportAction];
   const columns = useMaterialColumns(filters.warehouseId);
   const addAction = { label: t("inventory.list.addFirst"), ...getWriteProps(openAddForm) };
 
@@ -75,6 +80,7 @@ export function MaterialListScreen(): ReactElement {
           )
         }
       />
+      {exportDialog}
     </>
   );
 }

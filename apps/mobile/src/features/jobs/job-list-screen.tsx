@@ -4,9 +4,11 @@ import { SearchField } from "@ridgeboard/ui/components/search-field";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { ActionsMenu } from "../../components/actions-menu";
 import { PagedList } from "../../components/paged-list";
 import { WriteIconButton } from "../../components/write-button";
 import { ScreenHeader } from "../../navigation/screen-header";
+import { useExportAction } from "../reports";
 import { JobCard } from "./components/job-card";
 import { NoJobsState } from "./components/no-jobs-state";
 import { getChipLabel } from "./job-filters";
@@ -18,20 +20,24 @@ export function JobListScreen(): ReactElement {
   const { t } = useTranslation();
   const controller = useJobListController();
   const columns = useJobColumns();
+  const { exportAction, exportDialog } = useExportAction({ dataset: "jobs" });
 
   return (
     <>
       <ScreenHeader
         title={t("common.navigation.jobs")}
         actions={
-          controller.canCreate && (
-            <WriteIconButton
-              icon="plus"
-              tone="accent"
-              label={t("jobs.actions.create")}
-              onPress={openNewJob}
-            />
-          )
+          <>
+            {controller.canCreate && (
+              <WriteIconButton
+                icon="plus"
+                tone="accent"
+                label={t("jobs.actions.create")}
+                onPress={openNewJob}
+              />
+            )}
+            <ActionsMenu actions={[exportAction]} />
+          </>
         }
       />
       <PagedList
@@ -64,6 +70,7 @@ export function JobListScreen(): ReactElement {
         renderCard={(job) => <JobCard job={job} onPress={() => openJob(job.id)} />}
         empty={<NoJobsState />}
       />
+      {exportDialog}
     </>
   );
 }

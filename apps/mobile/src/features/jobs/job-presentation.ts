@@ -15,7 +15,7 @@ export const JOB_STATUS_TONES: Readonly<Record<JobStatus, Tone>> = {
 };
 
 /** A job number is an identifier, so it takes the locale's digits but no group marks. */
-export function formatJobNumber(job: JobSummary, locale: Locale): string {
+export function formatJobNumber(job: Pick<JobSummary, "number">, locale: Locale): string {
   return formatEditableNumber(String(job.number), locale);
 }
 

@@ -16,6 +16,13 @@ export interface SettingsLink {
 export const SETTINGS_LINKS: readonly SettingsLink[] = [
   {
     group: "company",
+    titleKey: "common.navigation.reports",
+    icon: "bar-chart-2",
+    href: "/settings/reports",
+    access: requirePermission("reports", "view"),
+  },
+  {
+    group: "company",
     titleKey: "common.navigation.warehouses",
     icon: "map-pin",
     href: "/settings/warehouses",

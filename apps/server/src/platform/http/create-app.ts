@@ -3,8 +3,10 @@ import fastifyHelmet from "@fastify/helmet";
 import fastifyMultipart from "@fastify/multipart";
 import Fastify, { type FastifyBaseLogger, type FastifyInstance, LogController } from "fastify";
 
+import { WEB_BUILD_DIRECTORY } from "../../paths";
 import type { Services } from "../services";
 import { registerAppAssociation } from "./app-association";
+import { registerCompression } from "./compression";
 import type { Endpoint } from "./endpoint";
 import { handleError } from "./handle-error";
 import { registerOpenApi } from "./openapi";
@@ -29,13 +31,15 @@ export async function createApp(
   acceptEmptyJsonBodies(app);
   configureEndpoints(app);
 
+  // The web app sets its own policy. On a PDF response, a policy can block the built-in viewer.
   await app.register(fastifyHelmet, { contentSecurityPolicy: false });
+  await registerCompression(app);
   await app.register(fastifyCookie);
   await app.register(fastifyMultipart, { limits: { files: 1, fields: 10 } });
   await registerOpenApi(app, settings.PUBLIC_URL);
   for (const endpoint of endpoints) registerEndpoint(app, services, endpoint);
   registerAppAssociation(app, settings);
-  await registerWebApp(app);
+  await registerWebApp(app, WEB_BUILD_DIRECTORY);
   await app.ready();
   return app;
 }

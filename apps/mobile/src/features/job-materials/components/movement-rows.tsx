@@ -1,0 +1,103 @@
+import type { Movement } from "@ridgeboard/domain/movements/movement-schemas";
+import { multiplyDecimals, negateDecimal } from "@ridgeboard/domain/numbers/decimal";
+import { Badge } from "@ridgeboard/ui/components/badge";
+import type { Column } from "@ridgeboard/ui/components/data-list";
+import { ListRow } from "@ridgeboard/ui/components/list-row";
+import { Text } from "@ridgeboard/ui/components/text";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { useFormat } from "../../../i18n/use-format";
+
+interface MovementCardProps {
+  readonly movement: Movement;
+  /** For a list that spans several jobs. */
+  readonly jobTitle?: string;
+  readonly onPress?: () => void;
+}
+
+export function MovementCard({ movement, jobTitle, onPress }: MovementCardProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatDateTime, formatMoney, formatQuantity } = useFormat();
+  return (
+    <ListRow
+      title={movement.materialName}
+      subtitle={t("movements.log.byline", {
+        name: movement.performerName,
+        time: formatDateTime(movement.at),
+      })}
+      value={formatMoney(computeCostChange(movement))}
+      badges={
+        <>
+          <MovementTypeBadge movement={movement} />
+          <Badge label={movement.warehouseName} />
+        </>
+      }
+      onPress={onPress}
+    >
+      {jobTitle !== undefined && <Text tone="accent">{jobTitle}</Text>}
+      <Text variant="label" isTabular>
+        {t("movements.log.quantityAtPrice", {
+          quantity: formatQuantity(movement.quantity, movement.unit),
+          price: formatMoney(movement.unitPrice),
+        })}
+      </Text>
+    </ListRow>
+  );
+}
+
+export function useMovementColumns(): Column<Movement>[] {
+  const { t } = useTranslation();
+  const { formatDateTime, formatMoney, formatQuantity } = useFormat();
+  return [
+    {
+      key: "material",
+      title: t("movements.log.material"),
+      flex: 2,
+      render: (row) => row.materialName,
+    },
+    {
+      key: "type",
+      title: t("movements.log.type"),
+      render: (row) => <MovementTypeBadge movement={row} />,
+    },
+    { key: "warehouse", title: t("movements.warehouse"), render: (row) => row.warehouseName },
+    { key: "who", title: t("movements.log.who"), flex: 1.4, render: (row) => row.performerName },
+    {
+      key: "at",
+      title: t("movements.log.when"),
+      width: 168,
+      render: (row) => formatDateTime(row.at),
+    },
+    {
+      key: "quantity",
+      title: t("movements.quantity"),
+      align: "end",
+      render: (row) => formatQuantity(row.quantity, row.unit),
+    },
+    {
+      key: "unitPrice",
+      title: t("movements.unitPrice"),
+      align: "end",
+      render: (row) => formatMoney(row.unitPrice),
+    },
+    {
+      key: "cost",
+      title: t("movements.log.cost"),
+      align: "end",
+      render: (row) => formatMoney(computeCostChange(row)),
+    },
+  ];
+}
+
+function MovementTypeBadge({ movement: { type } }: MovementCardProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Badge tone={type === "pull" ? "accent" : "success"} label={t(`movements.log.types.${type}`)} />
+  );
+}
+
+function computeCostChange({ type, quantity, unitPrice }: Movement): string {
+  const amount = multiplyDecimals(quantity, unitPrice);
+  return type === "pull" ? amount : negateDecimal(amount);
+}

@@ -1,0 +1,1 @@
+export { useExportAction } from "./use-export-action";

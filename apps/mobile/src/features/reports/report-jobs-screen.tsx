@@ -1,0 +1,113 @@
+import {
+  type ReportJob,
+  type ReportJobSortKey,
+  reportRoutes,
+} from "@ridgeboard/domain/reports/report-routes";
+import { Badge } from "@ridgeboard/ui/components/badge";
+import type { Column } from "@ridgeboard/ui/components/data-list";
+import { EmptyState } from "@ridgeboard/ui/components/empty-state";
+import { ListRow } from "@ridgeboard/ui/components/list-row";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { useApiList } from "../../api/use-api-list";
+import { PagedList } from "../../components/paged-list";
+import { useFormat } from "../../i18n/use-format";
+import { ScreenHeader } from "../../navigation/screen-header";
+import { useUrlFilters } from "../../navigation/use-url-filters";
+import { usePreferences } from "../../state/use-preferences";
+import { formatJobNumber, JOB_STATUS_TONES, openJob } from "../jobs";
+import { ExportButton } from "./components/export-button";
+import { RowFilters } from "./components/row-filters";
+
+export function ReportJobsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { locale } = usePreferences();
+  const { formatMoney } = useFormat();
+  const { filters, setFilters } = useUrlFilters(reportRoutes.listJobs.query);
+  const list = useApiList(reportRoutes.listJobs, { query: filters });
+  const range = { from: filters.from, to: filters.to };
+
+  function getFilterLabel(): string | undefined {
+    if (filters.firstReview) return t(`reports.quality.${filters.firstReview}`);
+    if (filters.status === "active") return t("dashboard.activeJobs");
+    return filters.status && t(`jobs.statuses.${filters.status}`);
+  }
+
+  function renderStatus({ status }: ReportJob): ReactElement {
+    return <Badge tone={JOB_STATUS_TONES[status]} label={t(`jobs.statuses.${status}`)} />;
+  }
+
+  const columns: Column<ReportJob>[] = [
+    {
+      key: "title",
+      title: t("reports.columns.job"),
+      flex: 2,
+      isSortable: true,
+      render: (job) => job.title,
+    },
+    {
+      key: "number",
+      title: t("jobs.fields.number"),
+      width: 96,
+      isSortable: true,
+      render: (job) => formatJobNumber(job, locale),
+    },
+    {
+      key: "customer",
+      title: t("reports.columns.customer"),
+      flex: 1.5,
+      render: (job) => job.customerName,
+    },
+    { key: "status", title: t("reports.columns.status"), render: renderStatus },
+    {
+      key: "cost",
+      title: t("reports.columns.cost"),
+      align: "end",
+      isSortable: true,
+      render: (job) => formatMoney(job.cost),
+    },
+  ];
+
+  return (
+    <>
+      <ScreenHeader
+        title={t("reports.rows.jobsTitle")}
+        actions={<ExportButton dataset="jobs" range={range} />}
+      />
+      <PagedList
+        list={list}
+        header={
+          <RowFilters
+            range={range}
+            onRangeChange={setFilters}
+            filterLabel={getFilterLabel()}
+            onFilterRemove={() => setFilters({ status: undefined, firstReview: undefined })}
+          />
+        }
+        columns={columns}
+        sort={{ key: filters.sort ?? "cost", direction: filters.order ?? "desc" }}
+        onSortChange={({ key, direction }) =>
+          setFilters({ sort: key as ReportJobSortKey, order: direction })
+        }
+        onRowPress={(job) => openJob(job.id)}
+        renderCard={(job) => (
+          <ListRow
+            title={job.title}
+            subtitle={job.customerName}
+            value={formatMoney(job.cost)}
+            badges={renderStatus(job)}
+            onPress={() => openJob(job.id)}
+          />
+        )}
+        empty={
+          <EmptyState
+            icon="clipboard"
+            title={t("reports.rows.noJobs")}
+            message={t("reports.rows.emptyMessage")}
+          />
+        }
+      />
+    </>
+  );
+}

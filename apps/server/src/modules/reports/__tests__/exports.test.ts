@@ -1,0 +1,150 @@
+import { read as readWorkbook } from "@e965/xlsx";
+import fc from "fast-check";
+import { beforeEach, expect, test } from "vitest";
+
+import {
+  assignEquipment,
+  createEquipment,
+} from "../../../../../../test/support/equipment-fixtures";
+import { createMaterial } from "../../../../../../test/support/inventory-fixtures";
+import { createStockedJob } from "../../../../../../test/support/movement-fixtures";
+import {
+  fetchExport,
+  insertMovement,
+  readCsvExport,
+} from "../../../../../../test/support/report-fixtures";
+import { createTestCompany } from "../../../../../../test/support/test-company";
+import { setUpTestServer } from "../../../../../../test/support/test-server";
+import { createWarehouse } from "../../../../../../test/support/warehouse-fixtures";
+import { escapeFormula, unescapeFormula } from "../exports/formula-escaping";
+
+const server = setUpTestServer();
+let admin;
+let target;
+
+beforeEach(async () => {
+  const company = await createTestCompany(server, { timeZone: "Asia/Riyadh" });
+  admin = company.admin;
+  target = await createStockedJob(company, "100", { name: "=1+1", sku: "004410", unit: "لفة" });
+  await insertMovement(server, target, "10", "2026-01-31T08:00:00Z");
+  await insertMovement(server, target, "-3", "2026-01-31T22:30:00Z");
+});
+
+test("in CSV a name is never a formula, and a return stays a number", async () => {
+  const rows = await readCsvExport(admin, "movements");
+
+  expect(rows[1]).toMatchObject({
+    Material: "'=1+1",
+    SKU: "004410",
+    Quantity: "-3",
+    Cost: "-37.50",
+  });
+});
+
+test("CSV starts with a byte-order mark", async () => {
+  const response = await fetchExport(admin, "materials.csv");
+
+  expect(Buffer.from(await response.arrayBuffer()).toString()).toMatch(/^\ufeffName,SKU,/);
+});
+
+test("XLSX cells have the type of their column", async () => {
+  const { Movements: sheet } = (await readXlsxExport("movements")).Sheets;
+
+  expect(sheet).toMatchObject({
+    A3: { t: "n", w: "2026-02-01 01:30" },
+    E3: { t: "s", v: "=1+1" },
+    F3: { t: "s", v: "004410" },
+    H3: { t: "n", v: -3 },
+    I3: { t: "s", v: "لفة" },
+    K3: { t: "n", v: -37.5 },
+  });
+  expect(sheet.E3.f).toBeUndefined();
+});
+
+test("an Arabic reader gets Arabic headers and labels on a right-to-left sheet", async () => {
+  await server.database
+    .updateTable("users")
+    .set({ locale: "ar" })
+    .where("id", "=", admin.id)
+    .execute();
+
+  const workbook = await readXlsxExport("jobs");
+
+  expect(workbook.Sheets["المشاريع"]).toMatchObject({ E1: { v: "الوضع" }, E2: { v: "جديد" } });
+  expect(workbook.Workbook.Views[0].RTL).toBe(true);
+});
+
+test("materials have one row per SKU, with a column per warehouse", async () => {
+  const truck = await createWarehouse(admin, { name: "Truck 2" });
+  const stock = [
+    { warehouseId: target.warehouse.id, quantity: "4" },
+    { warehouseId: truck.id, quantity: "1.5" },
+  ];
+  await createMaterial(admin, { name: "Primer", stock });
+
+  expect(await readCsvExport(admin, "materials")).toMatchObject([
+    { SKU: "004410", Quantity: "93", "At Main Yard": "93", "At Truck 2": "" },
+    { Name: "Primer", Quantity: "5.5", "At Main Yard": "4", "At Truck 2": "1.5" },
+  ]);
+});
+
+test("equipment lists its holder and due date", async () => {
+  const equipment = await createEquipment(admin, { serial: "0071" });
+  const usage = await assignEquipment(admin, target.worker, equipment);
+
+  expect(await readCsvExport(admin, "equipment")).toEqual([
+    {
+      Name: "Hot-air welder",
+      Serial: "0071",
+      Condition: "Good",
+      Warehouse: "Main Yard",
+      Status: "Assigned",
+      Holder: target.worker.displayName,
+      "Expected return": usage.expectedReturn,
+    },
+  ]);
+});
+
+test.each(["materials", "equipment", "jobs", "movements"])(
+  "warehouseId filters %s",
+  async (dataset) => {
+    await createEquipment(admin, { warehouseId: target.warehouse.id });
+    const unusedWarehouse = await createWarehouse(admin, { name: "Truck 2" });
+
+    expect(await readCsvExport(admin, dataset, { warehouseId: target.warehouse.id })).not.toEqual(
+      [],
+    );
+    expect(await readCsvExport(admin, dataset, { warehouseId: unusedWarehouse.id })).toEqual([]);
+  },
+);
+
+test("another company's warehouse is not found", async () => {
+  const { admin: foreignAdmin } = await createTestCompany(server);
+
+  const response = await fetchExport(foreignAdmin, "materials.csv", {
+    warehouseId: target.warehouse.id,
+  });
+
+  expect(response.status).toBe(404);
+});
+
+test("an empty XLSX export still has its headers", async () => {
+  const { Equipment: sheet } = (await readXlsxExport("equipment")).Sheets;
+
+  expect(sheet.A1.v).toBe("Name");
+});
+
+const textArbitrary = fc.string({ unit: fc.constantFrom(..."'=+-@＝ \t\r1aب") });
+
+test("escaped text never starts a formula", () => {
+  fc.assert(fc.property(textArbitrary, (text) => !/^\s*[=+\-@＝]/.test(escapeFormula(text))));
+});
+
+test("unescaping restores any text", () => {
+  fc.assert(fc.property(textArbitrary, (text) => unescapeFormula(escapeFormula(text)) === text));
+});
+
+async function readXlsxExport(dataset) {
+  const response = await fetchExport(admin, `${dataset}.xlsx`);
+  return readWorkbook(await response.arrayBuffer());
+}

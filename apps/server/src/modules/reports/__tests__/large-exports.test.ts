@@ -1,0 +1,100 @@
+import { finished } from "node:stream/promises";
+
+import { MAX_XLSX_ROW_COUNT } from "@ridgeboard/domain/reports/export-routes";
+import { sql } from "kysely";
+import { beforeAll, expect, test } from "vitest";
+
+import {
+  fetchExport,
+  getOverview,
+  readCsvExport,
+} from "../../../../../../test/support/report-fixtures";
+import { createTestCompany } from "../../../../../../test/support/test-company";
+import { setUpTestServer } from "../../../../../../test/support/test-server";
+import { createCsvStream } from "../exports/create-csv-stream";
+import { readExportRows } from "../exports/read-export-rows";
+
+const ROW_COUNT = MAX_XLSX_ROW_COUNT + 1;
+
+const server = setUpTestServer({ DATABASE_POOL_SIZE: "2" });
+let admin;
+
+// The names make the file larger than the socket buffers, so an unread response stays unfinished.
+beforeAll(async () => {
+  ({ admin } = await createTestCompany(server));
+  await sql`
+    insert into materials (company_id, name, sku, unit, unit_price, search_text)
+    select ${admin.companyId}, repeat('ع', 200), index, 'box', 1, ''
+    from generate_series(1, ${ROW_COUNT}::integer) index
+  `.execute(server.database);
+});
+
+test("XLSX is refused past its row limit", async () => {
+  const response = await fetchExport(admin, "materials.xlsx");
+
+  expect(response.status).toBe(422);
+  expect(await response.json()).toMatchObject({
+    code: "export_too_large",
+    values: { max: MAX_XLSX_ROW_COUNT },
+  });
+});
+
+test("CSV has no row limit", async () => {
+  expect(await readCsvExport(admin, "materials")).toHaveLength(ROW_COUNT);
+});
+
+test("other requests are served while exports wait for their clients", async () => {
+  const responses = [await openUnreadExport(), await openUnreadExport()];
+  const otherCompany = await createTestCompany(server);
+
+  expect(await getOverview(admin)).toMatchObject({ totalJobs: 0 });
+  expect(await readCsvExport(otherCompany.admin, "materials")).toEqual([]);
+  await Promise.all(responses.map((response) => response.body.cancel()));
+});
+
+test.each(["identity", "gzip"])(
+  "a client that disconnects frees its connection (%s)",
+  async (encoding) => {
+    const response = await openUnreadExport(encoding);
+
+    await response.body.cancel();
+
+    await expect.poll(listCursorProcessIds).toEqual([]);
+  },
+);
+
+test("a lost database connection fails the download instead of ending it early", async () => {
+  const response = await openUnreadExport();
+  await expect.poll(listCursorProcessIds).toHaveLength(1);
+  const [processId] = await listCursorProcessIds();
+
+  await sql`select pg_terminate_backend(${processId})`.execute(server.database);
+
+  await expect(response.arrayBuffer()).rejects.toThrow();
+});
+
+test("a reader that stalls frees its connection", async () => {
+  const rowQuery = sql`select generate_series(1, 1000000)::text as quantity`;
+  const columns = [{ key: "quantity", header: "Quantity", type: "number" }];
+
+  const stalledExport = readExportRows(server.services.exportDatabase, rowQuery, (batches) => {
+    const stream = createCsvStream(columns, batches, 50);
+    stream.read();
+    return finished(stream);
+  });
+
+  await expect(stalledExport).rejects.toThrow("made no progress");
+  expect(await listCursorProcessIds()).toEqual([]);
+});
+
+function openUnreadExport(encoding = "identity") {
+  return fetchExport(admin, "materials.csv", {}, { headers: { "Accept-Encoding": encoding } });
+}
+
+async function listCursorProcessIds() {
+  const { rows } = await sql`
+    select pid from pg_stat_activity
+    where datname = current_database() and query like 'fetch % from export_rows'
+  `.execute(server.database);
+  return rows.map((row) => row.pid);
+}
