@@ -22,6 +22,7 @@ jest.mock("@gorhom/bottom-sheet", () => ({
   __esModule: true,
   ...require("@gorhom/bottom-sheet/mock"),
   // The library's mock omits the handle and the footer, which hold a sheet's title and buttons.
+  BottomSheetFooter: ({ children }) => children,
   default: ({ handleComponent: Handle, footerComponent: Footer, children }) => (
     <>
       <Handle />

@@ -59,7 +59,7 @@ function countLookups() {
 }
 
 test("a label opens its item in the existing tabs", async () => {
-  const app = await renderApp(server, { member: admin, url: "/equipment" });
+  const app = await renderApp(server, { member: admin, url: "/dashboard" });
   await pressButton("Scan");
 
   await scanCodes(buildLabelCode(server.url, { type: "material", id: material.id }));
