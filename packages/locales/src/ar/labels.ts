@@ -9,7 +9,7 @@ export const labels: ArabicCatalog<typeof english> = {
   search: { material: "ابحث بالاسم أو رمز الصنف", equipment: "ابحث بالاسم أو الرقم التسلسلي" },
   selectAll: "تحديد الكل",
   selectedCount: "المحدد: {{selectedCount, integer}}",
-  limitReached: "يتسع الملف الواحد لـ{{max, integer}} ملصق. اطبع هذه أولًا ثم اختر الباقي.",
+  limitReached: "يتسع الملف الواحد لـ{{max, integer}} ملصق. اطبع هذه أولًا ثم ابحث عن الباقي.",
   emptyTitle: "لا يوجد ما يُطبع له ملصق بعد",
   emptyMessage: {
     material: "أضف أصنافًا إلى المخزون، ثم اطبع ملصقاتها من هنا.",
@@ -19,8 +19,8 @@ export const labels: ArabicCatalog<typeof english> = {
   sheet: "ورق الملصقات",
   sheets: { a4: "مقاس A4، فيه ٢١ ملصقًا", letter: "مقاس Letter، فيه ٣٠ ملصقًا" },
   sheetHints: {
-    a4: "الملصق ٦٣٫٥ × ٣٨٫١ مم، مثل Avery L7160",
-    letter: "الملصق ٦٦٫٧ × ٢٥٫٤ مم، مثل Avery 5160",
+    a4: "٦٣٫٥ × ٣٨٫١ مم، مثل Avery L7160",
+    letter: "٦٦٫٧ × ٢٥٫٤ مم، مثل Avery 5160",
   },
   partlyUsed: "الورقة الأولى مستعملة جزئيًا",
   startPosition: "أول ملصق فارغ",

@@ -6,7 +6,8 @@ export const labels = {
   search: { material: "Find items to label", equipment: "Find equipment to label" },
   selectAll: "Select all",
   selectedCount: "Selected: {{selectedCount, integer}}",
-  limitReached: "One PDF holds up to {{max, integer}} labels. Print these, then choose the rest.",
+  limitReached:
+    "One PDF holds up to {{max, integer}} labels. Print these, then search for the rest.",
   emptyTitle: "Nothing to label yet",
   emptyMessage: {
     material: "Add items to the inventory, then print their labels here.",
