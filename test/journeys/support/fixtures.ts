@@ -5,6 +5,7 @@ import { createSession } from "@ridgeboard/server/modules/accounts/create-sessio
 
 import { createTestCompany } from "../../support/test-company";
 import { createTestEnvironment } from "../../support/test-environment";
+import { watchPolicyViolations } from "./policy-violations";
 
 export { expect };
 
@@ -27,6 +28,13 @@ export const test = baseTest.extend({
 
   company: async ({ server }, provide) => provide(await createTestCompany(server)),
 
+  /** Fails the test on any content security policy violation or request to another origin. */
+  context: async ({ context, server }, provide) => {
+    const violations = await watchPolicyViolations(context, server.url);
+    await provide(context);
+    expect(violations).toEqual([]);
+  },
+
   /** Fails the test on any uncaught error in the page. */
   page: async ({ page }, provide) => {
     const pageErrors = [];
@@ -36,10 +44,12 @@ export const test = baseTest.extend({
   },
 
   /** Another device, with its own cookies and storage. */
-  secondPage: async ({ browser }, provide) => {
+  secondPage: async ({ browser, server }, provide) => {
     const secondPage = await browser.newPage();
+    const violations = await watchPolicyViolations(secondPage.context(), server.url);
     await provide(secondPage);
     await secondPage.close();
+    expect(violations).toEqual([]);
   },
 
   /** `signIn(member, path)` skips the sign-in screens. `targetPage` may be a second browser's. */

@@ -76,9 +76,9 @@ function buildMaterialSource(
     width: WAREHOUSE_COLUMN_WIDTH,
   }));
   const selections = [
-    sql`materials.name, materials.sku, materials.unit, materials.unit_price`,
+    sql`materials.name, materials.sku, materials.unit, materials.unit_price as "unitPrice"`,
     sql`trim_scale(coalesce(sum(quantity), 0)) as quantity`,
-    sql`coalesce(sum(${STOCK_LEVEL_VALUE}), 0.00) as stock_value`,
+    sql`coalesce(sum(${STOCK_LEVEL_VALUE}), 0.00) as "stockValue"`,
     ...warehouseColumns.map(
       ({ id, key }) =>
         sql`trim_scale(sum(quantity) filter (where warehouse_id = ${id})) as ${sql.id(key)}`,
@@ -106,7 +106,7 @@ function buildEquipmentSource(context: ExportContext, t: TFunction): ExportSourc
       select equipment.name, equipment.serial, warehouses.name as warehouse,
         ${translateColumn("equipment.condition", conditionLabels)} as condition,
         ${translateColumn("equipment.status", statusLabels)} as status,
-        users.display_name as holder, usage.expected_return
+        users.display_name as holder, usage.expected_return as "expectedReturn"
       from equipment
       join warehouses on warehouses.id = equipment.warehouse_id
       left join users on users.id = equipment.holder_id
@@ -125,9 +125,10 @@ function buildJobSource(context: ExportContext, t: TFunction): ExportSource {
   return {
     columns: buildExportColumns("jobs", t),
     rowQuery: sql`
-      select jobs.number::text as job_number, jobs.title as job, jobs.customer_name as customer,
-        jobs.address, ${translateColumn("jobs.status", statusLabels)} as status, jobs.planned_start,
-        ${formatLocalTime("jobs.created_at", context)} as created_at, range_jobs.cost
+      select jobs.number::text as "jobNumber", jobs.title as job, jobs.customer_name as customer,
+        jobs.address, ${translateColumn("jobs.status", statusLabels)} as status,
+        jobs.planned_start as "plannedStart",
+        ${formatLocalTime("jobs.created_at", context)} as "createdAt", range_jobs.cost
       from (${selectRangeJobs(context)}) range_jobs join jobs on jobs.id = range_jobs.id
       where ${warehouseId ? sql`${warehouseId} = any(jobs.warehouse_ids)` : sql`true`}
       order by jobs.number
@@ -144,9 +145,10 @@ function buildMovementSource(context: ExportContext, t: TFunction): ExportSource
     rowQuery: sql`
       select ${formatLocalTime("entry.at", context)} as at,
         ${translateColumn("entry.type", typeLabels)} as type,
-        jobs.number::text as job_number, jobs.title as job,
+        jobs.number::text as "jobNumber", jobs.title as job,
         materials.name as material, materials.sku, warehouses.name as warehouse,
-        trim_scale(-entry.quantity_change) as quantity, materials.unit, entry.unit_price,
+        trim_scale(-entry.quantity_change) as quantity, materials.unit,
+        entry.unit_price as "unitPrice",
         round(entry.running_cost, 2) - round(entry.running_cost - ${ENTRY_COST}, 2) as cost,
         users.display_name as performer
       from (

@@ -24,7 +24,8 @@ export function readExportRows<Result>(
     await sql`${CUSTOM_PLAN} declare export_rows no scroll cursor for ${rowQuery}`.execute(
       transaction,
     );
-    return consume(fetchBatches(transaction));
+    // The camel-case plugin would copy every row, so `rowQuery` quotes its camel-case names.
+    return consume(fetchBatches(transaction.withoutPlugins()));
   });
 }
 

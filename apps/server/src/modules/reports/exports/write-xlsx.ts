@@ -23,7 +23,10 @@ export function writeXlsx(input: XlsxInput): Promise<Uint8Array> {
     rightToLeft: input.isRightToLeft,
     columns: columns.map(({ width }) => ({ width })),
     stickyRowsCount: 1,
-    autoFilter: true,
+    autoFilter: {
+      from: { row: 1, column: 1 },
+      to: { row: dataRows.length + 1, column: columns.length },
+    },
   }).toBuffer();
 }
 
