@@ -6,6 +6,8 @@ import { Row, type Style } from "./row";
 import { Text } from "./text";
 
 const ROW_STYLE: Style = { gap: 10, paddingHorizontal: 8, paddingVertical: 4 };
+/** React PDF does not paginate rows that overlap, even by a floating-point error. */
+const ROW_GAP = 0.1;
 
 export interface Column<Item> {
   readonly title: string;
@@ -23,7 +25,7 @@ interface TableProps<Item> {
 /** The header repeats on every page, and a row is never split. */
 export function Table<Item>({ columns, items }: TableProps<Item>): ReactElement {
   return (
-    <View>
+    <View style={{ gap: ROW_GAP }}>
       <Row isRepeated style={{ ...ROW_STYLE, backgroundColor: COLORS.surface, borderRadius: 4 }}>
         {columns.map(({ title, flex, align }) => (
           <Text

@@ -52,6 +52,8 @@ export function getTextStyle(
     fontFamily: isArabic ? [`arabic-${font}`, "body"] : [font, "body"],
     lineHeight: isArabic ? 1.6 : 1.35,
     top: isArabic ? -ARABIC_BASELINE_OFFSET * size : 0,
+    // React PDF misapplies right-to-left kerning, which closes the space before a word.
+    fontFeatureSettings: { kern: !isArabic },
     direction: detectDirection(text),
   };
 }

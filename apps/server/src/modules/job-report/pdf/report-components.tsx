@@ -86,8 +86,8 @@ export function Paragraphs({
     .split(/[\r\n]+/)
     .filter(Boolean)
     .map((paragraph, index) => (
-      <Text key={index} color={color}>
-        {paragraph}
-      </Text>
+      <View key={index} wrap={false}>
+        <Text color={color}>{paragraph}</Text>
+      </View>
     ));
 }
