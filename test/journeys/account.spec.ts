@@ -5,6 +5,7 @@ import { createTestCompany } from "../support/test-company";
 import { createWarehouse } from "../support/warehouse-fixtures";
 import { completeSignIn, submitCredentials } from "./support/account-steps";
 import { expect, test } from "./support/fixtures";
+import { blockLiveUpdates } from "./support/live-updates";
 
 test("a changed name appears in Settings", async ({ page, company, signIn }) => {
   await signIn(company.admin, "/settings");
@@ -53,6 +54,7 @@ test("a device that was signed out remotely says so on its next call", async ({
   company,
   signIn,
 }) => {
+  await blockLiveUpdates(page);
   await signIn(company.admin, "/settings");
   await expect(page.getByText(company.admin.email)).toBeVisible();
   const { items } = await company.admin.call(sessionRoutes.listSessions);

@@ -152,6 +152,9 @@ test("a browser alert opens its job once notifications are turned on", async ({
         super();
         window.lastNotification = this;
       }
+      close() {
+        this.dispatchEvent(new Event("close"));
+      }
     };
   });
   const worker = await company.addMember("worker");

@@ -3,6 +3,7 @@ import { createJob } from "../support/job-fixtures";
 import { generateEmail, sendInvitation, takeInvitationToken } from "../support/people-fixtures";
 import { createTestCompany } from "../support/test-company";
 import { expect, test } from "./support/fixtures";
+import { blockLiveUpdates } from "./support/live-updates";
 import { moveAppToForeground } from "./support/foreground";
 
 test("an admin invites an inspector, who accepts and is signed in", async ({
@@ -103,6 +104,7 @@ test("a deactivated worker is signed out with an explanation", async ({
     worker,
     await createEquipment(company.admin, { name: "Hot air welder" }),
   );
+  await blockLiveUpdates(secondPage);
   await signIn(worker, "/jobs", secondPage);
   await expect(secondPage.getByText("Maple Street re-roof")).toBeVisible();
   await signIn(company.admin, "/settings/people");
