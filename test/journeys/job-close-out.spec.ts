@@ -2,6 +2,8 @@ import { getStock } from "../support/inventory-fixtures";
 import { startJob } from "../support/job-fixtures";
 import { createStockedJob } from "../support/movement-fixtures";
 import { CHECKLIST_TITLES, createChecklist } from "../support/qc-fixtures";
+import { readPdfText } from "../support/read-pdf";
+import { downloadPdf } from "./support/download-pdf";
 import { expect, test } from "./support/fixtures";
 import { expectJobCost, getLine } from "./support/job-materials";
 import { getButton, getJobHeading } from "./support/job-page";
@@ -84,5 +86,15 @@ test("a job goes from its plan through a punch list to its report", async ({
     await page.getByRole("button", { name: "QC history" }).click();
     await expect(page.getByRole("group", { name: "Approved" })).toBeVisible();
     await expect(flashingItem).toContainText(worker.displayName);
+  });
+
+  await test.step("the admin downloads the report", async () => {
+    await signIn(admin, jobPath);
+    await getButton(page, "Job report").click();
+    await page.getByRole("radio", { name: "Office copy" }).click();
+    const { content } = await downloadPdf(page);
+    const reportText = await readPdfText(content);
+    expect(reportText).toContain("$2,120.00");
+    expect(reportText).toContain("Gap at the chimney");
   });
 });

@@ -51,6 +51,13 @@ export const SETTINGS_LINKS: readonly SettingsLink[] = [
   },
   {
     group: "company",
+    titleKey: "qc.checklist.title",
+    icon: "check-square",
+    href: "/settings/checklist",
+    access: ADMIN_ACCESS,
+  },
+  {
+    group: "company",
     titleKey: "people.audit.title",
     icon: "file-text",
     href: "/settings/audit",

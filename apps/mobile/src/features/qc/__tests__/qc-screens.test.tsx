@@ -116,8 +116,8 @@ describe("review", () => {
 
 describe("punch list", () => {
   test("Send to QC mentions the open items", async () => {
-    const { worker, job } = await createRejectedJob(createFakeCompany(server));
-    await renderApp(server, { member: worker, url: `/jobs/${job.id}` });
+    const { worker } = await createRejectedJob(createFakeCompany(server));
+    await renderApp(server, { member: worker, url: "/dashboard" });
 
     await pressButton("Send to QC");
 

@@ -28,7 +28,7 @@ export function OutcomeChoices({ label, value, onChange }: OutcomeChoicesProps):
   function renderChoice(outcome: QcOutcome): ReactElement {
     const isSelected = outcome === value;
     const { icon, tone } = OUTCOME_APPEARANCES[outcome];
-    const textTone = isSelected ? tone : "muted";
+    const textTone = isSelected ? tone : "neutral";
     const stateClasses = isSelected ? SELECTED_CLASSES[outcome] : UNSELECTED_CLASSES;
     return (
       <Pressable
@@ -36,7 +36,7 @@ export function OutcomeChoices({ label, value, onChange }: OutcomeChoicesProps):
         role="radio"
         aria-checked={isSelected}
         onPress={() => onChange(outcome)}
-        className={`min-h-14 flex-1 flex-row flex-wrap content-center items-center justify-center gap-x-1 rounded-xl border-2 px-1 ${stateClasses}`}
+        className={`min-h-14 flex-1 items-center justify-center rounded-xl border-2 p-1 ${stateClasses}`}
       >
         <Icon name={icon} size={18} tone={textTone} />
         <Text variant="strong" tone={textTone} align="center">

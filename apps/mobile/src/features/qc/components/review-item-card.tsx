@@ -34,7 +34,7 @@ export function ReviewItemCard({ job, row, error, onChange }: ReviewItemCardProp
     isExpanded || hasUnsentPhotos || (result !== undefined && needsDetails(result));
 
   return (
-    <Card role="group" aria-label={title} className="pt-2">
+    <Card role="group" aria-label={title} className="pt-3">
       <View className="min-h-12 flex-row items-center justify-between gap-2">
         <Text variant="rowTitle">{title}</Text>
         {!showsDetails && (
