@@ -2,6 +2,8 @@ import { createTaskDispatcher } from "./platform/workers/task-dispatcher";
 
 /** Each task is imported on first use, so a thread loads only the libraries that it needs. */
 const TASK_LOADERS = {
+  parseImportFile: async () =>
+    (await import("./modules/imports/parsing/parse-import-file")).parseImportFile,
   renderJobReport: async () =>
     (await import("./modules/job-report/pdf/render-job-report")).renderJobReport,
   renderLabelSheets: async () =>

@@ -6,11 +6,11 @@ import {
   booleanQueryField,
   calendarDateField,
   createMultilineField,
-  createTextField,
   idField,
   idParams,
 } from "../api/request-fields";
 import { defineRoute } from "../api/route";
+import { equipmentNameField, serialField } from "./equipment-fields";
 import { createIssue } from "../errors/field-errors";
 import {
   checkoutRequestSchema,
@@ -39,8 +39,8 @@ const VIEWER_OR_HOLDER_ACCESS = requireRole("equipment.view, or the holder", () 
 const EDITOR_ACCESS = requirePermission("equipment", "edit");
 
 const equipmentBody = z.object({
-  name: createTextField(200),
-  serial: createTextField(100),
+  name: equipmentNameField,
+  serial: serialField,
   warehouseId: idField,
   condition: conditionSchema,
 });

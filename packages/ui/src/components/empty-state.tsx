@@ -13,6 +13,7 @@ export interface EmptyStateProps {
   readonly icon?: IconName;
   readonly tone?: Tone;
   readonly action?: ButtonProps;
+  readonly secondaryAction?: ButtonProps;
 }
 
 export function EmptyState({
@@ -21,6 +22,7 @@ export function EmptyState({
   icon = "inbox",
   tone,
   action,
+  secondaryAction,
 }: EmptyStateProps): ReactElement {
   return (
     <View className="grow items-center justify-center gap-4 px-4 py-8">
@@ -36,6 +38,7 @@ export function EmptyState({
         ) : null}
       </View>
       {action && <Button {...action} />}
+      {secondaryAction && <Button variant="ghost" {...secondaryAction} />}
     </View>
   );
 }

@@ -1,3 +1,5 @@
+import { importRoutes } from "@ridgeboard/domain/imports/import-routes";
+import { useCanCall } from "../../state/use-session";
 import type { Equipment } from "@ridgeboard/domain/equipment/equipment-schemas";
 import { Banner } from "@ridgeboard/ui/components/banner";
 import { EmptyState } from "@ridgeboard/ui/components/empty-state";
@@ -22,6 +24,8 @@ export function EquipmentListScreen(): ReactElement {
   const columns = useEquipmentColumns();
   const controller = useEquipmentListController();
   const { canAdd, canApprove, canViewAll, filter, hasOpenRequests } = controller;
+  const canImport = useCanCall(importRoutes.importEquipment);
+  const importAction = { label: t("imports.open"), ...getWriteProps(openImport) };
   const { exportAction, exportDialog } = useExportAction({ dataset: "equipment" });
 
   const menuActions: MenuAction[] = [
@@ -31,6 +35,7 @@ export function EquipmentListScreen(): ReactElement {
       isVisible: canApprove,
       onPress: openRequests,
     },
+    { ...importAction, icon: "upload", isVisible: canImport },
     exportAction,
   ];
 
@@ -70,6 +75,7 @@ export function EquipmentListScreen(): ReactElement {
             ? { label: t("equipment.list.addFirst"), ...getWriteProps(openAddForm) }
             : undefined
         }
+        secondaryAction={canImport ? importAction : undefined}
       />
     );
 
@@ -119,4 +125,8 @@ function openAddForm(): void {
 
 function openRequests(): void {
   router.push("/equipment/requests");
+}
+
+function openImport(): void {
+  router.push("/equipment/import");
 }

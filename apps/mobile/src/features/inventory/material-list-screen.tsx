@@ -1,4 +1,7 @@
+import { importRoutes } from "@ridgeboard/domain/imports/import-routes";
+import { useCanCall } from "../../state/use-session";
 import { EmptyState } from "@ridgeboard/ui/components/empty-state";
+import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -25,6 +28,11 @@ export function MaterialListScreen(): ReactElement {
   });
   const actions = [...useInventoryActions(filters.warehouseId), exportAction];
   const columns = useMaterialColumns(filters.warehouseId);
+  const canImport = useCanCall(importRoutes.importMaterials);
+  const importAction = {
+    label: t("imports.open"),
+    ...getWriteProps(() => router.push("/inventory/import")),
+  };
   const addAction = { label: t("inventory.list.addFirst"), ...getWriteProps(openAddForm) };
 
   return (
@@ -76,6 +84,7 @@ export function MaterialListScreen(): ReactElement {
               title={t("inventory.list.emptyTitle")}
               message={t("inventory.list.emptyMessage")}
               action={canAdd ? addAction : undefined}
+              secondaryAction={canImport ? importAction : undefined}
             />
           )
         }

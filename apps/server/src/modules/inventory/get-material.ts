@@ -30,7 +30,7 @@ export const MATERIAL_COLUMNS = [
 ] as const;
 
 /** Figures typed into the material's own form are no movement: a mistyped unit stays correctable. */
-const IS_UNIT_FIXED = sql<boolean>`exists (
+export const IS_UNIT_FIXED = sql<boolean>`exists (
   select from ledger_entries
   where material_id = materials.id and type not in ('opening', 'adjustment')
 )`;

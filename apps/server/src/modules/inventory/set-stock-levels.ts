@@ -7,7 +7,7 @@ import { type AppendedLedgerEntry, appendLedgerEntries } from "./append-ledger-e
 import type { LockedStockLevel } from "./lock-stock-levels";
 
 /** A figure that is left out stays as it is. */
-interface StockTarget {
+export interface StockTarget {
   readonly level: LockedStockLevel;
   readonly quantity?: string;
   readonly minimumQuantity?: string;
