@@ -6,6 +6,7 @@ import {
 } from "@ridgeboard/domain/imports/import-rules";
 import Papa from "papaparse";
 
+import { unescapeFormula } from "../../reports/exports/formula-escaping";
 import { findHeader, HEADER_SEARCH_ROWS } from "./find-header";
 import {
   type Cell,
@@ -82,6 +83,6 @@ function parseRows(
 function createCell(rawText: string): Cell {
   if (rawText === "") return EMPTY_CELL;
   const unwrappedText = WRAPPED_TEXT.exec(rawText)?.[1]?.replaceAll('""', '"') ?? rawText;
-  const text = unwrappedText.trim();
+  const text = unescapeFormula(unwrappedText.trim());
   return FORMULA_ERROR.test(text) ? { text, error: "formula_error" } : { text };
 }
