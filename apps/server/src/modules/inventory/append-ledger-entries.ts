@@ -1,5 +1,5 @@
 import type { LedgerEntryType, StockKey } from "@ridgeboard/domain/inventory/ledger";
-import { sql } from "kysely";
+import { type RawBuilder, sql } from "kysely";
 
 import type { CompanyTransactionContext } from "../../platform/http/command";
 import type { LockedStockLevel } from "./lock-stock-levels";
@@ -26,14 +26,18 @@ export interface AppendedLedgerEntry extends StockKey {
 /**
  * The only way to change stock or a job's cost: a trigger derives both from these rows. The caller
  * has locked the job and the levels, and checked its rules. Results are in the order of `entries`.
+ * `relatedInsert` runs in the same statement, which saves a round trip while the locks are held.
  */
 export async function appendLedgerEntries(
   context: CompanyTransactionContext,
   entries: readonly NewLedgerEntry[],
+  relatedInsert?: RawBuilder<unknown>,
 ): Promise<AppendedLedgerEntry[]> {
   if (entries.length === 0) return [];
   const { transaction, actor } = context;
+  const withClause = relatedInsert ? sql`with related as (${relatedInsert})` : sql``;
   const { rows } = await sql<AppendedLedgerEntry>`
+    ${withClause}
     insert into ledger_entries (
       company_id, performed_by,
       type, material_id, warehouse_id, job_id, quantity_change, unit_price, note

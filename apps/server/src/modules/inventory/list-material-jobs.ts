@@ -4,6 +4,7 @@ import { ApiError } from "@ridgeboard/domain/errors/api-error";
 import type { MaterialJob, materialRoutes } from "@ridgeboard/domain/inventory/material-routes";
 import { sql } from "kysely";
 
+import { CUSTOM_PLAN } from "../../platform/database/prepared-statements";
 import type { RequestContext } from "../../platform/http/endpoint";
 import { isJobVisibleTo } from "../jobs/job-access";
 
@@ -21,8 +22,9 @@ export async function listMaterialJobs({
   params,
   query,
 }: RequestContext<Route>): Promise<RouteOutput<Route>> {
+  // A much-used material is best found from the unfinished jobs, and any other from its lines.
   const { rows } = await sql<MaterialJobsRow>`
-    with job_quantities as (
+    ${CUSTOM_PLAN} with job_quantities as (
       select jobs.id, jobs.number, jobs.title, sum(line.net_quantity) as quantity,
         ${isJobVisibleTo(actor)} as is_visible
       from job_lines line

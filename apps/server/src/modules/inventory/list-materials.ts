@@ -10,48 +10,53 @@ import { MATERIAL_COLUMNS } from "./get-material";
 type ListContext = RequestContext<typeof materialRoutes.listMaterials>;
 type ListQuery = ListContext["query"];
 
+const SORT_EXPRESSIONS: Readonly<Record<ListQuery["sort"], Expression<unknown>>> = {
+  name: sql`search_text`,
+  sku: sql`lower(sku)`,
+  unitPrice: sql`unit_price`,
+  quantity: sql`coalesce(total.quantity, 0)`,
+};
+
+const COLUMN_LIST = sql.join(
+  MATERIAL_COLUMNS.map((column) => (typeof column === "string" ? sql.ref(column) : column)),
+);
+
 export async function listMaterials({
   database,
   actor,
   query,
 }: ListContext): Promise<Page<Material>> {
+  const direction = query.order === "asc" ? sql`asc` : sql`desc`;
   // The page is cut in a subquery, so that rejected and skipped rows are read from an index only.
-  const page = database
-    .selectFrom("materials")
-    .select("id")
-    .select(sql`${getSortExpression(query)}`.as("sortValue"))
-    .where("companyId", "=", actor.companyId)
-    .where("archived", "=", sql.lit(false))
-    .where(matchesSearchWords("searchText", query.q))
-    .where(matchesStockFilters(actor.companyId, query))
-    .orderBy("sortValue", query.order)
-    .orderBy("id", query.order)
-    .limit(query.limit + 1)
-    .offset(getPageOffset(query));
-  const rows = await database
-    .selectFrom(page.as("page"))
-    .innerJoin("materials", "materials.id", "page.id")
-    .select(MATERIAL_COLUMNS)
-    .orderBy("page.sortValue", query.order)
-    .orderBy("page.id", query.order)
-    .execute();
+  const { rows } = await sql<Material>`
+    select ${COLUMN_LIST}
+    from (
+      select id, ${SORT_EXPRESSIONS[query.sort]} as sort_value
+      from materials ${joinTotalQuantity(actor.companyId, query)}
+      where company_id = ${actor.companyId} and not archived
+        and ${matchesSearchWords("search_text", query.q)}
+        and ${matchesStockFilters(actor.companyId, query)}
+      order by sort_value ${direction}, id ${direction}
+      limit ${query.limit + 1} offset ${getPageOffset(query)}
+    ) page
+    join materials on materials.id = page.id
+    order by page.sort_value ${direction}, page.id ${direction}
+  `.execute(database);
   return buildPage(rows, query);
 }
 
-function getSortExpression({ sort, warehouseId }: ListQuery): Expression<unknown> {
-  switch (sort) {
-    case "name":
-      return sql`search_text`;
-    case "sku":
-      return sql`lower(sku)`;
-    case "unitPrice":
-      return sql`unit_price`;
-    case "quantity":
-      return sql`(
-        select coalesce(sum(quantity), 0) from stock_levels
-        where material_id = materials.id and ${isInWarehouse(warehouseId)}
-      )`;
-  }
+/** No index covers a quantity, so that a pull stays a heap-only update. */
+function joinTotalQuantity(
+  companyId: string,
+  { sort, warehouseId }: ListQuery,
+): Expression<unknown> {
+  if (sort !== "quantity") return sql``;
+  return sql`${CUSTOM_PLAN} left join (
+    select material_id, sum(quantity) as quantity from stock_levels
+    where warehouse_id in (select id from warehouses where company_id = ${companyId})
+      and ${isInWarehouse(warehouseId)}
+    group by material_id
+  ) total on total.material_id = materials.id`;
 }
 
 function matchesStockFilters(

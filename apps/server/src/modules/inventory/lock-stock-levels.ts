@@ -3,6 +3,7 @@ import { serializeStockKey, type StockKey } from "@ridgeboard/domain/inventory/l
 import { sql } from "kysely";
 
 import { isOneOf } from "../../platform/database/conditions";
+import { bindIdArray } from "../../platform/database/prepared-statements";
 import type { CompanyTransactionContext } from "../../platform/http/command";
 
 // Every write takes its locks in one order: job, warehouses, materials, stock levels; each by id.
@@ -30,8 +31,8 @@ export async function lockStockLevels(
       level.minimum_quantity,
       material.name as material_name, material.sku, material.unit, material.unit_price,
       warehouse.name as warehouse_name
-    from unnest(${keys.map((key) => key.materialId)}::uuid[],
-      ${keys.map((key) => key.warehouseId)}::uuid[]) as requested (material_id, warehouse_id)
+    from unnest(${bindIdArray(keys.map((key) => key.materialId))},
+      ${bindIdArray(keys.map((key) => key.warehouseId))}) as requested (material_id, warehouse_id)
     join stock_levels level using (material_id, warehouse_id)
     join materials material on material.id = level.material_id
     join warehouses warehouse on warehouse.id = level.warehouse_id

@@ -1,4 +1,4 @@
-import type { Page } from "@ridgeboard/domain/api/pagination";
+import { buildPage, getPageOffset, type Page } from "@ridgeboard/domain/api/pagination";
 import type { jobRoutes, JobSortKey, JobSummary } from "@ridgeboard/domain/jobs/job-routes";
 import type { JobStatus } from "@ridgeboard/domain/jobs/job-rules";
 import { parseJobNumber } from "@ridgeboard/domain/jobs/job-search";
@@ -6,7 +6,6 @@ import { type Expression, type SelectQueryBuilder, sql, type SqlBool } from "kys
 
 import { matchesSearchWords } from "../../platform/database/conditions";
 import type { Database } from "../../platform/database/create-database";
-import { fetchPage } from "../../platform/database/fetch-page";
 import type { CompanyActor } from "../../platform/http/authenticate";
 import type { RequestContext } from "../../platform/http/endpoint";
 import type { DatabaseSchema } from "../database-schema";
@@ -20,7 +19,7 @@ const SORT_EXPRESSIONS: Readonly<Record<JobSortKey, Expression<unknown>>> = {
   cost: sql`jobs.cost`,
 };
 
-export function listJobs({
+export async function listJobs({
   database,
   actor,
   query,
@@ -30,8 +29,23 @@ export function listJobs({
   if (query.memberId) {
     jobs = jobs.where(isJobAssignedTo({ companyId: actor.companyId, userId: query.memberId }));
   }
-  jobs = jobs.orderBy(SORT_EXPRESSIONS[query.sort], query.order).orderBy("number", query.order);
-  return fetchPage(jobs, query);
+  // The page is cut in a subquery, so that skipped rows are read from an index only.
+  const pageNumbers = jobs
+    .clearSelect()
+    .select("number")
+    .orderBy(SORT_EXPRESSIONS[query.sort], query.order)
+    .orderBy("number", query.order)
+    .limit(query.limit + 1)
+    .offset(getPageOffset(query));
+  const rows = await database
+    .selectFrom("jobs")
+    .selectAll()
+    .where("companyId", "=", actor.companyId)
+    .where(sql<boolean>`number = any(array${pageNumbers})`)
+    .orderBy(SORT_EXPRESSIONS[query.sort], query.order)
+    .orderBy("number", query.order)
+    .execute();
+  return buildPage(rows, query);
 }
 
 export function selectVisibleJobs(

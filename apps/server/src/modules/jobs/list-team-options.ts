@@ -5,6 +5,7 @@ import { sql } from "kysely";
 import { matchesSearchWords } from "../../platform/database/conditions";
 import { fetchPage } from "../../platform/database/fetch-page";
 import type { RequestContext } from "../../platform/http/endpoint";
+import { USER_NAME_ORDER } from "../people/members/member-queries";
 
 export function listTeamOptions({
   database,
@@ -21,6 +22,7 @@ export function listTeamOptions({
       "roles.kind as roleKind",
       "roles.name as roleName",
       "memberships.active",
+      USER_NAME_ORDER.as("sortKey"),
       // search_text ends in the email address, which a caller without users.view must not probe.
       sql<string>`left(users.search_text, -length(users.email))`.as("nameSearchText"),
     ])
@@ -32,7 +34,7 @@ export function listTeamOptions({
     .selectFrom(members.as("members"))
     .selectAll()
     .where(matchesSearchWords("nameSearchText", query.q))
-    .orderBy("nameSearchText")
+    .orderBy("sortKey")
     .orderBy("id");
   return fetchPage(matchingMembers, query);
 }

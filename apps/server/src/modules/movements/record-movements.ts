@@ -6,7 +6,7 @@ import { negateDecimal } from "@ridgeboard/domain/numbers/decimal";
 import type { CompanyTransactionContext } from "../../platform/http/command";
 import { appendLedgerEntries } from "../inventory/append-ledger-entries";
 import type { LockedStockLevel } from "../inventory/lock-stock-levels";
-import { recordJobActivity } from "../jobs/record-job-activity";
+import { buildActivityInsert } from "../jobs/record-job-activity";
 
 interface NewMovement extends PricedQuantity {
   readonly level: LockedStockLevel;
@@ -19,32 +19,31 @@ export async function recordMovements(
   type: MovementType,
   newMovements: readonly NewMovement[],
 ): Promise<Movement[]> {
+  const { actor } = context;
+  const movements = newMovements.map(({ level, quantity, unitPrice }) => ({
+    jobId,
+    type,
+    materialId: level.materialId,
+    materialName: level.materialName,
+    unit: level.unit,
+    warehouseId: level.warehouseId,
+    warehouseName: level.warehouseName,
+    quantity,
+    unitPrice,
+    performedBy: actor.userId,
+    performerName: actor.displayName,
+  }));
   const entries = await appendLedgerEntries(
     context,
     newMovements.map(({ level, quantity, unitPrice }) => {
       const quantityChange = type === "pull" ? negateDecimal(quantity) : quantity;
       return { type, level, quantityChange, unitPrice, jobId };
     }),
+    buildActivityInsert(actor, jobId, movements.map(buildMovementEvent)),
   );
-  const movements = newMovements.map(({ level, quantity, unitPrice }, index): Movement => {
+  return movements.map((movement, index) => {
     const entry = entries[index];
     if (!entry) throw new Error(`appendLedgerEntries returned no entry at index ${index}`);
-    return {
-      id: entry.id,
-      jobId,
-      type,
-      materialId: level.materialId,
-      materialName: level.materialName,
-      unit: level.unit,
-      warehouseId: level.warehouseId,
-      warehouseName: level.warehouseName,
-      quantity,
-      unitPrice,
-      performedBy: context.actor.userId,
-      performerName: context.actor.displayName,
-      at: entry.at,
-    };
+    return { ...movement, id: entry.id, at: entry.at };
   });
-  await recordJobActivity(context, jobId, movements.map(buildMovementEvent));
-  return movements;
 }

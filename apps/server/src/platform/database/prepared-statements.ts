@@ -1,8 +1,16 @@
-import { type PostgresCursor, type PostgresPool, type PostgresPoolClient, sql } from "kysely";
+import {
+  type PostgresCursor,
+  type PostgresPool,
+  type PostgresPoolClient,
+  type RawBuilder,
+  sql,
+} from "kysely";
 import type pg from "pg";
 
 /** Bounds the plan cache of each connection. Statements past the limit run unprepared. */
 const MAX_PREPARED_STATEMENTS = 1000;
+/** The length that PostgreSQL assumes for an array whose value it does not know. */
+const ASSUMED_ARRAY_LENGTH = 10;
 const CUSTOM_PLAN_COMMENT = "/* custom plan */";
 
 /**
@@ -10,6 +18,14 @@ const CUSTOM_PLAN_COMMENT = "/* custom plan */";
  * the best plan depends on them: after five runs a prepared statement may keep one plan for all.
  */
 export const CUSTOM_PLAN = sql.raw(CUSTOM_PLAN_COMMENT);
+
+/**
+ * A uuid[] parameter. PostgreSQL plans a statement again on every run when it sees a short array,
+ * because that plan looks cheaper than the cached one, so a short array is hidden in a subquery.
+ */
+export function bindIdArray(ids: readonly string[]): RawBuilder<string[]> {
+  return ids.length <= ASSUMED_ARRAY_LENGTH ? sql`(select ${ids}::uuid[])` : sql`${ids}::uuid[]`;
+}
 
 /** Names each parameterized statement, so that PostgreSQL parses it once per connection. */
 export function enablePreparedStatements(pool: pg.Pool): PostgresPool {

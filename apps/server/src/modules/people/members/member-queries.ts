@@ -1,7 +1,7 @@
 import type { Page } from "@ridgeboard/domain/api/pagination";
 import { ApiError } from "@ridgeboard/domain/errors/api-error";
 import type { Member, memberRoutes } from "@ridgeboard/domain/people/member-routes";
-import type { NotNull, SelectQueryBuilder } from "kysely";
+import { type NotNull, type SelectQueryBuilder, sql } from "kysely";
 
 import { matchesSearchWords } from "../../../platform/database/conditions";
 import type { Database } from "../../../platform/database/create-database";
@@ -10,6 +10,9 @@ import type { RequestContext } from "../../../platform/http/endpoint";
 import type { DatabaseSchema } from "../../database-schema";
 import { ROLE_COLUMN } from "../roles/role-queries";
 
+/** Matches users_by_name, which indexes a prefix because an index entry has a size limit. */
+export const USER_NAME_ORDER = sql<string>`left(users.search_text, 100)`;
+
 export function listMembers({
   database,
   actor,
@@ -17,7 +20,7 @@ export function listMembers({
 }: RequestContext<typeof memberRoutes.listMembers>): Promise<Page<Member>> {
   let members = selectMembers(database, actor.companyId)
     .where(matchesSearchWords("users.searchText", query.q))
-    .orderBy("users.searchText")
+    .orderBy(USER_NAME_ORDER)
     .orderBy("users.id");
   if (query.status) members = members.where("memberships.active", "=", query.status === "active");
   return fetchPage(members, query);

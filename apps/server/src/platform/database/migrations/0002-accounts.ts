@@ -11,6 +11,7 @@ create table users (
   created_at timestamptz not null default now(),
   constraint users_login_complete check ((email is null) = (password_hash is null))
 );
+create index users_by_name on users (left(search_text, 100), id);
 
 create table sessions (
   id uuid primary key default gen_random_uuid(),

@@ -28,6 +28,7 @@ create table jobs (
   foreign key (company_id, created_by) references memberships
 ) with (fillfactor = 85);
 -- No index covers cost, so that a pull stays a heap-only update.
+create index jobs_by_number on jobs (company_id, number) where not archived;
 create index jobs_by_status on jobs (company_id, status, number) where not archived;
 create index jobs_active on jobs (company_id, number) where status <> 'completed' and not archived;
 create index jobs_by_title on jobs (company_id, left(search_text, 100), number) where not archived;
