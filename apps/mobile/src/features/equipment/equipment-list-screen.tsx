@@ -13,6 +13,7 @@ import { PagedList } from "../../components/paged-list";
 import { WriteIconButton } from "../../components/write-button";
 import { ScreenHeader } from "../../navigation/screen-header";
 import { useExportAction } from "../reports";
+import { usePrintLabelsAction } from "../labels";
 import { EquipmentFilters } from "./components/equipment-filters";
 import { EquipmentRow } from "./components/equipment-row";
 import { useEquipmentColumns } from "./components/use-equipment-columns";
@@ -27,6 +28,7 @@ export function EquipmentListScreen(): ReactElement {
   const canImport = useCanCall(importRoutes.importEquipment);
   const importAction = { label: t("imports.open"), ...getWriteProps(openImport) };
   const { exportAction, exportDialog } = useExportAction({ dataset: "equipment" });
+  const printLabelsAction = usePrintLabelsAction("equipment");
 
   const menuActions: MenuAction[] = [
     {
@@ -35,6 +37,7 @@ export function EquipmentListScreen(): ReactElement {
       isVisible: canApprove,
       onPress: openRequests,
     },
+    printLabelsAction,
     { ...importAction, icon: "upload", isVisible: canImport },
     exportAction,
   ];
