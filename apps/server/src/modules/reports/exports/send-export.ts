@@ -15,7 +15,7 @@ import pLimit, { type LimitFunction } from "p-limit";
 import { createCsvStream } from "./create-csv-stream";
 import { buildExportSource, type ExportContext, type ExportSource } from "./export-sources";
 import { exceedsRowCount, readExportRows } from "./read-export-rows";
-import { writeXlsx, type XlsxInput } from "./write-xlsx";
+import type { XlsxInput } from "./write-xlsx";
 
 const STALL_TIMEOUT_MS = 60_000;
 /** Further exports wait, so that one company's slow clients cannot hold every export connection. */
@@ -72,6 +72,6 @@ async function sendXlsx(
     for await (const rows of batches) serializedBatches.push(JSON.stringify(rows));
   });
   const input = { ...sheet, columns, serializedBatches };
-  const workbook = await writeXlsx(input);
+  const workbook = await services.workerPool.runTask("writeXlsx", input);
   void reply.type(route.responseContentType).send(workbook);
 }
