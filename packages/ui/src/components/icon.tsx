@@ -1,12 +1,13 @@
 // The package's index would bundle the font of every icon set.
 import Feather from "@expo/vector-icons/Feather";
 import type { ReactElement } from "react";
+import { View } from "react-native";
 import { withUniwind } from "uniwind";
 
 import { TEXT_TONE_CLASSES, type TextTone } from "../internal/tones";
 import { useIsRtl } from "../theme/layout";
 
-export type IconName = keyof typeof Feather.glyphMap;
+export type IconName = keyof typeof Feather.glyphMap | "scan";
 
 const StyledFeather = withUniwind(Feather);
 const DIRECTIONAL_NAME = /left|right|^(log-in|log-out|send|external-link|list|trending-.*)$/;
@@ -22,6 +23,7 @@ interface IconProps {
 /** A decorative icon, hidden from screen readers. */
 export function Icon({ name, size = 20, tone = "neutral" }: IconProps): ReactElement {
   const isMirrored = useIsRtl() && DIRECTIONAL_NAME.test(name);
+  if (name === "scan") return <ScanIcon size={size} tone={tone} />;
   return (
     <StyledFeather
       aria-hidden
@@ -30,5 +32,17 @@ export function Icon({ name, size = 20, tone = "neutral" }: IconProps): ReactEle
       className={TEXT_TONE_CLASSES[tone]}
       style={isMirrored ? MIRRORED_STYLE : undefined}
     />
+  );
+}
+
+/** Feather has no scan icon, and its frame without the line means "full screen". */
+function ScanIcon(props: Omit<IconProps, "name">): ReactElement {
+  return (
+    <View>
+      <Icon name="maximize" {...props} />
+      <View className="absolute">
+        <Icon name="minus" {...props} />
+      </View>
+    </View>
   );
 }

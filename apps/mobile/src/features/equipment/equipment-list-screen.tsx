@@ -12,6 +12,7 @@ import { ActionsMenu, type MenuAction } from "../../components/actions-menu";
 import { PagedList } from "../../components/paged-list";
 import { WriteIconButton } from "../../components/write-button";
 import { ScreenHeader } from "../../navigation/screen-header";
+import { ScanButton } from "../scanning";
 import { useExportAction } from "../reports";
 import { usePrintLabelsAction } from "../labels";
 import { EquipmentFilters } from "./components/equipment-filters";
@@ -88,6 +89,7 @@ export function EquipmentListScreen(): ReactElement {
         title={t(canViewAll ? "common.navigation.equipment" : "equipment.list.mine")}
         actions={
           <>
+            <ScanButton />
             {canAdd && (
               <WriteIconButton
                 icon="plus"

@@ -10,6 +10,7 @@ import { ActionsMenu } from "../../components/actions-menu";
 import { PagedList } from "../../components/paged-list";
 import { WriteIconButton } from "../../components/write-button";
 import { ScreenHeader } from "../../navigation/screen-header";
+import { ScanButton } from "../scanning";
 import { useExportAction } from "../reports";
 import { MaterialFilters } from "./components/material-filters";
 import { MaterialRow } from "./components/material-row";
@@ -40,19 +41,18 @@ export function MaterialListScreen(): ReactElement {
       <ScreenHeader
         title={t("common.navigation.inventory")}
         actions={
-          (canAdd || actions.some((action) => action.isVisible)) && (
-            <>
-              <ActionsMenu title={t("inventory.list.actions")} actions={actions} />
-              {canAdd && (
-                <WriteIconButton
-                  icon="plus"
-                  tone="accent"
-                  label={t("inventory.add")}
-                  onPress={openAddForm}
-                />
-              )}
-            </>
-          )
+          <>
+            <ScanButton />
+            <ActionsMenu title={t("inventory.list.actions")} actions={actions} />
+            {canAdd && (
+              <WriteIconButton
+                icon="plus"
+                tone="accent"
+                label={t("inventory.add")}
+                onPress={openAddForm}
+              />
+            )}
+          </>
         }
       />
       <PagedList

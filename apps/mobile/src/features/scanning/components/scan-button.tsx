@@ -15,7 +15,7 @@ export function ScanButton({ onPress = openScanScreen }: ScanButtonProps): React
   const { t } = useTranslation();
   const canScan = useCanCall(scanningRoutes.lookUpCode);
   if (!canScan) return null;
-  return <IconButton icon="maximize" label={t("scanning.scan")} onPress={onPress} />;
+  return <IconButton icon="scan" label={t("scanning.scan")} onPress={onPress} />;
 }
 
 function openScanScreen(): void {

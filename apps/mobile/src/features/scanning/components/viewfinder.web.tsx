@@ -8,7 +8,7 @@ export function Viewfinder(): ReactElement {
   return (
     <Banner
       tone="accent"
-      icon="maximize"
+      icon="scan"
       title={t("scanning.keyboard.title")}
       message={t("scanning.keyboard.message")}
     />
