@@ -10,6 +10,7 @@ await rm(OUTPUT_DIRECTORY, { recursive: true, force: true });
 await build({
   entryPoints: [
     "src/main.ts",
+    "src/check.ts",
     "src/image-converter.ts",
     { in: "src/worker-tasks.ts", out: "worker" },
   ],

@@ -6,14 +6,16 @@ import { createTestEnvironment } from "./test-environment";
 
 /**
  * Runs the server in this process for the enclosing file or `describe`. Inside tests the returned
- * object has `url`, `settings`, `database`, `inbox` and `services`.
+ * object has `url`, `settings`, `database`, `inbox` and `services`. `restoreData` receives that
+ * object before the server starts.
  */
-export function setUpTestServer(settingOverrides = {}) {
+export function setUpTestServer(settingOverrides = {}, restoreData = undefined) {
   const testServer = {};
   let runningServer;
 
   beforeAll(async () => {
     Object.assign(testServer, await createTestEnvironment(settingOverrides));
+    await restoreData?.(testServer);
     runningServer = await startServer(readSettings(testServer.settings));
     testServer.services = runningServer.services;
   });
