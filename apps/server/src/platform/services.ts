@@ -1,6 +1,8 @@
 import type { Logger } from "pino";
 
 import { createDatabase, type Database } from "./database/create-database";
+import { getConnectionConfig } from "./database/create-pool";
+import { DatabaseMonitor } from "./database/database-monitor";
 import { ChangeBus } from "./events/change-bus";
 import { EventHub } from "./events/event-hub";
 import { createFileStore } from "./files/create-file-store";
@@ -21,6 +23,7 @@ export interface Services {
   readonly reportDatabase: Database;
   /** A separate pool for exports, which hold a connection for as long as the client reads. */
   readonly exportDatabase: Database;
+  readonly databaseMonitor: DatabaseMonitor;
   readonly changeBus: ChangeBus;
   readonly eventHub: EventHub;
   readonly fileStore: FileStore;
@@ -30,10 +33,13 @@ export interface Services {
 export async function createServices(settings: Settings): Promise<Services> {
   const logger = createLogger(settings.LOG_LEVEL);
   const fileStore = await createFileStore(settings);
-  const database = createDatabase(settings.DATABASE_URL, settings.DATABASE_POOL_SIZE);
-  const reportDatabase = createDatabase(settings.DATABASE_URL, REPORT_POOL_SIZE);
-  const exportDatabase = createDatabase(settings.DATABASE_URL, EXPORT_POOL_SIZE);
-  const changeBus = new ChangeBus(settings.DATABASE_URL, database, logger);
+  const databaseMonitor = new DatabaseMonitor(settings.DATABASE_URL, logger);
+  const { createSocket } = databaseMonitor;
+  const database = createDatabase(settings.DATABASE_URL, settings.DATABASE_POOL_SIZE, createSocket);
+  const reportDatabase = createDatabase(settings.DATABASE_URL, REPORT_POOL_SIZE, createSocket);
+  const exportDatabase = createDatabase(settings.DATABASE_URL, EXPORT_POOL_SIZE, createSocket);
+  const listenConfig = { ...getConnectionConfig(settings.DATABASE_URL), stream: createSocket };
+  const changeBus = new ChangeBus(listenConfig, database, logger);
   await changeBus.connect();
   const eventHub = new EventHub(changeBus, database, logger);
   const workerPool = new WorkerPool();
@@ -43,6 +49,7 @@ export async function createServices(settings: Settings): Promise<Services> {
     database,
     reportDatabase,
     exportDatabase,
+    databaseMonitor,
     changeBus,
     eventHub,
     fileStore,
@@ -55,6 +62,7 @@ export async function closeServices(services: Services): Promise<void> {
   await services.database.destroy();
   await services.reportDatabase.destroy();
   await services.exportDatabase.destroy();
+  await services.databaseMonitor.close();
   services.fileStore.close();
   await services.workerPool.close();
 }

@@ -6,6 +6,10 @@ import type { DatabaseSchema } from "../../modules/database-schema";
 import { createPool } from "./create-pool";
 import { enablePreparedStatements } from "./prepared-statements";
 
+/** PostgreSQL releases the locks of a server that lost power or network after about 30 seconds. */
+const DEAD_CLIENT_OPTIONS =
+  "-c tcp_keepalives_idle=10 -c tcp_keepalives_interval=5 -c tcp_user_timeout=30000";
+
 /** A transaction is also a Database, so a function that only reads accepts both. */
 export type Database = Kysely<DatabaseSchema>;
 export type DatabaseTransaction = Transaction<DatabaseSchema>;
@@ -14,12 +18,17 @@ export type DatabaseTransaction = Transaction<DatabaseSchema>;
  * Columns are snake_case in SQL and camelCase in TypeScript; keys inside JSON values are left
  * alone. `date`, `timestamptz`, `numeric` and `bigint` values are read as strings.
  */
-export function createDatabase(databaseUrl: string, poolSize: number): Database {
+export function createDatabase(
+  databaseUrl: string,
+  poolSize: number,
+  createSocket?: pg.ClientConfig["stream"],
+): Database {
   const pool = createPool(databaseUrl, {
     max: poolSize,
     idleTimeoutMillis: 300_000,
     types: createTypeParsers(),
-    options: "-c jit=off -c timezone=UTC -c datestyle=ISO",
+    stream: createSocket,
+    options: `-c jit=off -c timezone=UTC -c datestyle=ISO ${DEAD_CLIENT_OPTIONS}`,
   });
   return new Kysely({
     dialect: new PostgresDialect({ pool: enablePreparedStatements(pool), cursor: Cursor }),

@@ -3,6 +3,7 @@ import { userInfo } from "node:os";
 import pg from "pg";
 
 const CONNECTION_TIMEOUT_MS = 10_000;
+const KEEP_ALIVE_DELAY_MS = 10_000;
 
 // pg takes its default user from $USER, which service managers and containers often leave unset.
 pg.defaults.user ??= findSystemUserName();
@@ -13,6 +14,7 @@ export function getConnectionConfig(databaseUrl: string): pg.ClientConfig {
     application_name: "ridgeboard",
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     keepAlive: true,
+    keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
   };
 }
 

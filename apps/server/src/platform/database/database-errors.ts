@@ -4,7 +4,9 @@ import pg from "pg";
 
 /** SQLSTATE classes: connection, transaction rollback, resources, lock state, operator action. */
 const TRANSIENT_SQLSTATE = /^(08|40|53|55|57)/;
-const SOCKET_ERROR_CODES = ["ECONNREFUSED", "ECONNRESET", "EPIPE", "ETIMEDOUT", "EHOSTUNREACH"];
+const SOCKET_ERROR_CODE = /^E(CONN\w+|HOST\w+|NET\w+|PIPE|TIMEDOUT)$/;
+/** A stopped database can also lose its host name or its Unix socket file. */
+const CONNECTION_SYSCALLS = ["connect", "getaddrinfo"];
 /** pg raises these without a code. */
 const CONNECTION_ERROR_MESSAGE = /^Connection terminated|when trying to connect|is not queryable/;
 
@@ -24,5 +26,9 @@ export function mapConstraintViolation(
 export function isTransientDatabaseError(error: NodeJS.ErrnoException): boolean {
   const code = error.code ?? "";
   if (error instanceof pg.DatabaseError) return TRANSIENT_SQLSTATE.test(code);
-  return SOCKET_ERROR_CODES.includes(code) || CONNECTION_ERROR_MESSAGE.test(error.message);
+  return (
+    SOCKET_ERROR_CODE.test(code) ||
+    CONNECTION_SYSCALLS.includes(error.syscall ?? "") ||
+    CONNECTION_ERROR_MESSAGE.test(error.message)
+  );
 }

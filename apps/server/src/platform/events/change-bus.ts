@@ -6,7 +6,6 @@ import pg from "pg";
 import type { Logger } from "pino";
 
 import type { Database } from "../database/create-database";
-import { getConnectionConfig } from "../database/create-pool";
 
 const CHANNEL = "ridgeboard_changes";
 const FLUSH_INTERVAL_MS = 50;
@@ -41,7 +40,7 @@ export class ChangeBus extends EventEmitter<ChangeBusEvents> {
   private isClosed = false;
 
   constructor(
-    private readonly databaseUrl: string,
+    private readonly listenConfig: pg.ClientConfig,
     private readonly database: Database,
     private readonly logger: Logger,
   ) {
@@ -49,7 +48,7 @@ export class ChangeBus extends EventEmitter<ChangeBusEvents> {
   }
 
   async connect(): Promise<void> {
-    const client = new pg.Client(getConnectionConfig(this.databaseUrl));
+    const client = new pg.Client(this.listenConfig);
     this.listenClient = client;
     client.on("error", (err) => this.logger.warn({ err }, "The LISTEN connection was lost"));
     client.on("notification", ({ payload = "" }) => this.emit("change", JSON.parse(payload)));
