@@ -27,7 +27,7 @@ function createProject(platform) {
     ],
     resolver: "react-native-worklets/jest/resolver.js",
     transform: {
-      "\\.[jt]sx?$": [
+      "\\.(mjs|[jt]sx?)$": [
         "babel-jest",
         {
           presets: [require.resolve("babel-preset-expo")],

@@ -116,7 +116,7 @@ test.describe("at a desk", () => {
     await signIn(company.admin, "/settings/reports");
     await page.route("**/api/exports/*", (route) => route.abort(), { times: 1 });
     await page.getByRole("button", { name: "Export" }).click();
-    await getExportDialog(page).getByRole("button", { name: "Export" }).click();
+    await getConfirmButton(page).click();
     const download = page.waitForEvent("download");
 
     await page.getByRole("button", { name: "Retry" }).click();
@@ -125,12 +125,14 @@ test.describe("at a desk", () => {
   });
 });
 
-function getExportDialog(page) {
-  return page.getByRole("dialog", { name: "Export" });
+function getConfirmButton(page) {
+  return page
+    .getByRole("dialog", { name: "Export" })
+    .getByRole("button", { name: "Export", exact: true });
 }
 
 async function confirmExport(page) {
   const download = page.waitForEvent("download");
-  await getExportDialog(page).getByRole("button", { name: "Export" }).click();
+  await getConfirmButton(page).click();
   return download;
 }

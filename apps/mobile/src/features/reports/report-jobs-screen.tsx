@@ -73,7 +73,7 @@ export function ReportJobsScreen(): ReactElement {
     <>
       <ScreenHeader
         title={t("reports.rows.jobsTitle")}
-        actions={<ExportButton dataset="jobs" range={range} />}
+        actions={getFilterLabel() === undefined && <ExportButton dataset="jobs" range={range} />}
       />
       <PagedList
         list={list}

@@ -33,7 +33,9 @@ export function ReportMovementsScreen(): ReactElement {
     <>
       <ScreenHeader
         title={t("reports.datasets.movements")}
-        actions={<ExportButton dataset="movements" range={range} />}
+        actions={
+          filters.materialId === undefined && <ExportButton dataset="movements" range={range} />
+        }
       />
       <PagedList
         list={list}

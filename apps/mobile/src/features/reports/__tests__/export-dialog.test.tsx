@@ -13,7 +13,8 @@ let server;
 
 beforeEach(async () => {
   server = createFakeServer();
-  await renderApp(server, { member: createFakeCompany(server).admin, url: "/jobs" });
+  const member = createFakeCompany(server).addMember(["jobs.view", "reports.view"]);
+  await renderApp(server, { member, url: "/jobs" });
   fireEvent.press(await screen.findByRole("button", { name: "More actions" }));
   fireEvent.press(await screen.findByText("Save as an Excel or CSV file"));
   await screen.findByText("File type");

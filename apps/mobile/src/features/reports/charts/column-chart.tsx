@@ -16,7 +16,7 @@ const PLOT_BOTTOM = 216;
 const PLOT_HEIGHT = PLOT_BOTTOM + 8;
 const MAX_COLUMN_WIDTH = 56;
 const COLUMN_WIDTH_RATIO = 0.64;
-const AXIS_LABEL_WIDTH = 44;
+const AXIS_LABEL_WIDTH = 56;
 const VALUE_CHARACTER_WIDTH = 7;
 
 export interface ColumnFigure extends Figure {

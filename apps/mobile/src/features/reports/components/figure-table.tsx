@@ -33,22 +33,27 @@ export function FigureTable<Item extends Figure>({
   renderBar,
 }: FigureTableProps<Item>): ReactElement {
   function renderCells(figure: Item): ReactElement {
+    const hasCaption = figure.caption !== undefined;
     return (
       <>
         {renderMarker?.(figure)}
         <View className="flex-1 gap-1.5">
-          <View className="flex-row items-end gap-3">
-            <View className="flex-1">
-              <Text numberOfLines={2}>{figure.label}</Text>
-              {figure.caption ? (
-                <Text variant="caption" tone="muted" numberOfLines={1}>
+          <View>
+            {hasCaption && <Text numberOfLines={2}>{figure.label}</Text>}
+            <View className="flex-row items-center gap-3">
+              {hasCaption ? (
+                <Text variant="caption" tone="muted" numberOfLines={1} className="flex-1">
                   {figure.caption}
                 </Text>
-              ) : null}
+              ) : (
+                <Text numberOfLines={2} className="flex-1">
+                  {figure.label}
+                </Text>
+              )}
+              <Text variant="strong" align="end" isTabular>
+                {figure.text}
+              </Text>
             </View>
-            <Text variant="strong" align="end" isTabular>
-              {figure.text}
-            </Text>
           </View>
           {renderBar?.(figure)}
         </View>

@@ -23,7 +23,7 @@ export function RangeFields({ range, onChange }: RangeInputProps): ReactElement 
   return (
     <View className="flex-row flex-wrap gap-4">
       {BOUNDS.map((bound) => (
-        <View key={bound} className="grow basis-40">
+        <View key={bound} className="grow basis-36">
           <DateField
             label={t(`reports.range.${bound}`)}
             placeholder={t("reports.range.noLimit")}

@@ -1,4 +1,5 @@
 import { read as readWorkbook } from "@e965/xlsx";
+import { reportRoutes } from "@ridgeboard/domain/reports/report-routes";
 import fc from "fast-check";
 import { beforeEach, expect, test } from "vitest";
 
@@ -39,6 +40,23 @@ test("in CSV a name is never a formula, and a return stays a number", async () =
     Quantity: "-3",
     Cost: "-37.50",
   });
+});
+
+test.each(['Screw 3/4"', "Nails, coil", "Tape;=1+1", "ألواح عزل"])(
+  "CSV keeps the name %s",
+  async (name) => {
+    await createEquipment(admin, { name });
+
+    expect(await readCsvExport(admin, "equipment")).toMatchObject([{ Name: name }]);
+  },
+);
+
+test("CSV is compressed, and a small JSON response is not", async () => {
+  const csvResponse = await fetchExport(admin, "movements.csv");
+  const jsonResponse = await admin.fetch(reportRoutes.listMovements);
+
+  expect(csvResponse.headers.get("Content-Encoding")).toBe("gzip");
+  expect(jsonResponse.headers.get("Content-Encoding")).toBeNull();
 });
 
 test("CSV starts with a byte-order mark", async () => {

@@ -4,8 +4,8 @@ import type { Database } from "../../../platform/database/create-database";
 import { CUSTOM_PLAN } from "../../../platform/database/prepared-statements";
 import type { ExportRow } from "./export-columns";
 
-/** Small enough that formatting one batch holds the event loop for a few milliseconds. */
-const BATCH_ROW_COUNT = 500;
+/** With 500, the peak memory of a large export more than doubles. */
+const BATCH_ROW_COUNT = 100;
 
 export type RowBatches = AsyncIterable<readonly ExportRow[]>;
 

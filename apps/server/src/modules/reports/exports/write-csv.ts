@@ -1,23 +1,30 @@
-import { type Options, stringify } from "csv-stringify/sync";
-
 import type { ExportColumn, ExportRow } from "./export-columns";
 import { escapeFormula } from "./formula-escaping";
 
+/** Without it Excel does not read the file as UTF-8. */
+const BYTE_ORDER_MARK = "\ufeff";
 /** Spreadsheets in some regions also split a line at a semicolon or a tab. */
-const CSV_OPTIONS: Options = { record_delimiter: "windows", quoted_match: /[;\t\r\n]/ };
+const NEEDS_QUOTES = /[",;\t\r\n]/;
 
-/** Starts with a byte-order mark, without which Excel does not read the file as UTF-8. */
 export function writeCsvHeader(columns: readonly ExportColumn[]): string {
-  const headers = columns.map(({ header }) => escapeFormula(header));
-  return stringify([headers], { ...CSV_OPTIONS, bom: true });
+  return BYTE_ORDER_MARK + writeLine(columns.map(({ header }) => writeText(header)));
 }
 
 export function writeCsvRows(columns: readonly ExportColumn[], rows: readonly ExportRow[]): string {
-  const records = rows.map((row) =>
-    columns.map(({ key, type }) => {
-      const value = row[key] ?? "";
-      return type === "text" ? escapeFormula(value) : value;
-    }),
-  );
-  return stringify(records, CSV_OPTIONS);
+  return rows.map((row) => writeLine(columns.map((column) => writeCell(row, column)))).join("");
+}
+
+function writeLine(cells: readonly string[]): string {
+  return `${cells.join(",")}\r\n`;
+}
+
+function writeCell(row: ExportRow, { key, type }: ExportColumn): string {
+  const value = row[key] ?? "";
+  return type === "text" ? writeText(value) : value;
+}
+
+/** Not csv-stringify, whose allocations per cell more than double a large export's peak memory. */
+function writeText(text: string): string {
+  const cell = escapeFormula(text);
+  return NEEDS_QUOTES.test(cell) ? `"${cell.replaceAll('"', '""')}"` : cell;
 }
