@@ -1,6 +1,5 @@
 import { CamelCasePlugin, Kysely, PostgresDialect, type Transaction } from "kysely";
 import pg from "pg";
-import Cursor from "pg-cursor";
 
 import type { DatabaseSchema } from "../../modules/database-schema";
 import { createPool } from "./create-pool";
@@ -31,7 +30,7 @@ export function createDatabase(
     options: `-c jit=off -c timezone=UTC -c datestyle=ISO ${DEAD_CLIENT_OPTIONS}`,
   });
   return new Kysely({
-    dialect: new PostgresDialect({ pool: enablePreparedStatements(pool), cursor: Cursor }),
+    dialect: new PostgresDialect({ pool: enablePreparedStatements(pool) }),
     plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
   });
 }
