@@ -40,6 +40,13 @@ export async function generateNativeProject(environment) {
   };
 }
 
+/** The app config that a build embeds, as expo-constants returns it. */
+export async function readEmbeddedConfig(environment) {
+  const scriptArguments = ["config", "--type", "public", "--json"];
+  const { stdout } = await runScript("expo/bin/cli", scriptArguments, APP_DIRECTORY, environment);
+  return JSON.parse(stdout);
+}
+
 /** The permissions in the manifests of the autolinked packages, which Gradle merges into the app's. */
 export async function listLibraryPermissions() {
   const [{ modules }, { dependencies }] = await Promise.all([

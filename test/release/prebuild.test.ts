@@ -1,6 +1,10 @@
 import { afterAll, beforeAll, describe, expect, test } from "vitest";
 
-import { generateNativeProject, listLibraryPermissions } from "./native-project";
+import {
+  generateNativeProject,
+  listLibraryPermissions,
+  readEmbeddedConfig,
+} from "./native-project";
 
 const HOST = "jobs.roofing.test";
 const IDENTIFIER = "test.roofing.jobs";
@@ -17,6 +21,12 @@ beforeAll(async () => {
 });
 
 afterAll(() => project?.remove());
+
+test("the server address comes from the environment", async () => {
+  const { extra } = await readEmbeddedConfig({ PUBLIC_URL: `https://${HOST}` });
+
+  expect(extra.serverUrl).toBe(`https://${HOST}`);
+});
 
 describe("iOS", () => {
   const readInfoPlist = () => project.readPlist("ios/Ridgeboard/Info.plist");
