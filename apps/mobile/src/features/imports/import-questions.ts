@@ -1,4 +1,4 @@
-import type { QuestionCode } from "@ridgeboard/domain/imports/import-errors";
+import { isQuestion, type QuestionCode } from "@ridgeboard/domain/imports/import-errors";
 import type { ImportField } from "@ridgeboard/domain/imports/import-rules";
 import type { ImportError, ImportReport } from "@ridgeboard/domain/imports/import-schemas";
 import type { TFunction } from "i18next";
@@ -27,4 +27,9 @@ export function getQuestionText(
 
 export function hasColumn({ layout }: ImportReport, field: ImportField): boolean {
   return layout.columns.some((column) => column.field === field);
+}
+
+/** True when the file itself needs fixing. */
+export function hasRowErrors(report: ImportReport): boolean {
+  return report.errors.some((error) => !isQuestion(error));
 }

@@ -18,6 +18,7 @@ import { FileQuestions } from "./components/file-questions";
 import { ImportFooter } from "./components/import-footer";
 import { ImportPreview } from "./components/import-preview";
 import { RowQuestions } from "./components/row-questions";
+import { hasRowErrors } from "./import-questions";
 import { useImportController } from "./use-import-controller";
 
 const LIST_PATHS = { materials: "/inventory", equipment: "/equipment" } as const;
@@ -68,6 +69,12 @@ function ImportSteps({ kind, warehouseId }: ImportScreenProps): ReactElement {
     );
   }
 
+  const preview = report && (
+    <ImportPreview
+      report={report}
+      isOutdated={status === "previewing" || status === "previewFailed"}
+    />
+  );
   return (
     <Screen footer={<ImportFooter controller={controller} />}>
       <ListRow
@@ -87,11 +94,9 @@ function ImportSteps({ kind, warehouseId }: ImportScreenProps): ReactElement {
         <>
           <FileQuestions controller={controller} report={report} />
           <ColumnMappingCard controller={controller} report={report} />
+          {hasRowErrors(report) && preview}
           <RowQuestions controller={controller} report={report} />
-          <ImportPreview
-            report={report}
-            isOutdated={status === "previewing" || status === "previewFailed"}
-          />
+          {!hasRowErrors(report) && preview}
         </>
       )}
     </Screen>

@@ -1,4 +1,3 @@
-import { isQuestion } from "@ridgeboard/domain/imports/import-errors";
 import { ProgressBar } from "@ridgeboard/ui/components/progress-bar";
 import { Text } from "@ridgeboard/ui/components/text";
 import type { ReactElement } from "react";
@@ -8,6 +7,7 @@ import { View } from "react-native";
 import { ErrorBanner } from "../../../components/error-banner";
 import { WriteButton } from "../../../components/write-button";
 import { useFormat } from "../../../i18n/use-format";
+import { hasRowErrors } from "../import-questions";
 import type { ImportController } from "../use-import-controller";
 
 /** The rest of the bar stands for the server's work, which is one transaction. */
@@ -21,7 +21,6 @@ export function ImportFooter({
   const { t } = useTranslation();
   const { formatPercent } = useFormat();
   const { kind, status, report, sentRatio } = controller;
-  const hasRowErrors = report?.errors.some((error) => !isQuestion(error)) ?? false;
   const count = report?.errorCount === 0 ? report.createdCount + report.updatedCount : 0;
   const progressText =
     sentRatio < 1
@@ -44,7 +43,7 @@ export function ImportFooter({
         </View>
       )}
 
-      {hasRowErrors ? (
+      {report && hasRowErrors(report) ? (
         <WriteButton
           icon="upload"
           label={t("imports.file.chooseAgain")}
