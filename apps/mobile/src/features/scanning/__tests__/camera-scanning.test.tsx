@@ -60,7 +60,8 @@ function countLookups() {
 
 test("a label opens its item in the existing tabs", async () => {
   const app = await renderApp(server, { member: admin, url: "/dashboard" });
-  await pressButton("Scan");
+  // Under Jest every tab is on screen, and the dashboard comes first.
+  fireEvent.press((await screen.findAllByRole("button", { name: "Scan" }))[0]);
 
   await scanCodes(buildLabelCode(server.url, { type: "material", id: material.id }));
 
