@@ -1,6 +1,9 @@
 import { parseErrorResponse } from "../errors/api-error";
 import type { RouteDefinition, RouteInput, RouteOutput } from "./route";
 
+/** A response header, "true" when the response is the stored one of an earlier attempt. */
+export const IDEMPOTENT_REPLAY_HEADER = "Idempotent-Replayed";
+
 export interface RequestCredentials {
   readonly accessToken?: string;
   readonly companyId?: string;

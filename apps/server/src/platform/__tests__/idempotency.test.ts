@@ -1,3 +1,6 @@
+import { jobRoutes } from "@ridgeboard/domain/jobs/job-routes";
+import { memberRoutes } from "@ridgeboard/domain/people/member-routes";
+import { createStaffedJob } from "@ridgeboard/test/support/job-fixtures";
 import { warehouseRoutes } from "@ridgeboard/domain/warehouses/warehouse-routes";
 import { createTestCompany } from "@ridgeboard/test/support/test-company";
 import { setUpTestServer } from "@ridgeboard/test/support/test-server";
@@ -82,4 +85,49 @@ test("a key can be used again after 7 days", async () => {
   await deleteExpiredIdempotencyKeysTask.run(server.services);
 
   expect(await createWithKey(admin, "East Yard")).toMatchObject({ name: "East Yard" });
+});
+
+test("only a replayed response has the Idempotent-Replayed header", async () => {
+  const { admin } = await createTestCompany(server);
+  const input = { body: { name: "Main Yard" } };
+  const options = { idempotencyKey: "1" };
+
+  const firstResponse = await admin.fetch(warehouseRoutes.createWarehouse, input, options);
+  const secondResponse = await admin.fetch(warehouseRoutes.createWarehouse, input, options);
+
+  expect(firstResponse.headers.get("Idempotent-Replayed")).toBeNull();
+  expect(secondResponse.headers.get("Idempotent-Replayed")).toBe("true");
+});
+
+test("a repeat gets the first response after a record in its body became unavailable", async () => {
+  const { admin, addMember } = await createTestCompany(server);
+  const worker = await addMember("worker");
+  const body = {
+    title: "Reroof",
+    address: "12 Mill Lane",
+    customerName: "Dana Ortiz",
+    plannedStart: "2027-03-01",
+    warehouseIds: [(await createWithKey(admin)).id],
+    memberIds: [worker.id],
+  };
+  const job = await admin.call(jobRoutes.createJob, { body }, { idempotencyKey: "2" });
+  await admin.call(memberRoutes.updateMember, {
+    params: { id: worker.id },
+    body: { active: false },
+  });
+
+  expect(await admin.call(jobRoutes.createJob, { body }, { idempotencyKey: "2" })).toEqual(job);
+});
+
+test("a response is not replayed once its job is hidden from the caller", async () => {
+  const company = await createTestCompany(server);
+  const { job, worker } = await createStaffedJob(company);
+  const params = { id: job.id };
+  const input = { params, body: { to: "in_progress", version: job.version } };
+  const { version } = await worker.call(jobRoutes.transitionJob, input, { idempotencyKey: "1" });
+  await company.admin.call(jobRoutes.updateJob, { params, body: { memberIds: [], version } });
+
+  await expect(
+    worker.call(jobRoutes.transitionJob, input, { idempotencyKey: "1" }),
+  ).rejects.toMatchObject({ status: 404 });
 });

@@ -1,3 +1,4 @@
+import { IDEMPOTENT_REPLAY_HEADER } from "@ridgeboard/domain/api/send-request";
 import type { RouteDefinition, RouteOutput } from "@ridgeboard/domain/api/route";
 
 import { runTransaction, type TransactionContext } from "../database/run-transaction";
@@ -49,6 +50,7 @@ export async function executeCommand<Route extends RouteDefinition>(
   } catch (error) {
     if (!idempotentRequest) throw error;
     const response = await replayResponseOrThrow(services.database, idempotentRequest, error);
+    context.reply.header(IDEMPOTENT_REPLAY_HEADER, "true");
     return response as RouteOutput<Route>;
   }
 }

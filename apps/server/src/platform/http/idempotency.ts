@@ -18,7 +18,8 @@ export interface IdempotentRequest {
   readonly companyId: string;
   readonly key: string;
   readonly requestHash: Buffer;
-  readonly isDeletion: boolean;
+  /** True when `not_found` can mean that the caller may no longer see the job in the path. */
+  readonly isJobScoped: boolean;
 }
 
 export const deleteExpiredIdempotencyKeysTask: BackgroundTask = {
@@ -49,7 +50,7 @@ export function readIdempotentRequest(
     companyId: "companyId" in actor ? actor.companyId : NIL_UUID,
     key,
     requestHash: computeHash(JSON.stringify([method, route.path, params, query, body, fileHash])),
-    isDeletion: method === "DELETE",
+    isJobScoped: route.path.startsWith("/jobs/") && method !== "DELETE",
   };
 }
 
@@ -71,13 +72,12 @@ export async function storeResponse(
  */
 export async function replayResponseOrThrow(
   database: Database,
-  { userId, companyId, key, requestHash, isDeletion }: IdempotentRequest,
+  { userId, companyId, key, requestHash, isJobScoped }: IdempotentRequest,
   commandError: unknown,
 ): Promise<unknown> {
-  // A hidden job is a 404, so a 404 is a permission failure unless the first attempt caused it.
   const isPermissionFailure =
     hasErrorCode(commandError, "forbidden") ||
-    (hasErrorCode(commandError, "not_found") && !isDeletion);
+    (hasErrorCode(commandError, "not_found") && isJobScoped);
   if (isPermissionFailure || isTransientDatabaseError(commandError as Error)) throw commandError;
 
   const { rows } = await sql<{ requestHash: Buffer; response: unknown }>`

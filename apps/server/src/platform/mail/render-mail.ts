@@ -4,7 +4,10 @@ import { getTextDirection } from "@ridgeboard/locales/text-direction";
 
 import type { MailMessage } from "./mail-queue";
 
-/** Mail clients drop style sheets, so every style is inline. */
+/**
+ * Mail clients drop style sheets, so every style is inline. Each hex colour contains a letter, so
+ * that a one-time code is the only run of six digits in the message.
+ */
 const STYLES = {
   page: "margin:0;padding:24px 16px;background:#F3F3F3",
   column:
@@ -16,8 +19,8 @@ const STYLES = {
   code: "margin:0 0 16px;padding:16px;background:#F3F3F3;border-radius:8px;text-align:center;letter-spacing:6px;font:700 30px Menlo,Consolas,monospace",
   action:
     "display:inline-block;padding:12px 24px;background:#3C6EC8;border-radius:12px;color:#FFFFFF;font-weight:600;text-decoration:none",
-  note: "margin:0 0 16px;color:#626262;font-size:14px",
-  footer: "margin:16px 0 0;color:#626262;font-size:12px",
+  note: "margin:0 0 16px;color:#5F5F5F;font-size:14px",
+  footer: "margin:16px 0 0;color:#5F5F5F;font-size:12px",
 };
 
 /** All values are plain text, already translated into `locale`. */
