@@ -4,7 +4,7 @@ import type { Database } from "../../../platform/database/create-database";
 import { CUSTOM_PLAN } from "../../../platform/database/prepared-statements";
 import type { ExportRow } from "./export-columns";
 
-/** With 500, the peak memory of a large export more than doubles. */
+/** Bounds the rows in memory, and the time that one batch holds the event loop. */
 const BATCH_ROW_COUNT = 100;
 
 export type RowBatches = AsyncIterable<readonly ExportRow[]>;

@@ -23,7 +23,6 @@ function writeCell(row: ExportRow, { key, type }: ExportColumn): string {
   return type === "text" ? writeText(value) : value;
 }
 
-/** Not csv-stringify, whose allocations per cell more than double a large export's peak memory. */
 function writeText(text: string): string {
   const cell = escapeFormula(text);
   return NEEDS_QUOTES.test(cell) ? `"${cell.replaceAll('"', '""')}"` : cell;
