@@ -1,5 +1,9 @@
+import { setImmediate } from "node:timers/promises";
+
 import { type Expression, sql, type SqlBool } from "kysely";
 
+import { CUSTOM_PLAN } from "../../platform/database/prepared-statements";
+import { splitIntoBatches } from "./batches";
 import type { ParsedRow } from "./parsed-file";
 import { foldCode, removeLeadingZeros } from "./record-keys";
 
@@ -17,12 +21,15 @@ export interface RecordIndex<Existing> {
 }
 
 export async function indexRecords<Existing extends ExistingRecord>(
-  records: AsyncIterable<Existing>,
+  records: readonly Existing[],
 ): Promise<RecordIndex<Existing>> {
   const groups = new Map<string, Existing[]>();
-  for await (const record of records) {
-    const groupKey = removeLeadingZeros(foldCode(record.key));
-    groups.set(groupKey, [...(groups.get(groupKey) ?? []), record]);
+  for (const batch of splitIntoBatches(records)) {
+    for (const record of batch) {
+      const groupKey = removeLeadingZeros(foldCode(record.key));
+      groups.set(groupKey, [...(groups.get(groupKey) ?? []), record]);
+    }
+    await setImmediate();
   }
 
   function findSimilarRecords(key: string): Existing[] {
@@ -42,7 +49,8 @@ export async function indexRecords<Existing extends ExistingRecord>(
  */
 export function mayMatchRows(column: string, rows: readonly ParsedRow[]): Expression<SqlBool> {
   const keys = rows.map((row) => row.key.replace(/^0+/, "")).join("\n");
-  return sql`(
+  // Only a custom plan turns the key list into a hash table.
+  return sql`${CUSTOM_PLAN} (
     ltrim(lower(${sql.ref(column)}), '0') = any(string_to_array(lower(${`${keys}\n`}), chr(10)))
     or octet_length(${sql.ref(column)}) > length(${sql.ref(column)})
   )`;

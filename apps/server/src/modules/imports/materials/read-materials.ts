@@ -2,7 +2,6 @@ import type { StockLevel } from "@ridgeboard/domain/inventory/material-routes";
 import { sql } from "kysely";
 
 import { IS_UNIT_FIXED, MATERIAL_COLUMNS } from "../../inventory/get-material";
-import { BATCH_SIZE } from "../batches";
 import { type ExistingRecord, indexRecords, mayMatchRows, type RecordIndex } from "../record-index";
 import type { ImportRequest } from "../run-import";
 
@@ -14,20 +13,20 @@ export interface ExistingMaterial extends ExistingRecord {
 }
 
 /** The materials that the file can match. Unless the request is a preview, they are locked. */
-export function readMaterials({
+export async function readMaterials({
   database,
   actor,
   options,
   file,
 }: ImportRequest): Promise<RecordIndex<ExistingMaterial>> {
   return indexRecords(
-    database
+    await database
       .selectFrom("materials")
       .select([...MATERIAL_COLUMNS, "sku as key", IS_UNIT_FIXED.as("isUnitFixed")])
       .where("companyId", "=", actor.companyId)
       .where("archived", "=", sql.lit(false))
       .where(mayMatchRows("sku", file.rows))
       .$if(!options.preview, (query) => query.orderBy("materials.id").forNoKeyUpdate())
-      .stream(BATCH_SIZE),
+      .execute(),
   );
 }
