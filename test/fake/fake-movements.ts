@@ -8,7 +8,7 @@ import {
   assertWithinNet,
 } from "@ridgeboard/domain/movements/line-checks";
 import { assertCanMoveMaterials } from "@ridgeboard/domain/movements/movement-rules";
-import { multiplyDecimals, negateDecimal, sumDecimals } from "@ridgeboard/domain/numbers/decimal";
+import { isZero, multiplyDecimals, negateDecimal, sumDecimals } from "@ridgeboard/domain/numbers/decimal";
 
 import { recordJobActivity } from "./fake-jobs";
 import { appendLedgerEntry, getLevelQuantity } from "./fake-ledger";
@@ -37,6 +37,15 @@ export function readJobLines(context, job) {
   return [...indexByStockKey(rows).values()]
     .map((key) => readJobLine(context, job, key))
     .sort((first, second) => first.materialName.localeCompare(second.materialName));
+}
+
+/** `filter` has a `materialId` or a `warehouseId`. */
+export function hasReturnableStock(database, filter) {
+  const quantityChanges = database
+    .select("ledgerEntries", filter)
+    .filter(({ jobId }) => jobId && database.find("jobs", { id: jobId }).status !== "completed")
+    .map((entry) => entry.quantityChange);
+  return !isZero(sumDecimals(quantityChanges));
 }
 
 /** The names and the current price of a line. Throws `not_found` for a foreign id. */

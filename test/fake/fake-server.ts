@@ -32,8 +32,10 @@ async function dispatchRequest(database, { method, url, headers, body, formData 
 
   const { route, handle } = handler;
   const actor = authenticateRequest(database, route.access, headers);
+  const params = route.params?.safeParse(getPathParams(route, url));
+  if (params?.error) throw new ApiError("not_found");
   const input = {
-    params: parseRequestPart(route.params, getPathParams(route, url)),
+    params: params?.data,
     query: parseRequestPart(route.query, Object.fromEntries(url.searchParams)),
     body: parseRequestPart(route.body, body ?? {}),
   };

@@ -72,8 +72,7 @@ export const equipmentHandlers = [
   defineHandler(equipmentRoutes.requestCheckout, ({ database, actor, params, body }) => {
     const equipment = getEquipment(database, actor, params.id);
     if (equipment.status !== "available") throw new ApiError("equipment_unavailable");
-    if (isOverdue(body.expectedReturn, getToday(actor.timeZone)))
-      throw createFieldError("expectedReturn", "return_date_past");
+    assertReturnDateNotPast(actor, body.expectedReturn);
     if (equipment.ownRequestId) throw new ApiError("duplicate_request");
     return database.insert("usages", {
       ...NEW_USAGE,
@@ -89,6 +88,7 @@ export const equipmentHandlers = [
   }),
 
   defineHandler(equipmentRoutes.approveRequest, ({ database, actor, params, body }) => {
+    assertReturnDateNotPast(actor, body.expectedReturn ?? null);
     const usage = decideRequest(database, actor, params.id, { ...body, state: "approved" });
     const { equipmentId } = usage;
     for (const { id } of database.select("usages", { equipmentId, state: "requested" })) {
@@ -160,6 +160,12 @@ function getEquipment(database, actor, id) {
   if (!canViewEquipment(actor, equipment?.holderId)) throw new ApiError("forbidden");
   if (!equipment) throw new ApiError("not_found");
   return equipment;
+}
+
+function assertReturnDateNotPast({ timeZone }, expectedReturn) {
+  if (isOverdue(expectedReturn, getToday(timeZone))) {
+    throw createFieldError("expectedReturn", "return_date_past");
+  }
 }
 
 function decideRequest(database, actor, id, decision) {

@@ -13,7 +13,9 @@ import { matchesSearch } from "@ridgeboard/domain/text/search";
 
 import { defineHandler } from "../define-handler";
 import { appendLedgerEntry, findOrCreateLevel, getLevelQuantity } from "../fake-ledger";
+import { hasReturnableStock } from "../fake-movements";
 import { paginateRows } from "../paginate-rows";
+import { findWarehouse } from "./warehouse-handlers";
 
 export const inventoryHandlers = [
   defineHandler(materialRoutes.listMaterials, ({ database, actor, query }) => {
@@ -33,6 +35,7 @@ export const inventoryHandlers = [
 
   defineHandler(materialRoutes.createMaterial, ({ database, actor, body }) => {
     const { stock, ...fields } = body;
+    for (const { warehouseId } of stock) findWarehouse(database, actor, warehouseId);
     assertSkuUnused(selectMaterials(database, actor), fields.sku);
     const material = database.insert("materials", {
       companyId: actor.companyId,
@@ -48,6 +51,10 @@ export const inventoryHandlers = [
     const { stock, ...fields } = body;
     const material = findMaterial(database, actor, params.id);
     const targets = stock.map((row) => ({ ...row, materialId: material.id }));
+    const { unit = material.unit } = fields;
+    if (unit !== material.unit && attachStock(database, material).isUnitFixed) {
+      throw createFieldError("unit", "unit_fixed");
+    }
     assertStockUnchanged("stock", targets, (target) => getLevelQuantity(database, target));
     assertSkuUnused(
       selectMaterials(database, actor).filter((other) => other !== material),
@@ -61,6 +68,9 @@ export const inventoryHandlers = [
     const material = findMaterial(database, actor, params.id);
     if (!isZero(getStockQuantity(attachStock(database, material)))) {
       throw new ApiError("material_has_stock");
+    }
+    if (hasReturnableStock(database, { materialId: material.id })) {
+      throw new ApiError("material_has_returnable_stock");
     }
     material.archived = true;
     return {};

@@ -64,7 +64,7 @@ export const jobHandlers = [
 
   defineHandler(jobRoutes.createJob, ({ database, actor, body }) => {
     const { companyId, userId } = actor;
-    assertWarehousesExist(database, companyId, body.warehouseIds);
+    assertAssignmentsExist(database, actor, body);
     const job = database.insert("jobs", {
       ...body,
       companyId,
@@ -84,7 +84,7 @@ export const jobHandlers = [
     ({ database, actor, params, body: { version, ...columns } }) => {
       const job = findVisibleJob(database, actor, params.id);
       assertJobVersion(job, version);
-      assertWarehousesExist(database, actor.companyId, columns.warehouseIds ?? []);
+      assertAssignmentsExist(database, actor, columns);
       const fields = findChangedJobFields(job, { ...job, ...columns });
       if (fields.length > 0) {
         saveJobChange(database, actor, job, {
@@ -123,8 +123,11 @@ function matchesFilters(job, { status, memberId, q }) {
   );
 }
 
-function assertWarehousesExist(database, companyId, warehouseIds) {
+function assertAssignmentsExist(database, { companyId }, { warehouseIds = [], memberIds = [] }) {
   if (!warehouseIds.every((id) => database.find("warehouses", { id, companyId }))) {
     throw createFieldError("warehouseIds", "not_found");
+  }
+  if (!memberIds.every((userId) => database.find("memberships", { userId, companyId }))) {
+    throw createFieldError("memberIds", "not_found");
   }
 }

@@ -4,6 +4,7 @@ import { matchesSearch } from "@ridgeboard/domain/text/search";
 import { warehouseRoutes } from "@ridgeboard/domain/warehouses/warehouse-routes";
 
 import { defineHandler } from "../define-handler";
+import { hasReturnableStock } from "../fake-movements";
 import { paginateRows } from "../paginate-rows";
 
 export const warehouseHandlers = [
@@ -31,11 +32,15 @@ export const warehouseHandlers = [
     const stockRows = database.select("stock", { warehouseId: warehouse.id });
     if (stockRows.some((row) => isPositive(row.quantity)))
       throw new ApiError("warehouse_has_stock");
+    if (hasReturnableStock(database, { warehouseId: warehouse.id }))
+      throw new ApiError("warehouse_has_returnable_stock");
+    if (database.find("equipment", { warehouseId: warehouse.id }))
+      throw new ApiError("warehouse_has_equipment");
     return Object.assign(warehouse, { archived: true });
   }),
 ];
 
-function findWarehouse(database, { companyId }, id) {
+export function findWarehouse(database, { companyId }, id) {
   return database.findOrThrow("warehouses", { id, companyId, archived: false });
 }
 
