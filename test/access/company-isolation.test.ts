@@ -30,7 +30,8 @@ test.each(ROUTE_TABLE)("%s cannot reach another company's records", async (_titl
     const sendInput = (...request) => sendCaseRequest(caller, route, ...request);
 
     const idPaths = listIdPaths(route, input);
-    for (const path of idPaths) await expectTreatedAsMissing(sendInput, input, foreignInput, [path]);
+    for (const path of idPaths)
+      await expectTreatedAsMissing(sendInput, input, foreignInput, [path]);
     if (idPaths.length > 1) await expectTreatedAsMissing(sendInput, input, foreignInput, idPaths);
     if (route.access.level === "company") {
       const response = await sendInput(foreignInput, { companyId: foreignCompany.id });
@@ -43,19 +44,22 @@ test.each(ROUTE_TABLE)("%s cannot reach another company's records", async (_titl
 });
 
 // These run last, when the tests above have given the other company records of every kind.
-test.each(READ_ROUTES)("%s without filters shows nothing of another company", async (_title, route) => {
-  for (const routeCase of getRouteCases(route)) {
-    await arrangeRequest(foreignCompany, routeCase);
-    const { caller, input } = await arrangeRequest(ownCompany, routeCase);
-    const foreignText = (await readCompanyRows(server.database, foreignCompany.id)).join();
+test.each(READ_ROUTES)(
+  "%s without filters shows nothing of another company",
+  async (_title, route) => {
+    for (const routeCase of getRouteCases(route)) {
+      await arrangeRequest(foreignCompany, routeCase);
+      const { caller, input } = await arrangeRequest(ownCompany, routeCase);
+      const foreignText = (await readCompanyRows(server.database, foreignCompany.id)).join();
 
-    const { status, text } = await sendCaseRequest(caller, route, removeIdFilters(route, input));
+      const { status, text } = await sendCaseRequest(caller, route, removeIdFilters(route, input));
 
-    expect(status).toBe(200);
-    expect(text).not.toContain(foreignCompany.marker);
-    expect((text.match(UUIDS) ?? []).filter((id) => foreignText.includes(id))).toEqual([]);
-  }
-});
+      expect(status).toBe(200);
+      expect(text).not.toContain(foreignCompany.marker);
+      expect((text.match(UUIDS) ?? []).filter((id) => foreignText.includes(id))).toEqual([]);
+    }
+  },
+);
 
 /** The declared id fields, which `input` must all set, and any link that ends in an id. */
 function listIdPaths(route, input) {

@@ -6,7 +6,11 @@ import { beforeAll, beforeEach, describe, expect, test } from "vitest";
 import { setUpTestServer } from "../support/test-server";
 import { getRouteCases, ROUTE_TABLE } from "./cases/route-cases";
 import { listInputFields, replaceValueAt } from "./support/input-fields";
-import { MALFORMED_BODIES, MALFORMED_QUERY_STRINGS, MALFORMED_VALUES } from "./support/malformed-values";
+import {
+  MALFORMED_BODIES,
+  MALFORMED_QUERY_STRINGS,
+  MALFORMED_VALUES,
+} from "./support/malformed-values";
 import { createRouteCompany } from "./support/route-company";
 import { arrangeRequest, sendCaseRequest } from "./support/send-case-request";
 
@@ -32,14 +36,21 @@ function sampleMutations(route) {
     })),
   );
   const count = Math.min(mutations.length, MAX_MUTATION_COUNT);
-  return fc.sample(fc.shuffledSubarray(mutations, { minLength: count, maxLength: count }), { numRuns: 1, unbiased: true })[0];
+  return fc.sample(fc.shuffledSubarray(mutations, { minLength: count, maxLength: count }), {
+    numRuns: 1,
+    unbiased: true,
+  })[0];
 }
 
 /** `fetch` functions that each replace the query string or the body of a valid request. */
 function listCorruptingFetches({ method }) {
-  const queryFetches = MALFORMED_QUERY_STRINGS.map((queryString) => (url, init) => fetch(url.split("?")[0] + queryString, init));
-  const bodyFetches = MALFORMED_BODIES.map(([contentType, body]) => (url, init) =>
-    fetch(url, { ...init, body, headers: { ...init.headers, "Content-Type": contentType } }),
+  const queryFetches = MALFORMED_QUERY_STRINGS.map(
+    (queryString) => (url, init) => fetch(url.split("?")[0] + queryString, init),
+  );
+  const bodyFetches = MALFORMED_BODIES.map(
+    ([contentType, body]) =>
+      (url, init) =>
+        fetch(url, { ...init, body, headers: { ...init.headers, "Content-Type": contentType } }),
   );
   return method === "GET" ? queryFetches : bodyFetches;
 }
@@ -62,15 +73,22 @@ async function collectServerErrors(route, variants, sendVariant) {
 
 describe.each(ROUTE_TABLE)("%s", (_title, route) => {
   test("gives no 5xx for a malformed field", async () => {
-    const serverErrors = await collectServerErrors(route, sampleMutations(route), ({ caller, input }, { path, value }) =>
-      sendCaseRequest(caller, route, replaceValueAt(input, path, value), { idempotencyKey: randomUUID() }),
+    const serverErrors = await collectServerErrors(
+      route,
+      sampleMutations(route),
+      ({ caller, input }, { path, value }) =>
+        sendCaseRequest(caller, route, replaceValueAt(input, path, value), {
+          idempotencyKey: randomUUID(),
+        }),
     );
     expect(serverErrors).toEqual([]);
   });
 
   test("gives no 5xx for a malformed body or query string", async () => {
-    const serverErrors = await collectServerErrors(route, listCorruptingFetches(route), ({ caller, input }, fetch) =>
-      sendCaseRequest(caller, route, input, { fetch }),
+    const serverErrors = await collectServerErrors(
+      route,
+      listCorruptingFetches(route),
+      ({ caller, input }, fetch) => sendCaseRequest(caller, route, input, { fetch }),
     );
     expect(serverErrors).toEqual([]);
   });

@@ -23,7 +23,9 @@ test.each(ROUTE_TABLE)("%s admits exactly the expected callers", async (_title, 
     for (const callerName of PUBLIC) {
       const { caller, input } = await arrangeRequest(company, routeCase, callerName);
       const { status, code = "success" } = await sendCaseRequest(caller, route, input);
-      expect.soft(status, `${callerName} got ${code}`).toBeOneOf(getExpectedStatuses(routeCase, callerName));
+      expect
+        .soft(status, `${callerName} got ${code}`)
+        .toBeOneOf(getExpectedStatuses(routeCase, callerName));
     }
   }
 });

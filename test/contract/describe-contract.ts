@@ -19,7 +19,12 @@ export function describeContract(title, defineTests) {
     const server = setUpServer();
     beforeEach(async (context) => {
       const company = await createCompany(server);
-      Object.assign(context, { server, company, admin: company.admin, createCompany: () => createCompany(server) });
+      Object.assign(context, {
+        server,
+        company,
+        admin: company.admin,
+        createCompany: () => createCompany(server),
+      });
     });
     defineTests();
   });

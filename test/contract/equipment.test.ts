@@ -1,7 +1,15 @@
 import { equipmentRoutes } from "@ridgeboard/domain/equipment/equipment-routes";
 import { beforeEach, expect, test } from "vitest";
 
-import { approveRequest, assignEquipment, createEquipment, getEquipment, listUsages, requestCheckout, returnEquipment } from "../support/equipment-fixtures";
+import {
+  approveRequest,
+  assignEquipment,
+  createEquipment,
+  getEquipment,
+  listUsages,
+  requestCheckout,
+  returnEquipment,
+} from "../support/equipment-fixtures";
 import { describeContract, expectFieldError, expectRefusal } from "./describe-contract";
 
 const PAST_RETURN = { expectedReturn: "2020-01-01" };
@@ -18,7 +26,12 @@ describeContract("equipment", () => {
   });
 
   test("a serial that differs only in case is a 409", async ({ admin }) => {
-    await expectFieldError(createEquipment(admin, { serial: "hw-204" }), 409, "serial", "duplicate_serial");
+    await expectFieldError(
+      createEquipment(admin, { serial: "hw-204" }),
+      409,
+      "serial",
+      "duplicate_serial",
+    );
   });
 
   test("an approval assigns the equipment to the requester", async ({ admin }) => {
@@ -57,12 +70,22 @@ describeContract("equipment", () => {
   });
 
   test("a request with a past return date is a 422", async () => {
-    await expectFieldError(requestCheckout(worker, equipment, PAST_RETURN), 422, "expectedReturn", "return_date_past");
+    await expectFieldError(
+      requestCheckout(worker, equipment, PAST_RETURN),
+      422,
+      "expectedReturn",
+      "return_date_past",
+    );
   });
 
   test("an approval with a past return date is a 422", async ({ admin }) => {
     const usage = await requestCheckout(worker, equipment);
-    await expectFieldError(approveRequest(admin, usage, PAST_RETURN), 422, "expectedReturn", "return_date_past");
+    await expectFieldError(
+      approveRequest(admin, usage, PAST_RETURN),
+      422,
+      "expectedReturn",
+      "return_date_past",
+    );
   });
 
   test.for([
@@ -70,7 +93,11 @@ describeContract("equipment", () => {
     ["damaged", "under_maintenance"],
   ])("a return in %s condition makes the equipment %s", async ([condition, status], { admin }) => {
     await returnEquipment(worker, await assignEquipment(admin, worker, equipment), { condition });
-    expect(await getEquipment(admin, equipment)).toMatchObject({ condition, status, holderId: null });
+    expect(await getEquipment(admin, equipment)).toMatchObject({
+      condition,
+      status,
+      holderId: null,
+    });
   });
 
   test("a return by someone other than the holder is a 403", async ({ admin }) => {
@@ -85,7 +112,13 @@ describeContract("equipment", () => {
 
   test("a signature is shown to its signer and not to another worker", async () => {
     const params = { id: (await requestCheckout(worker, equipment)).checkoutSignatureId };
-    expect(await worker.call(equipmentRoutes.getSignature, { params })).toMatchObject({ signerId: worker.id });
-    await expectRefusal(otherWorker.call(equipmentRoutes.getSignature, { params }), 403, "forbidden");
+    expect(await worker.call(equipmentRoutes.getSignature, { params })).toMatchObject({
+      signerId: worker.id,
+    });
+    await expectRefusal(
+      otherWorker.call(equipmentRoutes.getSignature, { params }),
+      403,
+      "forbidden",
+    );
   });
 });

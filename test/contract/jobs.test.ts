@@ -2,7 +2,15 @@ import { dashboardRoutes } from "@ridgeboard/domain/dashboard/dashboard-routes";
 import { jobRoutes } from "@ridgeboard/domain/jobs/job-routes";
 import { expect, test } from "vitest";
 
-import { createJob, createStaffedJob, getJob, listActivity, sendJobToQc, startJob, updateJob } from "../support/job-fixtures";
+import {
+  createJob,
+  createStaffedJob,
+  getJob,
+  listActivity,
+  sendJobToQc,
+  startJob,
+  updateJob,
+} from "../support/job-fixtures";
 import { createStockedJob, pullMaterial } from "../support/movement-fixtures";
 import { describeContract, expectFieldError, expectRefusal } from "./describe-contract";
 
@@ -12,15 +20,30 @@ function deleteJob(member, { id }) {
 
 describeContract("jobs", () => {
   test("a new job is Created and costs nothing", async ({ admin }) => {
-    expect(await createJob(admin)).toMatchObject({ number: 1, status: "created", cost: "0.00", version: 1, plannedStart: "2099-03-01", createdBy: admin.id });
+    expect(await createJob(admin)).toMatchObject({
+      number: 1,
+      status: "created",
+      cost: "0.00",
+      version: 1,
+      plannedStart: "2099-03-01",
+      createdBy: admin.id,
+    });
   });
 
-  test.for(["warehouseIds", "memberIds"])("foreign %s are a 404", async (field, { admin, createCompany }) => {
-    const { job: foreignJob } = await createStaffedJob(await createCompany());
-    const fields = { [field]: foreignJob[field] };
-    await expectFieldError(createJob(admin, fields), 404, field, "not_found");
-    await expectFieldError(updateJob(admin, await createJob(admin), fields), 404, field, "not_found");
-  });
+  test.for(["warehouseIds", "memberIds"])(
+    "foreign %s are a 404",
+    async (field, { admin, createCompany }) => {
+      const { job: foreignJob } = await createStaffedJob(await createCompany());
+      const fields = { [field]: foreignJob[field] };
+      await expectFieldError(createJob(admin, fields), 404, field, "not_found");
+      await expectFieldError(
+        updateJob(admin, await createJob(admin), fields),
+        404,
+        field,
+        "not_found",
+      );
+    },
+  );
 
   test("a filtered list is newest first", async ({ admin }) => {
     for (const title of ["Barn roof", "Garage", "Barn gutters"]) await createJob(admin, { title });
@@ -45,7 +68,12 @@ describeContract("jobs", () => {
   test("transitions are logged newest first", async ({ company }) => {
     const { worker, job } = await createStaffedJob(company, { status: "completed" });
     const activity = await listActivity(worker, job);
-    expect(activity.map(({ kind }) => kind)).toEqual(["qc_approved", "job_sent_to_qc", "job_started", "job_created"]);
+    expect(activity.map(({ kind }) => kind)).toEqual([
+      "qc_approved",
+      "job_sent_to_qc",
+      "job_started",
+      "job_created",
+    ]);
   });
 
   test("skipping a status is a 409", async ({ company }) => {
@@ -72,7 +100,12 @@ describeContract("jobs", () => {
   test("the dashboard has Overall Cost only with reports.view", async ({ company, admin }) => {
     const setup = await createStockedJob(company);
     await pullMaterial(setup.worker, setup, "40");
-    expect(await admin.call(dashboardRoutes.getDashboard)).toMatchObject({ totalJobs: 1, activeJobs: 1, completedJobs: 0, overallCost: "500.00" });
+    expect(await admin.call(dashboardRoutes.getDashboard)).toMatchObject({
+      totalJobs: 1,
+      activeJobs: 1,
+      completedJobs: 0,
+      overallCost: "500.00",
+    });
     expect(await setup.worker.call(dashboardRoutes.getDashboard)).not.toHaveProperty("overallCost");
   });
 });

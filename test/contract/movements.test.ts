@@ -2,7 +2,17 @@ import { expect, test } from "vitest";
 
 import { createStockedMaterial, getStock, updateMaterial } from "../support/inventory-fixtures";
 import { advanceJob, getJob, startJob } from "../support/job-fixtures";
-import { buildLine, createStockedJob, getJobMaterials, listMovements, loadMaterials, pullMaterial, replacePlan, returnLeftovers, returnMaterial } from "../support/movement-fixtures";
+import {
+  buildLine,
+  createStockedJob,
+  getJobMaterials,
+  listMovements,
+  loadMaterials,
+  pullMaterial,
+  replacePlan,
+  returnLeftovers,
+  returnMaterial,
+} from "../support/movement-fixtures";
 import { createWarehouse } from "../support/warehouse-fixtures";
 import { describeContract, expectFieldError, expectRefusal } from "./describe-contract";
 
@@ -14,7 +24,10 @@ describeContract("movements", () => {
     expect(await getJob(admin, setup.job)).toMatchObject({ cost: "500.00", version: 1 });
   });
 
-  test("a return reverses pulls newest first, each at its own price", async ({ company, admin }) => {
+  test("a return reverses pulls newest first, each at its own price", async ({
+    company,
+    admin,
+  }) => {
     const setup = await createStockedJob(company, "100", { unitPrice: "10.00" });
     const { worker, job, material } = setup;
     await pullMaterial(worker, setup, "10");
@@ -30,7 +43,12 @@ describeContract("movements", () => {
 
   test("a pull past the stock is a 422", async ({ company }) => {
     const setup = await createStockedJob(company, "10");
-    await expectFieldError(pullMaterial(setup.worker, setup, "11"), 422, "quantity", "insufficient_stock");
+    await expectFieldError(
+      pullMaterial(setup.worker, setup, "11"),
+      422,
+      "quantity",
+      "insufficient_stock",
+    );
   });
 
   test("a return past the net quantity is a 422", async ({ company }) => {
@@ -43,7 +61,11 @@ describeContract("movements", () => {
     const { worker, job } = await createStockedJob(company);
     const warehouse = await createWarehouse(admin);
     const material = await createStockedMaterial(admin, warehouse, "5");
-    await expectRefusal(pullMaterial(worker, { job, material, warehouse }, "1"), 422, "warehouse_not_on_job");
+    await expectRefusal(
+      pullMaterial(worker, { job, material, warehouse }, "1"),
+      422,
+      "warehouse_not_on_job",
+    );
   });
 
   test("an inspector's pull is a 403", async ({ company }) => {
@@ -62,7 +84,12 @@ describeContract("movements", () => {
     const { worker, job, material, warehouse } = await createStockedJob(company, "100");
     const scarceMaterial = await createStockedMaterial(admin, warehouse, "1");
     const lines = [buildLine(material, warehouse, "40"), buildLine(scarceMaterial, warehouse, "2")];
-    await expectFieldError(loadMaterials(worker, job, lines), 422, "lines.1.quantity", "insufficient_stock");
+    await expectFieldError(
+      loadMaterials(worker, job, lines),
+      422,
+      "lines.1.quantity",
+      "insufficient_stock",
+    );
     expect(await getStock(admin, material)).toBe("100");
   });
 
@@ -70,7 +97,9 @@ describeContract("movements", () => {
     const { worker, job, material, warehouse } = await createStockedJob(company);
     await replacePlan(admin, job, [buildLine(material, warehouse, "50")]);
     await loadMaterials(worker, job, [buildLine(material, warehouse, "40")]);
-    expect((await getJobMaterials(worker, job)).items).toMatchObject([{ materialId: material.id, plannedQuantity: "50", netQuantity: "40" }]);
+    expect((await getJobMaterials(worker, job)).items).toMatchObject([
+      { materialId: material.id, plannedQuantity: "50", netQuantity: "40" },
+    ]);
   });
 
   test("returning leftovers also sends the job to QC", async ({ company }) => {

@@ -8,17 +8,27 @@ import { describeContract, expectFieldError, expectRefusal } from "./describe-co
 describeContract("QC", () => {
   test("an approval completes the job", async ({ company }) => {
     const { inspector, job } = await createStaffedJob(company, { status: "qc" });
-    expect(await reviewJob(inspector, job)).toMatchObject({ status: "completed", version: job.version + 1 });
+    expect(await reviewJob(inspector, job)).toMatchObject({
+      status: "completed",
+      version: job.version + 1,
+    });
   });
 
   test("a rejection returns the job to In Progress with its notes", async ({ company }) => {
     const { inspector, job } = await createStaffedJob(company, { status: "qc" });
-    expect(await reviewJob(inspector, job, { decision: "rejected", notes: "Reseal" })).toMatchObject({ status: "in_progress", latestRejection: { notes: "Reseal" } });
+    expect(
+      await reviewJob(inspector, job, { decision: "rejected", notes: "Reseal" }),
+    ).toMatchObject({ status: "in_progress", latestRejection: { notes: "Reseal" } });
   });
 
   test("a rejection without notes is a 400", async ({ company }) => {
     const { inspector, job } = await createStaffedJob(company, { status: "qc" });
-    await expectFieldError(reviewJob(inspector, job, { decision: "rejected" }), 400, "notes", "rejection_notes_required");
+    await expectFieldError(
+      reviewJob(inspector, job, { decision: "rejected" }),
+      400,
+      "notes",
+      "rejection_notes_required",
+    );
   });
 
   test("an admin's review is a 403", async ({ company, admin }) => {
@@ -48,6 +58,8 @@ describeContract("QC", () => {
     await createFix(worker, job, punchItem, fix);
     await expectRefusal(createFix(worker, job, punchItem, fix), 409, "already_fixed");
     await deleteFix(worker, job, punchItem);
-    expect(await createFix(worker, job, punchItem, fix)).toMatchObject({ fix: { fixedBy: worker.id } });
+    expect(await createFix(worker, job, punchItem, fix)).toMatchObject({
+      fix: { fixedBy: worker.id },
+    });
   });
 });

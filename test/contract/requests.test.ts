@@ -53,6 +53,10 @@ describeContract("requests", () => {
     const setup = await createStockedJob(company);
     const options = { idempotencyKey: randomUUID() };
     await pullMaterial(setup.worker, setup, "40", options);
-    await expectRefusal(pullMaterial(setup.worker, setup, "41", options), 422, "idempotency_key_reused");
+    await expectRefusal(
+      pullMaterial(setup.worker, setup, "41", options),
+      422,
+      "idempotency_key_reused",
+    );
   });
 });

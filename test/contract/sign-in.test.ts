@@ -4,7 +4,15 @@ import { signInRoutes } from "@ridgeboard/domain/accounts/sign-in-routes";
 import { tokenRoutes } from "@ridgeboard/domain/accounts/token-routes";
 import { expect, test } from "vitest";
 
-import { callSignedOut, getWrongCode, isAccessTokenValid, requestResetCode, requestSignInCode, signInWithCode, verifyCode } from "../support/account-fixtures";
+import {
+  callSignedOut,
+  getWrongCode,
+  isAccessTokenValid,
+  requestResetCode,
+  requestSignInCode,
+  signInWithCode,
+  verifyCode,
+} from "../support/account-fixtures";
 import { createTestClient } from "../support/test-client";
 import { describeContract, expectFieldError, expectRefusal } from "./describe-contract";
 
@@ -15,7 +23,11 @@ function refreshTokens(server, { refreshToken }) {
 }
 
 describeContract("sign-in", () => {
-  test("a password and its code give a token for the profile", async ({ server, company, admin }) => {
+  test("a password and its code give a token for the profile", async ({
+    server,
+    company,
+    admin,
+  }) => {
     const { accessToken } = await signInWithCode(server, admin);
     const profile = await createTestClient(server, { accessToken }).call(profileRoutes.getProfile);
     expect(profile).toMatchObject({
@@ -24,9 +36,16 @@ describeContract("sign-in", () => {
     });
   });
 
-  test.for([{ password: "wrong-password-1" }, { email: "nobody@roofing.test" }])("signing in with %o is a 401", async (fields, { server, admin }) => {
-    await expectRefusal(requestSignInCode(server, { ...admin, ...fields }), 401, "invalid_credentials");
-  });
+  test.for([{ password: "wrong-password-1" }, { email: "nobody@roofing.test" }])(
+    "signing in with %o is a 401",
+    async (fields, { server, admin }) => {
+      await expectRefusal(
+        requestSignInCode(server, { ...admin, ...fields }),
+        401,
+        "invalid_credentials",
+      );
+    },
+  );
 
   test("five wrong codes are 401s, and the sixth try is a 429", async ({ server, admin }) => {
     const challenge = await requestSignInCode(server, admin);
@@ -70,13 +89,20 @@ describeContract("sign-in", () => {
 
   test("a password change ends only the other sessions", async ({ server, admin }) => {
     const otherSession = await signInWithCode(server, admin);
-    await admin.call(passwordRoutes.changePassword, { body: { currentPassword: admin.password, newPassword } });
+    await admin.call(passwordRoutes.changePassword, {
+      body: { currentPassword: admin.password, newPassword },
+    });
     expect(await isAccessTokenValid(server, admin)).toBe(true);
     expect(await isAccessTokenValid(server, otherSession)).toBe(false);
   });
 
   test("a wrong current password is a field error", async ({ admin }) => {
     const body = { currentPassword: "wrong-password-1", newPassword };
-    await expectFieldError(admin.call(passwordRoutes.changePassword, { body }), 400, "currentPassword", "wrong_password");
+    await expectFieldError(
+      admin.call(passwordRoutes.changePassword, { body }),
+      400,
+      "currentPassword",
+      "wrong_password",
+    );
   });
 });

@@ -26,7 +26,10 @@ describeContract("warehouses", () => {
   test("an update keeps the omitted fields", async ({ admin }) => {
     const warehouse = await createWarehouse(admin);
     const input = { params: { id: warehouse.id }, body: { name: "Annex" } };
-    expect(await admin.call(warehouseRoutes.updateWarehouse, input)).toEqual({ ...warehouse, name: "Annex" });
+    expect(await admin.call(warehouseRoutes.updateWarehouse, input)).toEqual({
+      ...warehouse,
+      name: "Annex",
+    });
   });
 
   test("a blank name is a 400", async ({ admin }) => {
@@ -45,14 +48,21 @@ describeContract("warehouses", () => {
   test.for([
     ["4", "warehouse_has_stock"],
     ["10", "warehouse_has_returnable_stock"],
-  ])("archiving after a pull of %s from 10 is a 422 %s", async ([quantity, code], { company, admin }) => {
-    const setup = await createStockedJob(company, "10");
-    await pullMaterial(setup.worker, setup, quantity);
-    await expectRefusal(archiveWarehouse(admin, setup.warehouse), 422, code);
-  });
+  ])(
+    "archiving after a pull of %s from 10 is a 422 %s",
+    async ([quantity, code], { company, admin }) => {
+      const setup = await createStockedJob(company, "10");
+      await pullMaterial(setup.worker, setup, quantity);
+      await expectRefusal(archiveWarehouse(admin, setup.warehouse), 422, code);
+    },
+  );
 
   test("archiving a warehouse with equipment is a 422", async ({ admin }) => {
     const { warehouseId } = await createEquipment(admin);
-    await expectRefusal(archiveWarehouse(admin, { id: warehouseId }), 422, "warehouse_has_equipment");
+    await expectRefusal(
+      archiveWarehouse(admin, { id: warehouseId }),
+      422,
+      "warehouse_has_equipment",
+    );
   });
 });

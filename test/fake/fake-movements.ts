@@ -8,7 +8,12 @@ import {
   assertWithinNet,
 } from "@ridgeboard/domain/movements/line-checks";
 import { assertCanMoveMaterials } from "@ridgeboard/domain/movements/movement-rules";
-import { isZero, multiplyDecimals, negateDecimal, sumDecimals } from "@ridgeboard/domain/numbers/decimal";
+import {
+  isZero,
+  multiplyDecimals,
+  negateDecimal,
+  sumDecimals,
+} from "@ridgeboard/domain/numbers/decimal";
 
 import { recordJobActivity } from "./fake-jobs";
 import { appendLedgerEntry, getLevelQuantity } from "./fake-ledger";

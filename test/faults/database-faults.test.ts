@@ -4,6 +4,7 @@ import { exportRoutes } from "@ridgeboard/domain/reports/export-routes";
 import { describe, expect } from "vitest";
 
 import { signInWithCode } from "../support/account-fixtures";
+import { importFile } from "../support/import-fixtures";
 import { createStockedJob } from "../support/movement-fixtures";
 import { openEventStream } from "../support/notification-fixtures";
 import { createTestCompany } from "../support/test-company";
@@ -51,6 +52,20 @@ test.concurrent(
     // A connection that is still checked out would block the shutdown.
     await server.stop("SIGTERM");
     expect(server.childProcess.exitCode).toBe(0);
+  },
+);
+
+test.concurrent(
+  "an import whose connection is cut while it reads gives a 503",
+  async ({ cluster }) => {
+    await cluster.startServer();
+    const { admin, material } = await createStockedJob(await createTestCompany(cluster));
+    const { databaseProxy } = cluster;
+
+    databaseProxy.withholdReply(material.name).then(databaseProxy.cutConnections);
+    const response = importFile(admin, "materials", `SKU,Unit price\n${material.sku},14`);
+
+    await expect(response).rejects.toMatchObject({ status: 503 });
   },
 );
 

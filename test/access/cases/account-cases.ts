@@ -7,7 +7,11 @@ import { signInRoutes } from "@ridgeboard/domain/accounts/sign-in-routes";
 import { tokenRoutes } from "@ridgeboard/domain/accounts/token-routes";
 import { systemRoutes } from "@ridgeboard/domain/api/system-routes";
 
-import { buildRegistration, requestResetCode, requestSignInCode } from "../../support/account-fixtures";
+import {
+  buildRegistration,
+  requestResetCode,
+  requestSignInCode,
+} from "../../support/account-fixtures";
 import { createTestUser } from "../../support/test-company";
 import { ADMIN, ALL_CALLERS, PUBLIC } from "../support/route-company";
 import { buildInput, defineCase } from "./define-case";
@@ -41,8 +45,18 @@ export const accountCases = [
   defineCase(passwordRoutes.resetPassword, PUBLIC, async ({ server }) => ({
     body: { ...(await requestResetCode(server, await createTestUser(server))), newPassword },
   })),
-  defineCase(passwordRoutes.changePassword, ALL_CALLERS, (_company, { password }) => ({ body: { currentPassword: password, newPassword } }), NEW_CALLER),
-  defineCase(passwordRoutes.deleteAccount, ALL_CALLERS, (_company, { password }) => ({ body: { currentPassword: password } }), NEW_CALLER),
+  defineCase(
+    passwordRoutes.changePassword,
+    ALL_CALLERS,
+    (_company, { password }) => ({ body: { currentPassword: password, newPassword } }),
+    NEW_CALLER,
+  ),
+  defineCase(
+    passwordRoutes.deleteAccount,
+    ALL_CALLERS,
+    (_company, { password }) => ({ body: { currentPassword: password } }),
+    NEW_CALLER,
+  ),
 
   defineCase(profileRoutes.getProfile, ALL_CALLERS),
   defineCase(profileRoutes.updateProfile, ALL_CALLERS, () => ({ body: { theme: "dark" } })),

@@ -9,10 +9,15 @@ const ADMIN_AND_UPLOADER = ["admin", "worker"];
 
 export const documentCases = [
   defineCase(documentRoutes.listDocuments, JOB_VIEWERS, selectJob),
-  defineCase(documentRoutes.getDocument, JOB_VIEWERS, async (company) => buildInput(await addDocument(company))),
+  defineCase(documentRoutes.getDocument, JOB_VIEWERS, async (company) =>
+    buildInput(await addDocument(company)),
+  ),
   defineCase(documentRoutes.downloadFile, PUBLIC, async (company) => {
     const { id, url } = await addDocument(company);
-    return { params: { id, variant: "original" }, query: Object.fromEntries(new URL(url).searchParams) };
+    return {
+      params: { id, variant: "original" },
+      query: Object.fromEntries(new URL(url).searchParams),
+    };
   }),
   defineCase(documentRoutes.uploadDocument, CONTRIBUTORS, ({ job }) => ({
     ...buildInput(job),
@@ -23,7 +28,9 @@ export const documentCases = [
     body: { caption: "North slope" },
   })),
   defineCase(documentRoutes.deleteDocument, ADMIN_AND_UPLOADER, arrangeDocumentParams),
-  defineCase(documentRoutes.addNote, CONTRIBUTORS, ({ job }) => buildInput(job, { text: "Rain at noon" })),
+  defineCase(documentRoutes.addNote, CONTRIBUTORS, ({ job }) =>
+    buildInput(job, { text: "Rain at noon" }),
+  ),
 ];
 
 function addDocument({ worker, job, marker }) {

@@ -11,7 +11,9 @@ const MATERIAL_MOVERS = [...MANAGERS, "worker"];
 
 export const jobCases = [
   defineCase(dashboardRoutes.getDashboard, ALL_CALLERS),
-  defineCase(jobRoutes.listJobs, DEFAULT_ROLES, ({ worker }) => ({ query: { memberId: worker.id } })),
+  defineCase(jobRoutes.listJobs, DEFAULT_ROLES, ({ worker }) => ({
+    query: { memberId: worker.id },
+  })),
   defineCase(jobRoutes.getJob, JOB_VIEWERS, selectJob),
   defineCase(jobRoutes.getJobCompany, JOB_VIEWERS, selectJob),
   defineCase(jobRoutes.listJobActivity, JOB_VIEWERS, selectJob),

@@ -19,7 +19,9 @@ export const peopleCases = [
 
   defineCase(roleRoutes.listRoles, ADMIN),
   defineCase(roleRoutes.getRole, ADMIN, ({ worker }) => buildInput({ id: worker.roleId })),
-  defineCase(roleRoutes.createRole, ADMIN, () => ({ body: { name: randomUUID().slice(0, 8), permissions: {} } })),
+  defineCase(roleRoutes.createRole, ADMIN, () => ({
+    body: { name: randomUUID().slice(0, 8), permissions: {} },
+  })),
   defineCase(roleRoutes.updateRole, ADMIN, async (company) =>
     buildInput(await addRole(company), { permissions: { jobs: { view: true } } }),
   ),
@@ -29,8 +31,12 @@ export const peopleCases = [
   defineCase(invitationRoutes.createInvitation, ADMIN, ({ worker }) => ({
     body: { email: generateEmail(), roleId: worker.roleId },
   })),
-  defineCase(invitationRoutes.resendInvitation, ADMIN, async (company) => buildInput(await addInvitation(company))),
-  defineCase(invitationRoutes.revokeInvitation, ADMIN, async (company) => buildInput(await addInvitation(company))),
+  defineCase(invitationRoutes.resendInvitation, ADMIN, async (company) =>
+    buildInput(await addInvitation(company)),
+  ),
+  defineCase(invitationRoutes.revokeInvitation, ADMIN, async (company) =>
+    buildInput(await addInvitation(company)),
+  ),
   defineCase(invitationRoutes.previewInvitation, PUBLIC, async (company) => ({
     body: { token: (await addInvitation(company)).token },
   })),
@@ -39,7 +45,12 @@ export const peopleCases = [
     return { body: { token, displayName: "Sam Carter", password: `${randomUUID()}1` } };
   }),
 
-  defineCase(companyRoutes.createCompany, ALL_CALLERS, () => ({ body: { name: "Cedar Peak Roofing", currency: "USD", timeZone: "UTC" } }), { needsNewCaller: true }),
+  defineCase(
+    companyRoutes.createCompany,
+    ALL_CALLERS,
+    () => ({ body: { name: "Cedar Peak Roofing", currency: "USD", timeZone: "UTC" } }),
+    { needsNewCaller: true },
+  ),
   defineCase(companyRoutes.updateCompany, ADMIN, () => ({ body: { currency: "SAR" } })),
   defineCase(auditRoutes.listAuditEntries, ADMIN),
 ];

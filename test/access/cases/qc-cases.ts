@@ -2,7 +2,13 @@ import { checklistRoutes } from "@ridgeboard/domain/qc/checklist-routes";
 import { qcRoutes } from "@ridgeboard/domain/qc/qc-routes";
 
 import { uploadPhoto } from "../../support/document-fixtures";
-import { archiveChecklistItem, createChecklist, createFix, listPunchItems, rejectJob } from "../../support/qc-fixtures";
+import {
+  archiveChecklistItem,
+  createChecklist,
+  createFix,
+  listPunchItems,
+  rejectJob,
+} from "../../support/qc-fixtures";
 import { ADMIN, DEFAULT_ROLES, JOB_VIEWERS } from "../support/route-company";
 import { buildInput, defineCase, selectJob } from "./define-case";
 
@@ -12,14 +18,25 @@ export const qcCases = [
     await clearChecklist(admin);
     return { body: { locale: "en" } };
   }),
-  defineCase(checklistRoutes.createChecklistItem, ADMIN, () => ({ body: { title: "Gutters drain" } })),
-  defineCase(checklistRoutes.updateChecklistItem, ADMIN, async (company) => buildInput(await addOnlyItem(company), { title: "Gutters drain" })),
-  defineCase(checklistRoutes.archiveChecklistItem, ADMIN, async (company) => buildInput(await addOnlyItem(company))),
+  defineCase(checklistRoutes.createChecklistItem, ADMIN, () => ({
+    body: { title: "Gutters drain" },
+  })),
+  defineCase(checklistRoutes.updateChecklistItem, ADMIN, async (company) =>
+    buildInput(await addOnlyItem(company), { title: "Gutters drain" }),
+  ),
+  defineCase(checklistRoutes.archiveChecklistItem, ADMIN, async (company) =>
+    buildInput(await addOnlyItem(company)),
+  ),
 
   defineCase(qcRoutes.listQcReviews, JOB_VIEWERS, selectJob),
   defineCase(qcRoutes.createQcReview, ["inspector"], async (company) => {
     const { job, results } = await arrangeInspection(company);
-    return buildInput(job, { decision: "rejected", notes: "Reseal", version: job.version, results });
+    return buildInput(job, {
+      decision: "rejected",
+      notes: "Reseal",
+      version: job.version,
+      results,
+    });
   }),
   defineCase(qcRoutes.createFix, ["admin", "worker"], async (company) => {
     const { job, punchItem, photoIds } = await arrangePunchItem(company);

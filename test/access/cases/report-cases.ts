@@ -9,9 +9,13 @@ import { defineCase } from "./define-case";
 export const reportCases = [
   defineCase(reportRoutes.getOverview, ADMIN, (company) => arrangeReport(company, {})),
   defineCase(reportRoutes.listJobs, ADMIN, (company) => arrangeReport(company, {})),
-  defineCase(reportRoutes.listMovements, ADMIN, (company) => arrangeReport(company, { materialId: company.material.id })),
+  defineCase(reportRoutes.listMovements, ADMIN, (company) =>
+    arrangeReport(company, { materialId: company.material.id }),
+  ),
   ...Object.values(exportRoutes).map((route) =>
-    defineCase(route, ADMIN, (company) => arrangeReport(company, { warehouseId: company.warehouse.id })),
+    defineCase(route, ADMIN, (company) =>
+      arrangeReport(company, { warehouseId: company.warehouse.id }),
+    ),
   ),
 ];
 

@@ -10,10 +10,23 @@ import { peopleCases } from "./people-cases";
 import { qcCases } from "./qc-cases";
 import { reportCases } from "./report-cases";
 
-const ROUTE_CASES = [...accountCases, ...documentCases, ...equipmentCases, ...inventoryCases, ...jobCases, ...notificationCases, ...peopleCases, ...qcCases, ...reportCases];
+const ROUTE_CASES = [
+  ...accountCases,
+  ...documentCases,
+  ...equipmentCases,
+  ...inventoryCases,
+  ...jobCases,
+  ...notificationCases,
+  ...peopleCases,
+  ...qcCases,
+  ...reportCases,
+];
 
 /** `[title, route]` for every route that the server registers. */
-export const ROUTE_TABLE = SERVER_MODULES.flatMap((module) => module.endpoints).map(({ route }) => [`${route.method} ${route.path}`, route]);
+export const ROUTE_TABLE = SERVER_MODULES.flatMap((module) => module.endpoints).map(({ route }) => [
+  `${route.method} ${route.path}`,
+  route,
+]);
 
 export function getRouteCases(route) {
   const routeCases = ROUTE_CASES.filter((routeCase) => routeCase.route === route);

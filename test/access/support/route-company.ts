@@ -29,10 +29,16 @@ export async function createRouteCompany(server, marker) {
   }
   const { admin, worker, inspector } = company;
   const warehouse = await createWarehouse(admin, { name: `${marker} Yard` });
-  const material = await createStockedMaterial(admin, warehouse, "100000", { name: `${marker} membrane` });
+  const material = await createStockedMaterial(admin, warehouse, "100000", {
+    name: `${marker} membrane`,
+  });
 
   async function addJob(status = "created") {
-    const fields = { title: `${marker} reroof`, warehouseIds: [warehouse.id], memberIds: [worker.id] };
+    const fields = {
+      title: `${marker} reroof`,
+      warehouseIds: [warehouse.id],
+      memberIds: [worker.id],
+    };
     return advanceJob(await createJob(admin, fields), status, { teamMember: worker, inspector });
   }
 
