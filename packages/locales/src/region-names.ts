@@ -37,6 +37,10 @@ export function listTimeZoneOptions(locale: Locale): RegionOption[] {
   return sortByLabel(options, locale);
 }
 
+export function isKnownCurrency(currency: string): boolean {
+  return currencies.some(({ code }) => code === currency);
+}
+
 export function getCurrencyName(currency: string, locale: Locale): string {
   return currencies.find(({ code }) => code === currency)?.name[locale] ?? currency;
 }

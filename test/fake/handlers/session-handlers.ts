@@ -1,3 +1,4 @@
+import { buildProfile } from "@ridgeboard/domain/accounts/build-profile";
 import { profileRoutes } from "@ridgeboard/domain/accounts/profile-routes";
 import { tokenRoutes } from "@ridgeboard/domain/accounts/token-routes";
 import { ApiError } from "@ridgeboard/domain/errors/api-error";
@@ -25,21 +26,19 @@ export const sessionHandlers = [
   }),
 
   defineHandler(profileRoutes.getProfile, ({ database, actor }) =>
-    buildProfile(database, actor.userId),
+    getProfile(database, actor.userId),
   ),
 
   defineHandler(profileRoutes.updateProfile, ({ database, actor, body }) => {
     Object.assign(database.find("users", { id: actor.userId }), body);
-    return buildProfile(database, actor.userId);
+    return getProfile(database, actor.userId);
   }),
 ];
 
-function buildProfile(database, userId) {
-  return {
-    user: database.find("users", { id: userId }),
-    companies: database.select("memberships", { userId, active: true }).map((membership) => ({
-      ...database.find("companies", { id: membership.companyId }),
-      role: database.find("roles", { id: membership.roleId }),
-    })),
-  };
+function getProfile(database, userId) {
+  const companies = database.select("memberships", { userId, active: true }).map((membership) => ({
+    ...database.find("companies", { id: membership.companyId }),
+    role: database.find("roles", { id: membership.roleId }),
+  }));
+  return buildProfile(database.find("users", { id: userId }), companies);
 }

@@ -26,16 +26,19 @@ export const companySchema = z.object({
   role: roleSchema,
 });
 
-const profileSchema = z.object({
-  user: z.object({
-    id: idValue,
-    email: z.string(),
-    displayName: z.string(),
-    locale: localeSchema,
-    theme: themeSchema,
-  }),
-  companies: z.array(companySchema),
+export const userSchema = z.object({
+  id: idValue,
+  email: z.string(),
+  displayName: z.string(),
+  locale: localeSchema,
+  theme: themeSchema,
+  companyIds: z.array(idValue),
+  roleByCompany: z.record(idValue, idValue).describe("Role ids, keyed by company id"),
+  active: z.boolean(),
 });
+
+/** `user` covers the active memberships only, and `user.active` is false when there is none. */
+const profileSchema = z.object({ user: userSchema, companies: z.array(companySchema) });
 
 export type Role = z.infer<typeof roleSchema>;
 export type Company = z.infer<typeof companySchema>;

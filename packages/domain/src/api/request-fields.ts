@@ -13,10 +13,12 @@ import {
   QUANTITY_DECIMAL_PLACES,
   roundMoney,
 } from "../numbers/decimal";
+import { removeFormatCharacters } from "../text/digits";
 
 /** PostgreSQL stores neither NUL nor an unpaired surrogate. */
 const UNSTORABLE_CHARACTER = /[\0\p{Cs}]/u;
 const CONTROL_CHARACTERS = /\p{Cc}+/gu;
+const VISIBLE_CHARACTER = /[^\s\p{Cf}]/u;
 
 /** Any string that reaches the database. Prefer the trimmed variants below. */
 export function createStringField(maxLength: number): z.ZodString {
@@ -34,7 +36,14 @@ export function createOptionalTextField(maxLength: number): z.ZodString {
 }
 
 export function createTextField(maxLength: number): z.ZodString {
-  return createOptionalTextField(maxLength).min(1);
+  return createOptionalTextField(maxLength)
+    .min(1, { abort: true })
+    .refine((text) => VISIBLE_CHARACTER.test(text), createIssue("required"));
+}
+
+/** A SKU or serial. It drops pasted direction marks, so that values that look equal are equal. */
+export function createIdentifierField(maxLength: number): z.ZodString {
+  return createTextField(maxLength).overwrite(removeFormatCharacters).trim();
 }
 
 /** Trimmed text that keeps its line breaks and may be empty. */
@@ -45,7 +54,14 @@ export function createMultilineField(maxLength: number): z.ZodString {
 export const idField = z.guid().toLowerCase();
 export const idParams = z.object({ id: idField });
 export const versionField = z.int32().min(0);
-export const emailField = z.string().trim().toLowerCase().min(1).max(254).check(z.email());
+export const emailField = z
+  .string()
+  .overwrite(removeFormatCharacters)
+  .trim()
+  .toLowerCase()
+  .min(1)
+  .max(254)
+  .check(z.email());
 
 export const calendarDateField = z
   .string()

@@ -1,4 +1,4 @@
-import { createTextField } from "../api/request-fields";
+import { createIdentifierField, createTextField } from "../api/request-fields";
 
 export const equipmentNameField = createTextField(200);
-export const serialField = createTextField(100);
+export const serialField = createIdentifierField(100);

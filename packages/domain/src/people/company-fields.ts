@@ -9,7 +9,7 @@ const TIME_ZONE_PATTERN =
 
 export const companyNameField = createTextField(100);
 
-/** An ISO 4217 code. */
+/** An ISO 4217 code. The server also checks that it exists, with `assertCurrencySupported`. */
 export const currencyField = z
   .string()
   .trim()

@@ -1,18 +1,14 @@
 import { z } from "zod";
 
-import { roleSchema } from "../accounts/profile-routes";
+import { roleSchema, userSchema } from "../accounts/profile-routes";
 import { requirePermission } from "../api/access";
 import { createPageSchema, searchPageQuery } from "../api/pagination";
 import { idField, idParams } from "../api/request-fields";
 import { idValue, instantValue } from "../api/response-fields";
 import { defineRoute } from "../api/route";
 
-/** A user as one company sees them: the role and `active` belong to the membership. */
-const memberSchema = z.object({
-  id: idValue,
-  email: z.string(),
-  displayName: z.string(),
-  active: z.boolean(),
+/** A user as one company sees them: it names that membership and no other company. */
+const memberSchema = userSchema.extend({
   roleId: idValue,
   role: roleSchema,
   joinedAt: instantValue,

@@ -33,6 +33,9 @@ export const notifications: ArabicCatalog<typeof english> = {
     equipment_requested: "طلب استلام من {{actorName, isolate}} حتى {{date}}.",
     equipment_approved: "اعتُمد طلبك من {{actorName, isolate}}. موعد الإرجاع {{date}}.",
     equipment_declined: "رُفض طلبك لاستلام المعدّة.",
+    equipment_return_date_changed: "أصبح موعد الإرجاع {{date}} بتعديل من {{actorName, isolate}}.",
+    equipment_checked_in: "سُجّل إرجاعها بتوقيع {{actorName, isolate}}، ولم تعد في عهدتك.",
+    equipment_returned_damaged: "أُرجعت تالفة، وهي الآن قيد الصيانة.",
     equipment_due_tomorrow: "تذكير: موعد إرجاعها {{date}}.",
     equipment_overdue: "متأخرة. كان موعد إرجاعها {{date}}.",
     stock_low:

@@ -1,3 +1,4 @@
+import { buildProfile, type ProfileAccount } from "@ridgeboard/domain/accounts/build-profile";
 import type { Profile } from "@ridgeboard/domain/accounts/profile-routes";
 import { ApiError } from "@ridgeboard/domain/errors/api-error";
 import { sql } from "kysely";
@@ -5,7 +6,7 @@ import { sql } from "kysely";
 import type { Database } from "../../platform/database/create-database";
 
 export async function getProfile(database: Database, userId: string): Promise<Profile> {
-  const { rows } = await sql<Profile["user"] & Pick<Profile, "companies">>`
+  const { rows } = await sql<ProfileAccount & Pick<Profile, "companies">>`
     select users.id, users.email, users.display_name, users.locale, users.theme, (
       select coalesce(json_agg(json_build_object(
         'id', company.id, 'name', company.name, 'currency', company.currency,
@@ -26,6 +27,6 @@ export async function getProfile(database: Database, userId: string): Promise<Pr
   `.execute(database);
   const [row] = rows;
   if (!row) throw new ApiError("unauthenticated");
-  const { companies, ...user } = row;
-  return { user, companies };
+  const { companies, ...account } = row;
+  return buildProfile(account, companies);
 }

@@ -3,6 +3,7 @@ import { ApiError } from "@ridgeboard/domain/errors/api-error";
 
 import type { RequestContext } from "../../platform/http/endpoint";
 import { consumeRateLimit } from "../../platform/rate-limit";
+import { assertCurrencySupported } from "../people/assert-currency-supported";
 import { assertTimeZoneSupported } from "../people/assert-time-zone-supported";
 import { issueChallenge } from "./challenges/issue-challenge";
 import { hashPassword } from "./passwords";
@@ -19,6 +20,7 @@ export async function registerCompany({
   await consumeRateLimit(database, IP_ADDRESS_LIMIT, request.ip);
 
   const { email, password, displayName, locale, companyName, currency, timeZone } = body;
+  assertCurrencySupported(currency);
   await assertTimeZoneSupported(database, timeZone);
   const registration = {
     user: { displayName, locale, passwordHash: await hashPassword(password) },

@@ -3,6 +3,7 @@ import sharp from "sharp";
 
 const MAX_BYTES = 512 * 1024;
 const MAX_SIDE_PIXELS = 4096;
+const DATA_URL_PREFIX = /^data:image\/png;base64,/;
 const PNG_MAGIC_BYTES = Buffer.from([0x89, 0x50, 0x4e, 0x47, 0x0d, 0x0a, 0x1a, 0x0a]);
 const STORED_SIZE = { width: 600, height: 600, fit: "inside", withoutEnlargement: true } as const;
 /** High enough for a thin stroke that downscaling has lightened. */
@@ -13,7 +14,7 @@ const MAX_INK_AREA_RATIO = 0.5;
 
 /** Validates an uploaded signature and re-encodes it as a small, opaque, dark-on-white PNG. */
 export async function normalizeSignature(pngBase64: string): Promise<Buffer> {
-  const png = Buffer.from(pngBase64, "base64");
+  const png = Buffer.from(pngBase64.replace(DATA_URL_PREFIX, ""), "base64");
   if (png.length > MAX_BYTES) throw createFieldError("signature", "signature_too_large");
   if (!png.subarray(0, PNG_MAGIC_BYTES.length).equals(PNG_MAGIC_BYTES)) throwNotPng();
 

@@ -5,6 +5,7 @@ import type { Usage } from "@ridgeboard/domain/equipment/equipment-schemas";
 import { ApiError, createFieldError } from "@ridgeboard/domain/errors/api-error";
 
 import type { CommandContext } from "../../platform/http/command";
+import { createNotifications } from "../notifications/create-notifications";
 import { lockUsage } from "./lock-equipment";
 import { getUsage } from "./usage-queries";
 
@@ -12,10 +13,18 @@ export async function changeReturnDate(
   context: CommandContext<typeof equipmentRoutes.changeReturnDate>,
 ): Promise<Usage> {
   const { transaction, actor, params, body } = context;
-  const { usage } = await lockUsage(context, params.id);
+  const { equipment, usage } = await lockUsage(context, params.id);
   if (usage.state !== "approved") throw new ApiError("invalid_state");
   validateReturnDate(body.expectedReturn, actor.timeZone);
   await transaction.updateTable("equipmentUsages").set(body).where("id", "=", usage.id).execute();
+  if (body.expectedReturn !== usage.expectedReturn) {
+    await createNotifications(context, {
+      event: "equipment_return_date_changed",
+      targetId: equipment.id,
+      payload: { targetName: equipment.name, expectedReturn: body.expectedReturn },
+      recipients: { holderId: usage.requesterId },
+    });
+  }
   return getUsage(transaction, usage.id);
 }
 

@@ -7,6 +7,7 @@ import { sql } from "kysely";
 import type { CommandContext } from "../../platform/http/command";
 import { type LockedUsage, lockUsage } from "./lock-equipment";
 import { insertMaintenanceEntry } from "./maintenance";
+import { createNotifications } from "../notifications/create-notifications";
 import { insertSignature } from "./signatures";
 import { getUsage } from "./usage-queries";
 
@@ -20,7 +21,15 @@ export async function returnEquipment(context: ReturnContext): Promise<Usage> {
 }
 
 export async function checkInEquipment(context: CheckInContext): Promise<Usage> {
-  return recordReturn(context, await lockUsage(context, context.params.id));
+  const { equipment, usage } = await lockUsage(context, context.params.id);
+  const returnedUsage = await recordReturn(context, { equipment, usage });
+  await createNotifications(context, {
+    event: "equipment_checked_in",
+    targetId: equipment.id,
+    payload: { targetName: equipment.name, notes: context.body.notes },
+    recipients: { userIds: [usage.requesterId] },
+  });
+  return returnedUsage;
 }
 
 async function recordReturn(
@@ -56,6 +65,12 @@ async function recordReturn(
       kind: "returned_damaged",
       condition,
       notes,
+    });
+    await createNotifications(context, {
+      event: "equipment_returned_damaged",
+      targetId: equipment.id,
+      payload: { targetName: equipment.name, notes },
+      recipients: { editors: true },
     });
   }
   return getUsage(transaction, usage.id);

@@ -1,12 +1,11 @@
 import type { RouteDefinition } from "@ridgeboard/domain/api/route";
-import { ApiError } from "@ridgeboard/domain/errors/api-error";
-import { collectFieldErrors } from "@ridgeboard/domain/errors/field-errors";
 import type { FastifyInstance, FastifySchema } from "fastify";
 import type { z } from "zod";
 
 import type { Services } from "../services";
 import { type Actor, authenticateRequest } from "./authenticate";
 import type { Endpoint } from "./endpoint";
+import { validateRequestPart } from "./validate-request-part";
 
 declare module "fastify" {
   interface FastifyRequest {
@@ -28,11 +27,7 @@ export function configureEndpoints(app: FastifyInstance): void {
   });
 
   app.setValidatorCompiler<z.ZodType>(({ schema, httpPart }) => (input) => {
-    const result = schema.safeParse(input ?? {});
-    if (result.success) return { value: result.data };
-    if (httpPart === "params") return { error: new ApiError("not_found") };
-    const fields = collectFieldErrors(result.error.issues);
-    return { error: new ApiError("invalid_input", { fields }) };
+    return validateRequestPart(schema, httpPart, input ?? {});
   });
 
   // Parsing drops every property that the response schema does not declare.

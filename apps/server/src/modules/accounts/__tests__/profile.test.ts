@@ -1,3 +1,4 @@
+import { memberRoutes } from "@ridgeboard/domain/people/member-routes";
 import { profileRoutes } from "@ridgeboard/domain/accounts/profile-routes";
 import { createTestCompany, createTestUser } from "@ridgeboard/test/support/test-company";
 import { setUpTestServer } from "@ridgeboard/test/support/test-server";
@@ -37,4 +38,28 @@ test("changes only the fields that the request names", async () => {
   const profile = await user.call(profileRoutes.updateProfile, { body: { theme: "dark" } });
 
   expect(profile.user).toMatchObject({ displayName: "Sam Carter", locale: "ar", theme: "dark" });
+});
+
+test("the user has the ids of their companies and roles", async () => {
+  const company = await createTestCompany(server);
+  const worker = await company.addMember("worker");
+
+  const { user } = await worker.call(profileRoutes.getProfile);
+
+  expect(user).toMatchObject({
+    active: true,
+    companyIds: [company.id],
+    roleByCompany: { [company.id]: worker.roleId },
+  });
+});
+
+test("a company's admin does not see a member's other companies", async () => {
+  const { admin: user } = await createTestCompany(server);
+  const company = await createTestCompany(server);
+  const { id, roleId } = await company.addMember("worker", user);
+
+  const member = await company.admin.call(memberRoutes.getMember, { params: { id } });
+
+  expect(member.companyIds).toEqual([company.id]);
+  expect(member.roleByCompany).toEqual({ [company.id]: roleId });
 });

@@ -5,6 +5,7 @@ import type { companyRoutes } from "@ridgeboard/domain/people/company-routes";
 import type { CommandContext } from "../../../platform/http/command";
 import { consumeRateLimit, type RateLimit } from "../../../platform/rate-limit";
 import { lockAccount } from "../../accounts/account-queries";
+import { assertCurrencySupported } from "../assert-currency-supported";
 import { assertTimeZoneSupported } from "../assert-time-zone-supported";
 import { insertCompany } from "../insert-company";
 import { getMember } from "../members/member-queries";
@@ -22,6 +23,7 @@ export async function createCompany({
   services,
 }: CommandContext<typeof companyRoutes.createCompany>): Promise<Company> {
   if (!services.settings.ALLOW_SIGN_UP) throw new ApiError("sign_up_closed");
+  assertCurrencySupported(body.currency);
   await assertTimeZoneSupported(transaction, body.timeZone);
   await lockAccount(transaction, actor.userId);
   await consumeRateLimit(transaction, COMPANY_LIMIT, actor.userId);

@@ -2,6 +2,7 @@ import type { Company } from "@ridgeboard/domain/accounts/profile-routes";
 import type { companyRoutes } from "@ridgeboard/domain/people/company-routes";
 
 import type { CommandContext } from "../../../platform/http/command";
+import { assertCurrencySupported } from "../assert-currency-supported";
 import { assertTimeZoneSupported } from "../assert-time-zone-supported";
 import { lockActorCompany } from "../lock-company";
 import { recordAuditEntries } from "../record-audit-entries";
@@ -19,6 +20,7 @@ export async function updateCompany(
   const previous = await lockActorCompany(context);
   const company = { ...previous, ...body };
   const { name, currency, timeZone } = company;
+  assertCurrencySupported(currency);
   await assertTimeZoneSupported(transaction, timeZone);
 
   await transaction

@@ -13,6 +13,10 @@ import { ROLE_COLUMN } from "../roles/role-queries";
 /** Matches users_by_name, which indexes a prefix because an index entry has a size limit. */
 export const USER_NAME_ORDER = sql<string>`left(users.search_text, 100)`;
 
+const ROLE_BY_COMPANY = sql<Member["roleByCompany"]>`json_build_object(
+  memberships.company_id, memberships.role_id
+)`;
+
 export function listMembers({
   database,
   actor,
@@ -53,6 +57,10 @@ function selectMembers(
       "users.id",
       "users.email",
       "users.displayName",
+      "users.locale",
+      "users.theme",
+      sql<string[]>`array[memberships.company_id]`.as("companyIds"),
+      ROLE_BY_COMPANY.as("roleByCompany"),
       "memberships.active",
       "memberships.roleId",
       "memberships.createdAt as joinedAt",

@@ -23,3 +23,9 @@ test("puts an action's URL on its own line of the text part", () => {
 
   expect(text.split("\n")).toContain(url);
 });
+
+test.each(["text", "html"])("the code is the only run of six digits in the %s part", (part) => {
+  const message = renderMail({ ...content, code: "482913", notes: ["It works once."] });
+
+  expect(message[part].match(/\d{6,}/g)).toEqual(["482913"]);
+});

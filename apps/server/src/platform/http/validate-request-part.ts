@@ -1,0 +1,43 @@
+import { ApiError } from "@ridgeboard/domain/errors/api-error";
+import { collectFieldErrors } from "@ridgeboard/domain/errors/field-errors";
+import type { z } from "zod";
+
+/** Above what any route accepts. zod checks an array's length only after reporting every item. */
+const MAX_BODY_VALUE_COUNT = 30_000;
+
+type ValidationResult = { readonly value: unknown } | { readonly error: ApiError };
+
+export function validateRequestPart(
+  schema: z.ZodType,
+  httpPart: string | undefined,
+  input: object,
+): ValidationResult {
+  if (httpPart === "body" && hasTooManyValues(input)) {
+    return { error: new ApiError("request_too_large") };
+  }
+  const result = schema.safeParse(httpPart === "querystring" ? omitEmptyValues(input) : input);
+  if (result.success) return { value: result.data };
+  if (httpPart === "params") return { error: new ApiError("not_found") };
+  const fields = collectFieldErrors(result.error.issues);
+  return { error: new ApiError("invalid_input", { fields }) };
+}
+
+/** `?page=&status=` means the same as leaving both parameters out. */
+function omitEmptyValues(query: object): object {
+  return Object.fromEntries(Object.entries(query).filter(([, value]) => value !== ""));
+}
+
+/** Iterative, because a body can be nested more deeply than the call stack allows. */
+function hasTooManyValues(body: object): boolean {
+  const pendingValues: unknown[] = [body];
+  let valueCount = 0;
+  while (pendingValues.length > 0) {
+    const value = pendingValues.pop();
+    if (typeof value !== "object" || value === null) continue;
+    const childValues = Object.values(value);
+    valueCount += childValues.length;
+    if (valueCount > MAX_BODY_VALUE_COUNT) return true;
+    pendingValues.push(...childValues);
+  }
+  return false;
+}
