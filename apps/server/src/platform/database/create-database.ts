@@ -2,7 +2,6 @@ import { CamelCasePlugin, Kysely, PostgresDialect, type Transaction } from "kyse
 import pg from "pg";
 
 import type { DatabaseSchema } from "../../modules/database-schema";
-import { ClosableCursor } from "./closable-cursor";
 import { createPool } from "./create-pool";
 import { enablePreparedStatements } from "./prepared-statements";
 
@@ -31,7 +30,7 @@ export function createDatabase(
     options: `-c jit=off -c timezone=UTC -c datestyle=ISO ${DEAD_CLIENT_OPTIONS}`,
   });
   return new Kysely({
-    dialect: new PostgresDialect({ pool: enablePreparedStatements(pool), cursor: ClosableCursor }),
+    dialect: new PostgresDialect({ pool: enablePreparedStatements(pool) }),
     plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
   });
 }
