@@ -1,9 +1,5 @@
-import { setImmediate } from "node:timers/promises";
-
 import { type Expression, sql, type SqlBool } from "kysely";
 
-import { CUSTOM_PLAN } from "../../platform/database/prepared-statements";
-import { splitIntoBatches } from "./batches";
 import type { ParsedRow } from "./parsed-file";
 import { foldCode, removeLeadingZeros } from "./record-keys";
 
@@ -21,15 +17,12 @@ export interface RecordIndex<Existing> {
 }
 
 export async function indexRecords<Existing extends ExistingRecord>(
-  records: readonly Existing[],
+  records: AsyncIterable<Existing>,
 ): Promise<RecordIndex<Existing>> {
   const groups = new Map<string, Existing[]>();
-  for (const batch of splitIntoBatches(records)) {
-    for (const record of batch) {
-      const groupKey = removeLeadingZeros(foldCode(record.key));
-      groups.set(groupKey, [...(groups.get(groupKey) ?? []), record]);
-    }
-    await setImmediate();
+  for await (const record of records) {
+    const groupKey = removeLeadingZeros(foldCode(record.key));
+    groups.set(groupKey, [...(groups.get(groupKey) ?? []), record]);
   }
 
   function findSimilarRecords(key: string): Existing[] {
@@ -49,8 +42,7 @@ export async function indexRecords<Existing extends ExistingRecord>(
  */
 export function mayMatchRows(column: string, rows: readonly ParsedRow[]): Expression<SqlBool> {
   const keys = rows.map((row) => row.key.replace(/^0+/, "")).join("\n");
-  // Only a custom plan turns the key list into a hash table.
-  return sql`${CUSTOM_PLAN} (
+  return sql`(
     ltrim(lower(${sql.ref(column)}), '0') = any(string_to_array(lower(${`${keys}\n`}), chr(10)))
     or octet_length(${sql.ref(column)}) > length(${sql.ref(column)})
   )`;

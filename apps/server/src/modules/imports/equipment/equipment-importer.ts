@@ -3,7 +3,7 @@ import { buildSearchText } from "@ridgeboard/domain/text/search";
 import { type RawBuilder, sql } from "kysely";
 
 import { mapConstraintViolation } from "../../../platform/database/database-errors";
-import { splitIntoBatches } from "../batches";
+import { BATCH_SIZE, splitIntoBatches } from "../batches";
 import { assertNoErrors } from "../import-report";
 import { type ImportPlan, planImport } from "../plan-import";
 import { indexRecords, mayMatchRows } from "../record-index";
@@ -47,7 +47,7 @@ async function planAllEquipment(request: ImportRequest): Promise<ImportPlan<Equi
   const resolveWarehouse = await createWarehouseResolver(request);
   const warehouseName = sql<string>`(select name from warehouses where id = equipment.warehouse_id)`;
   const records = await indexRecords(
-    await database
+    database
       .selectFrom("equipment")
       .select(["id", "serial as key", "name", "condition", "warehouseId"])
       .select(warehouseName.as("warehouse"))
@@ -55,7 +55,7 @@ async function planAllEquipment(request: ImportRequest): Promise<ImportPlan<Equi
       .where("archived", "=", sql.lit(false))
       .where(mayMatchRows("serial", file.rows))
       .$if(!options.preview, (query) => query.orderBy("id").forNoKeyUpdate())
-      .execute(),
+      .stream(BATCH_SIZE),
   );
   return planImport({
     kind: "equipment",

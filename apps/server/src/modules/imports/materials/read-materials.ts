@@ -2,6 +2,7 @@ import type { StockLevel } from "@ridgeboard/domain/inventory/material-routes";
 import { sql } from "kysely";
 
 import { IS_UNIT_FIXED, MATERIAL_COLUMNS } from "../../inventory/get-material";
+import { BATCH_SIZE } from "../batches";
 import { type ExistingRecord, indexRecords, mayMatchRows, type RecordIndex } from "../record-index";
 import type { ImportRequest } from "../run-import";
 
@@ -13,20 +14,20 @@ export interface ExistingMaterial extends ExistingRecord {
 }
 
 /** The materials that the file can match. Unless the request is a preview, they are locked. */
-export async function readMaterials({
+export function readMaterials({
   database,
   actor,
   options,
   file,
 }: ImportRequest): Promise<RecordIndex<ExistingMaterial>> {
   return indexRecords(
-    await database
+    database
       .selectFrom("materials")
       .select([...MATERIAL_COLUMNS, "sku as key", IS_UNIT_FIXED.as("isUnitFixed")])
       .where("companyId", "=", actor.companyId)
       .where("archived", "=", sql.lit(false))
       .where(mayMatchRows("sku", file.rows))
       .$if(!options.preview, (query) => query.orderBy("materials.id").forNoKeyUpdate())
-      .execute(),
+      .stream(BATCH_SIZE),
   );
 }
