@@ -2,7 +2,8 @@ import { defineConfig } from "@playwright/test";
 import { getChromiumLaunchOptions } from "@ridgeboard/dev/chromium";
 
 export default defineConfig({
-  testDir: "test/journeys",
+  testDir: "test",
+  testMatch: "**/*.spec.ts",
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
   workers: 2,

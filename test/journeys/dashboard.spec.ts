@@ -1,5 +1,6 @@
 import { createStaffedJob } from "../support/job-fixtures";
 import { createStockedJob, pullMaterial } from "../support/movement-fixtures";
+import { countTaps } from "./support/count-taps";
 import { expect, test } from "./support/fixtures";
 import { getButton, getJobHeading } from "./support/job-page";
 
@@ -36,9 +37,10 @@ test("a worker starts a job with one tap", async ({ page, company, signIn }) => 
   const jobCard = page.getByRole("group", { name: job.title });
   await signIn(worker);
 
-  await getButton(jobCard, "Start").click();
+  const tapCount = await countTaps(page, () => getButton(jobCard, "Start").click());
 
   await expect(jobCard).toContainText("In Progress");
+  expect(tapCount).toBe(1);
 });
 
 test("a worker sends a job to QC from the dashboard", async ({ page, company, signIn }) => {

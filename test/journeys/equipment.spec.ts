@@ -9,6 +9,7 @@ import {
   revokeEquipmentAccess,
   setExpectedReturn,
 } from "../support/equipment-fixtures";
+import { countTaps } from "./support/count-taps";
 import { expect, test } from "./support/fixtures";
 import { drawSignature, expectStoredStroke } from "./support/signature-pad";
 
@@ -75,10 +76,13 @@ test("a manager approves a request in two taps from the dashboard", async ({ pag
   await requestCheckout(worker, welder);
   await signIn(manager, "/dashboard");
 
-  await page.getByRole("button", { name: welder.name }).click();
-  await clickButton(page, "Approve");
+  const tapCount = await countTaps(page, async () => {
+    await page.getByRole("button", { name: welder.name }).click();
+    await clickButton(page, "Approve");
+  });
 
   await expect(page.getByText(`Assigned to ${worker.displayName}`)).toBeVisible();
+  expect(tapCount).toBe(2);
 });
 
 test("a holder whose role has no equipment access returns the tool", async ({

@@ -6,8 +6,9 @@ import {
   getJobMaterials,
   replacePlan,
 } from "../support/movement-fixtures";
+import { countTaps } from "./support/count-taps";
 import { expect, test } from "./support/fixtures";
-import { countTaps, expectJobCost, getLine } from "./support/job-materials";
+import { expectJobCost, getLine } from "./support/job-materials";
 import { getButton } from "./support/job-page";
 
 const SHINGLES = { name: "Shingles", unit: "bundle", unitPrice: "40.00" };

@@ -1,7 +1,8 @@
 import { getStock } from "../support/inventory-fixtures";
 import { createStockedJob, listMovements, pullMaterial } from "../support/movement-fixtures";
+import { countTaps } from "./support/count-taps";
 import { expect, test } from "./support/fixtures";
-import { countTaps, enterPull, expectJobCost, getLine } from "./support/job-materials";
+import { enterPull, expectJobCost, getLine } from "./support/job-materials";
 import { getButton } from "./support/job-page";
 
 const MEMBRANE = { name: "TPO membrane", unit: "m²", unitPrice: "12.50" };

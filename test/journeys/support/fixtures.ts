@@ -1,11 +1,10 @@
 import { test as baseTest, expect } from "@playwright/test";
 import { startServerProcess } from "@ridgeboard/dev/server-process";
-import { TOKEN_TRANSPORT_HEADER } from "@ridgeboard/domain/accounts/token-routes";
-import { createSession } from "@ridgeboard/server/modules/accounts/create-session";
 
 import { createTestCompany } from "../../support/test-company";
 import { createTestEnvironment } from "../../support/test-environment";
 import { watchPolicyViolations } from "./policy-violations";
+import { signInPage } from "./sign-in-page";
 
 export { expect };
 
@@ -54,16 +53,5 @@ export const test = baseTest.extend({
 
   /** `signIn(member, path)` skips the sign-in screens. `targetPage` may be a second browser's. */
   signIn: ({ server, page }, provide) =>
-    provide(async (member, path = "/", targetPage = page) => {
-      const { refreshToken } = await createSession(server.database, member.id);
-      // Leaves the app and drops what an earlier user of this page stored.
-      await targetPage.goto(`${server.url}/api/health`);
-      await targetPage.evaluate(() => localStorage.clear());
-      await targetPage.request.post(`${server.url}/api/auth/refresh`, {
-        headers: { [TOKEN_TRANSPORT_HEADER]: "cookie" },
-        data: { refreshToken },
-        failOnStatusCode: true,
-      });
-      await targetPage.goto(server.url + path);
-    }),
+    provide((member, path = "/", targetPage = page) => signInPage(server, targetPage, member, path)),
 });
