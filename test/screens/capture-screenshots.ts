@@ -5,9 +5,18 @@ import { startServerProcess } from "@ridgeboard/dev/server-process";
 import { createTestEnvironment } from "../support/test-environment";
 import { seedSampleData } from "./sample-data";
 import { SCREEN_GROUPS } from "./screen-table";
-import { createScreenVisitor, DESKTOP_VIEWPORT, PHONE_VIEWPORT } from "./screen-visitor";
+import {
+  createScreenVisitor,
+  DESKTOP_VIEWPORT,
+  PHONE_VIEWPORT,
+  setColorScheme,
+} from "./screen-visitor";
 
 const OUTPUT_DIRECTORY = "screenshots";
+const DEVICE_OPTIONS_BY_LOCALE = {
+  en: { locale: "en-US", timezoneId: "America/Denver" },
+  ar: { locale: "ar-SA", timezoneId: "Asia/Riyadh" },
+};
 
 /** The optional argument is a regular expression over `<screen>.<locale>`, such as "^job.*ar$". */
 const nameFilter = new RegExp(process.argv[2] ?? "");
@@ -17,7 +26,7 @@ const serverProcess = await startServerProcess(server.settings);
 const browser = await chromium.launch(getChromiumLaunchOptions());
 try {
   const sampleData = await seedSampleData(server);
-  for (const locale of ["en", "ar"]) {
+  for (const locale of Object.keys(DEVICE_OPTIONS_BY_LOCALE)) {
     for (const group of SCREEN_GROUPS) await captureGroup(sampleData, group, locale);
   }
 } finally {
@@ -29,7 +38,8 @@ try {
 async function captureGroup(sampleData, group, locale) {
   const screens = group.screens.filter(({ name }) => nameFilter.test(`${name}.${locale}`));
   if (screens.length === 0) return;
-  const page = await browser.newPage({ locale });
+  const page = await browser.newPage(DEVICE_OPTIONS_BY_LOCALE[locale]);
+  page.setDefaultTimeout(15_000);
   const visitor = await createScreenVisitor({ server, sampleData, page, group, locale });
   for (const screen of screens) {
     const baseName = `${OUTPUT_DIRECTORY}/${screen.name}.${locale}`;
@@ -49,8 +59,7 @@ async function captureGroup(sampleData, group, locale) {
 
 async function captureColorSchemes(page, baseName) {
   for (const colorScheme of ["light", "dark"]) {
-    await page.emulateMedia({ colorScheme });
-    await page.locator(`html.${colorScheme}`).waitFor({ state: "attached" });
+    await setColorScheme(page, colorScheme);
     await page.screenshot({ path: `${baseName}.${colorScheme}.png` });
   }
 }

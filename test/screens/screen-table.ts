@@ -101,6 +101,7 @@ export const SCREEN_GROUPS = [
       defineScreen("job-activity", "/jobs/[completedJob]?tab=activity"),
       defineScreen("job-documents", "/jobs/[completedJob]?tab=documents"),
       defineScreen("job-report", "/jobs/[completedJob]", "jobReport.title"),
+      defineScreen("job-plan", "/jobs/[newJob]/plan"),
       defineScreen("wizard-details", "/jobs/new"),
       defineScreen("wizard-warehouses", "/jobs/[newJob]/edit", NEXT),
       defineScreen("wizard-team", "/jobs/[newJob]/edit?step=team"),

@@ -8,7 +8,11 @@ import { signInPage } from "../journeys/support/sign-in-page";
 export const PHONE_VIEWPORT = { width: 360, height: 780 };
 export const DESKTOP_VIEWPORT = { width: 1280, height: 800 };
 
-const IDLE_POLL_OPTIONS = { message: "The screen must finish loading", intervals: [25], timeout: 20_000 };
+const IDLE_POLL_OPTIONS = {
+  message: "The screen must finish loading",
+  intervals: [25],
+  timeout: 20_000,
+};
 
 /** Drives `page` through the screens of one group of the table, as that group's user. */
 export async function createScreenVisitor({ server, sampleData, page, group, locale }) {
@@ -16,21 +20,33 @@ export async function createScreenVisitor({ server, sampleData, page, group, loc
   const user = sampleData.users[group.user];
   const pendingRequests = trackPendingRequests(page);
   let isAppLoaded = false;
+  let hasRunSteps = false;
 
   await page.emulateMedia({ reducedMotion: "reduce" });
   await blockLiveUpdates(page);
-  if (group.failingUrl) await page.route(group.failingUrl, (route) => route.fulfill({ status: 500 }));
-  if (user) await server.database.updateTable("users").set({ locale }).where("id", "=", user.id).execute();
+  if (group.failingUrl)
+    await page.route(group.failingUrl, (route) => route.fulfill({ status: 500 }));
+  if (user)
+    await server.database.updateTable("users").set({ locale }).where("id", "=", user.id).execute();
 
   async function openPath(path) {
+    if (hasRunSteps) await unmountScreen();
     if (isAppLoaded) await navigateWithoutReload(page, path);
     else if (user) await signInPage(server, page, user, path);
     else await page.goto(server.url + path);
     isAppLoaded = true;
   }
 
+  /** Discards an open dialog or wizard step, which navigating to the same route would keep. */
+  async function unmountScreen() {
+    await navigateWithoutReload(page, "/+not-found");
+    await waitUntilIdle();
+  }
+
   async function isIdle() {
-    return pendingRequests.size === 0 && (await page.evaluate(isRendered)) && pendingRequests.size === 0;
+    return (
+      pendingRequests.size === 0 && (await page.evaluate(isRendered)) && pendingRequests.size === 0
+    );
   }
 
   function waitUntilIdle() {
@@ -43,6 +59,7 @@ export async function createScreenVisitor({ server, sampleData, page, group, loc
       await page.setViewportSize(PHONE_VIEWPORT);
       await openPath(path.replace(/\[(\w+)\]/g, (_match, key) => sampleData.pathValues[key]));
       await waitUntilIdle();
+      hasRunSteps = steps.length > 0;
       for (const step of steps) {
         if (typeof step === "string") await getButton(page, t(step)).first().click();
         else await step(page, t);
@@ -56,6 +73,11 @@ export async function createScreenVisitor({ server, sampleData, page, group, loc
       await waitUntilIdle();
     },
   };
+}
+
+export async function setColorScheme(page, colorScheme) {
+  await page.emulateMedia({ colorScheme });
+  await page.locator(`html.${colorScheme}`).waitFor({ state: "attached" });
 }
 
 /** Navigates as the browser's Back button does, which costs far less than loading the app again. */

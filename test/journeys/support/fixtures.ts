@@ -53,5 +53,7 @@ export const test = baseTest.extend({
 
   /** `signIn(member, path)` skips the sign-in screens. `targetPage` may be a second browser's. */
   signIn: ({ server, page }, provide) =>
-    provide((member, path = "/", targetPage = page) => signInPage(server, targetPage, member, path)),
+    provide((member, path = "/", targetPage = page) =>
+      signInPage(server, targetPage, member, path),
+    ),
 });

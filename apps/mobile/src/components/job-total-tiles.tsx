@@ -22,14 +22,15 @@ export function JobTotalTiles({
 }: JobTotalTilesProps): ReactElement {
   const { t } = useTranslation();
   const { formatInteger, formatMoney } = useFormat();
-  const isCompact = totals.overallCost === undefined;
+  const costText = totals.overallCost && formatMoney(totals.overallCost);
+  const isCompact = costText === undefined;
 
   function createPressHandler(status?: StatusFilter): (() => void) | undefined {
     return onJobsPress && (() => onJobsPress(status));
   }
 
   return (
-    <StatGrid>
+    <StatGrid longestValue={costText}>
       <StatTile
         icon="briefcase"
         tone="neutral"
@@ -54,12 +55,12 @@ export function JobTotalTiles({
         isCompact={isCompact}
         onPress={createPressHandler("completed")}
       />
-      {totals.overallCost !== undefined && (
+      {costText !== undefined && (
         <StatTile
           icon="pie-chart"
           tone="warning"
           label={t("dashboard.overallCost")}
-          value={formatMoney(totals.overallCost)}
+          value={costText}
           onPress={onCostPress}
         />
       )}

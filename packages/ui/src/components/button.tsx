@@ -7,10 +7,11 @@ import { Pressable, type PressStateProps } from "./pressable";
 import { Spinner } from "./spinner";
 import { Text, type TextTone } from "./text";
 
-export type ButtonVariant = "primary" | "secondary" | "danger" | "ghost" | "dangerGhost";
+export type ButtonVariant = "primary" | "tonal" | "secondary" | "danger" | "ghost" | "dangerGhost";
 
 const CONTENT_TONES: Readonly<Record<ButtonVariant, TextTone>> = {
   primary: "onFill",
+  tonal: "accent",
   secondary: "neutral",
   danger: "onFill",
   ghost: "accent",
@@ -23,6 +24,7 @@ const getButtonClasses = tva({
     size: { medium: "px-5", compact: "px-3.5" },
     variant: {
       primary: "bg-accent active:bg-accent-pressed active:opacity-90 web:hover:bg-accent-pressed",
+      tonal: "border border-accent-tint bg-accent-tint active:bg-pressed web:hover:border-accent",
       secondary: "border border-border bg-surface active:bg-border web:hover:border-control",
       danger: "bg-danger active:bg-danger-pressed active:opacity-90 web:hover:bg-danger-pressed",
       ghost: "px-3 active:bg-accent-tint web:hover:bg-accent-tint",
@@ -41,6 +43,8 @@ export interface ButtonProps extends PressStateProps {
   readonly icon?: IconName;
   /** A fuller name for screen readers when several buttons share one label. */
   readonly "aria-label"?: string;
+  /** For a button that shows and hides content. */
+  readonly "aria-expanded"?: boolean;
   readonly className?: string;
 }
 

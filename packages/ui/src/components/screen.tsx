@@ -10,6 +10,7 @@ import {
 import { PageScrollView } from "../internal/page-scroll-view";
 import { SCROLL_PROPS } from "../internal/scroll-props";
 import { useRefreshControl, type RefreshProps } from "../internal/use-refresh-control";
+import { useIsWide } from "../theme/layout";
 
 const CONTENT_CONTAINER_STYLE = { flexGrow: 1 };
 
@@ -32,18 +33,22 @@ export function Screen({
   children,
 }: ScreenProps): ReactElement {
   const refreshControl = useRefreshControl(onRefresh);
+  // On a wide screen the footer follows short content instead of resting on the window's edge.
+  const shouldFitContent = useIsWide() && Boolean(footer);
 
   return (
     <PageFrame width={width} hasHeader={hasHeader} footer={footer}>
-      <PageScrollView
-        {...SCROLL_PROPS}
-        contentInsetAdjustmentBehavior="automatic"
-        contentContainerStyle={CONTENT_CONTAINER_STYLE}
-        refreshControl={refreshControl}
-      >
-        <View className={`grow gap-6 py-4 ${PAGE_WIDTH_CLASSES[width]}`}>{children}</View>
-        <PageBottomSpacer />
-      </PageScrollView>
+      <View className={shouldFitContent ? "shrink" : "flex-1"}>
+        <PageScrollView
+          {...SCROLL_PROPS}
+          contentInsetAdjustmentBehavior="automatic"
+          contentContainerStyle={CONTENT_CONTAINER_STYLE}
+          refreshControl={refreshControl}
+        >
+          <View className={`grow gap-6 py-4 ${PAGE_WIDTH_CLASSES[width]}`}>{children}</View>
+          <PageBottomSpacer />
+        </PageScrollView>
+      </View>
     </PageFrame>
   );
 }

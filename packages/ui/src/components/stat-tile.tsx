@@ -6,14 +6,15 @@ import { useHasLargeText, useIsWide } from "../theme/layout";
 import { Card } from "./card";
 import type { IconName } from "./icon";
 import { IconTile } from "./icon-tile";
+import { useFigureLength } from "./stat-grid";
 import { Text, type TextVariant } from "./text";
 
-// Phones shrink a figure to fit one line. Browsers cannot, so there it wraps.
+// Phones shrink a figure to fit one line. Browsers cannot, so there the tile widens.
 const FIGURE_LINE_LIMIT = Platform.OS === "web" ? undefined : 1;
 
 interface StatTileProps {
   readonly label: string;
-  /** A formatted figure. A long one is set smaller, and never truncated. */
+  /** A formatted figure. It is never truncated. */
   readonly value: string;
   readonly icon: IconName;
   readonly tone?: Tone;
@@ -34,39 +35,49 @@ export function StatTile({
   testID,
 }: StatTileProps): ReactElement {
   const isWide = useIsWide();
-  const columnBasis = isCompact ? "basis-[30%]" : "min-w-[8rem] basis-[40%]";
-  const phoneBasis = useHasLargeText() ? "basis-full" : columnBasis;
+  const hasLargeText = useHasLargeText();
+  const figureLength = useFigureLength();
+  const isNarrow = isCompact && !isWide && !hasLargeText;
+  const columnBasis = isCompact ? "basis-[28%]" : "basis-[40%]";
+  const phoneBasis = hasLargeText ? "basis-full" : columnBasis;
+
+  const figure = (
+    <Text
+      role="none"
+      variant={getFigureVariant(figureLength, isWide)}
+      isTabular
+      adjustsFontSizeToFit
+      numberOfLines={FIGURE_LINE_LIMIT}
+    >
+      {value}
+    </Text>
+  );
+  const caption = (
+    <Text variant={isNarrow ? "badge" : "label"} tone="muted">
+      {label}
+    </Text>
+  );
 
   return (
     <View
       role="group"
       aria-label={label}
       testID={testID}
-      className={`grow ${isWide ? "basis-[9rem]" : phoneBasis}`}
+      className={`grow web:min-w-fit ${isWide ? "basis-[8rem]" : phoneBasis}`}
     >
-      <Card onPress={onPress} className={isCompact && !isWide ? "grow p-3" : "grow"}>
-        <IconTile icon={icon} tone={tone} />
-        <View className={isCompact ? undefined : "grow justify-end"}>
-          <Text
-            role="none"
-            variant={getFigureVariant(value, isWide)}
-            isTabular
-            adjustsFontSizeToFit
-            numberOfLines={FIGURE_LINE_LIMIT}
-          >
-            {value}
-          </Text>
-          <Text variant="caption" tone="muted">
-            {label}
-          </Text>
+      <Card onPress={onPress} className={isWide ? "grow gap-0" : "grow gap-0.5 px-3 py-2.5"}>
+        <View className="flex-row items-center justify-between gap-1">
+          {isNarrow ? figure : caption}
+          <IconTile icon={icon} tone={tone} size="small" />
         </View>
+        {isNarrow ? caption : figure}
       </Card>
     </View>
   );
 }
 
-function getFigureVariant(value: string, isWide: boolean): TextVariant {
-  if (value.length <= 5) return "figure";
-  if (value.length <= (isWide ? 13 : 8)) return "heading";
-  return isWide || value.length <= 11 ? "title" : "strong";
+function getFigureVariant(figureLength: number, isWide: boolean): TextVariant {
+  if (isWide) return figureLength <= 13 ? "figure" : "heading";
+  if (figureLength <= 8) return "heading";
+  return figureLength <= 13 ? "smallFigure" : "rowTitle";
 }

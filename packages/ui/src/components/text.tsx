@@ -11,6 +11,7 @@ export type { TextTone };
 const VARIANT_CLASSES = {
   figure: "font-display text-[2rem] leading-[1.25]",
   heading: "font-display text-2xl leading-[1.3]",
+  smallFigure: "font-display text-xl leading-[1.3]",
   title: "font-title text-lg leading-[1.35]",
   rowTitle: "font-title text-base leading-[1.375]",
   body: "font-body text-base leading-[1.5]",

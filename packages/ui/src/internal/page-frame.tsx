@@ -8,6 +8,8 @@ import {
 } from "react-native-safe-area-context";
 
 import { ButtonRow } from "../components/button-row";
+import { Divider } from "../components/divider";
+import { useIsWide } from "../theme/layout";
 
 export const PAGE_WIDTH_CLASSES = {
   narrow: "w-full max-w-md self-center px-4",
@@ -59,6 +61,7 @@ function PageLayout({
 }: PageFrameProps & { readonly windowBottom: number }): ReactElement {
   const insets = useSafeAreaInsets();
   const frame = useSafeAreaFrame();
+  const isWide = useIsWide();
   const [footerHeight, setFooterHeight] = useState(0);
   const androidTabBarHeight =
     Platform.OS === "android" ? windowBottom - (frame.y + frame.height) : 0;
@@ -74,7 +77,10 @@ function PageLayout({
       <FooterHeightContext value={footer ? footerHeight : 0}>{children}</FooterHeightContext>
       {footer ? (
         <KeyboardStickyView offset={{ opened: insets.bottom + androidTabBarHeight }}>
-          <View className="border-t border-border bg-page" style={{ paddingBottom: insets.bottom }}>
+          <View className="bg-page" style={{ paddingBottom: insets.bottom }}>
+            <View className={isWide ? PAGE_WIDTH_CLASSES[width] : undefined}>
+              <Divider />
+            </View>
             <View
               onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
               className={`py-3 ${PAGE_WIDTH_CLASSES[width]}`}

@@ -1,4 +1,5 @@
 import { importRoutes } from "@ridgeboard/domain/imports/import-routes";
+import { AddButton } from "../../components/add-button";
 import { useCanCall } from "../../state/use-session";
 import type { Equipment } from "@ridgeboard/domain/equipment/equipment-schemas";
 import { Banner } from "@ridgeboard/ui/components/banner";
@@ -10,7 +11,6 @@ import { useTranslation } from "react-i18next";
 import { useWriteGuard } from "../../api/use-write-guard";
 import { ActionsMenu, type MenuAction } from "../../components/actions-menu";
 import { PagedList } from "../../components/paged-list";
-import { WriteIconButton } from "../../components/write-button";
 import { ScreenHeader } from "../../navigation/screen-header";
 import { ScanButton } from "../scanning";
 import { useExportAction } from "../reports";
@@ -90,14 +90,7 @@ export function EquipmentListScreen(): ReactElement {
         actions={
           <>
             <ScanButton />
-            {canAdd && (
-              <WriteIconButton
-                icon="plus"
-                tone="accent"
-                label={t("equipment.form.add")}
-                onPress={openAddForm}
-              />
-            )}
+            {canAdd && <AddButton label={t("equipment.form.add")} onPress={openAddForm} />}
             <ActionsMenu actions={menuActions} />
           </>
         }

@@ -1,4 +1,5 @@
 import { importRoutes } from "@ridgeboard/domain/imports/import-routes";
+import { AddButton } from "../../components/add-button";
 import { useCanCall } from "../../state/use-session";
 import { EmptyState } from "@ridgeboard/ui/components/empty-state";
 import { router } from "expo-router";
@@ -8,7 +9,6 @@ import { useTranslation } from "react-i18next";
 import { useWriteGuard } from "../../api/use-write-guard";
 import { ActionsMenu } from "../../components/actions-menu";
 import { PagedList } from "../../components/paged-list";
-import { WriteIconButton } from "../../components/write-button";
 import { ScreenHeader } from "../../navigation/screen-header";
 import { ScanButton } from "../scanning";
 import { useExportAction } from "../reports";
@@ -44,14 +44,7 @@ export function MaterialListScreen(): ReactElement {
           <>
             <ScanButton />
             <ActionsMenu title={t("inventory.list.actions")} actions={actions} />
-            {canAdd && (
-              <WriteIconButton
-                icon="plus"
-                tone="accent"
-                label={t("inventory.add")}
-                onPress={openAddForm}
-              />
-            )}
+            {canAdd && <AddButton label={t("inventory.add")} onPress={openAddForm} />}
           </>
         }
       />

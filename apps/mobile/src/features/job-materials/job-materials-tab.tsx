@@ -4,6 +4,7 @@ import type { JobLine, JobMaterials } from "@ridgeboard/domain/movements/movemen
 import { Button } from "@ridgeboard/ui/components/button";
 import { ButtonRow } from "@ridgeboard/ui/components/button-row";
 import { EmptyState } from "@ridgeboard/ui/components/empty-state";
+import { useIsWide } from "@ridgeboard/ui/theme";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -22,6 +23,7 @@ import { useJobMaterialsController } from "./use-job-materials-controller";
 
 export function JobMaterialsTab({ job }: { readonly job: Job }): ReactElement {
   const { t } = useTranslation();
+  const isWide = useIsWide();
   const controller = useJobMaterialsController(job);
   const { materials, canMove, sheet, openSheet, closeSheet } = controller;
 
@@ -43,9 +45,12 @@ export function JobMaterialsTab({ job }: { readonly job: Job }): ReactElement {
       const message = canMove ? t("movements.tab.emptyMessage") : undefined;
       return <EmptyState icon="package" title={t("movements.tab.emptyTitle")} message={message} />;
     }
+    const planSummary = plannedCost !== null && (
+      <PlanSummary cost={cost} plannedCost={plannedCost} />
+    );
     return (
       <View className="gap-2">
-        {plannedCost !== null && <PlanSummary cost={cost} plannedCost={plannedCost} />}
+        {isWide && planSummary}
         {items.map((line) => (
           <JobLineRow
             key={serializeStockKey(line)}
@@ -54,6 +59,7 @@ export function JobMaterialsTab({ job }: { readonly job: Job }): ReactElement {
             actions={canMove && renderActions(line)}
           />
         ))}
+        {!isWide && planSummary}
       </View>
     );
   }
@@ -68,6 +74,7 @@ export function JobMaterialsTab({ job }: { readonly job: Job }): ReactElement {
             onPress={() => router.navigate(`/jobs/${job.id}/load`)}
           />
           <WriteButton
+            variant="tonal"
             label={t("movements.pull.title")}
             onPress={() => openSheet({ kind: "pick" })}
           />

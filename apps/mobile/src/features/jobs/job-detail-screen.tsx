@@ -78,17 +78,18 @@ function JobDetail({ job, query, tabKey }: JobDetailProps): ReactElement {
         <View className="gap-4">
           <StaleDataBanner query={query} />
           <JobNotices job={job} />
-          <JobHeading job={job} action={isWide && nextStep} />
+          <JobHeading job={job} showsAddress={!isWide} action={isWide && nextStep} />
           <PunchListSummary job={job} />
           <View className={isWide ? "flex-row items-start gap-6" : "gap-2"}>
             <View className={isWide ? "w-1/3 min-w-72 max-w-md gap-2" : "gap-2"}>
               <JobOverviewCard job={job} isWaitingForOthers={nextStepButton === null} />
-              <QcHistoryLink jobId={job.id} />
+              {isWide && <QcHistoryLink jobId={job.id} />}
             </View>
             <View className={isWide ? "flex-1" : undefined}>
               <JobTabView job={job} tabKey={tabKey} />
             </View>
           </View>
+          {!isWide && <QcHistoryLink jobId={job.id} />}
         </View>
       </Screen>
       {controller.jobToSend && <SendToQcDialog job={job} onClose={controller.closeSendDialog} />}

@@ -5,8 +5,8 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { ActionsMenu } from "../../components/actions-menu";
+import { AddButton } from "../../components/add-button";
 import { PagedList } from "../../components/paged-list";
-import { WriteIconButton } from "../../components/write-button";
 import { ScreenHeader } from "../../navigation/screen-header";
 import { useExportAction } from "../reports";
 import { JobCard } from "./components/job-card";
@@ -29,12 +29,7 @@ export function JobListScreen(): ReactElement {
         actions={
           <>
             {controller.canCreate && (
-              <WriteIconButton
-                icon="plus"
-                tone="accent"
-                label={t("jobs.actions.create")}
-                onPress={openNewJob}
-              />
+              <AddButton label={t("jobs.actions.create")} onPress={openNewJob} />
             )}
             <ActionsMenu actions={[exportAction]} />
           </>

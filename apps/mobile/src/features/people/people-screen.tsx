@@ -1,6 +1,7 @@
 import { Banner } from "@ridgeboard/ui/components/banner";
 import { FilterChips } from "@ridgeboard/ui/components/filter-chips";
 import { IconButton } from "@ridgeboard/ui/components/icon-button";
+import { AddButton } from "../../components/add-button";
 import { InvitationList } from "./components/invitation-list";
 import { InviteDialog } from "./components/invite-dialog";
 import { MAX_SEARCH_LENGTH } from "@ridgeboard/domain/api/pagination";
@@ -9,7 +10,6 @@ import { PEOPLE_VIEWS, usePeopleController } from "./use-people-controller";
 import type { ReactElement } from "react";
 import { ScreenHeader } from "../../navigation/screen-header";
 import { SearchField } from "@ridgeboard/ui/components/search-field";
-import { WriteIconButton } from "../../components/write-button";
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { useWriteGuard } from "../../api/use-write-guard";
@@ -63,12 +63,7 @@ export function PeopleScreen({ isInviteRequested }: PeopleScreenProps): ReactEle
               onPress={() => router.push("/settings/roles")}
             />
             {canInvite && (
-              <WriteIconButton
-                icon="plus"
-                tone="accent"
-                label={t("people.invitations.invite")}
-                onPress={openInviteDialog}
-              />
+              <AddButton label={t("people.invitations.invite")} onPress={openInviteDialog} />
             )}
           </>
         }

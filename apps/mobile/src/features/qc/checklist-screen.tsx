@@ -3,9 +3,9 @@ import { Screen } from "@ridgeboard/ui/components/screen";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { AddButton } from "../../components/add-button";
 import { PermissionGate } from "../../components/permission-gate";
 import { QueryState } from "../../components/query-state";
-import { WriteIconButton } from "../../components/write-button";
 import { ScreenHeader } from "../../navigation/screen-header";
 import { AddItemDialog, EditItemDialog, RemoveItemDialog } from "./components/checklist-dialogs";
 import { ChecklistItems } from "./components/checklist-items";
@@ -22,12 +22,7 @@ export function ChecklistScreen(): ReactElement {
         title={t("qc.checklist.title")}
         actions={
           canEdit && (
-            <WriteIconButton
-              icon="plus"
-              tone="accent"
-              label={t("qc.checklist.add")}
-              onPress={() => openDialog({ kind: "add" })}
-            />
+            <AddButton label={t("qc.checklist.add")} onPress={() => openDialog({ kind: "add" })} />
           )
         }
       />

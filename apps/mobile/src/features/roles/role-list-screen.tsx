@@ -1,3 +1,4 @@
+import { AddButton } from "../../components/add-button";
 import { AddRoleDialog } from "./components/role-dialogs";
 import { Badge } from "@ridgeboard/ui/components/badge";
 import { IconTile } from "@ridgeboard/ui/components/icon-tile";
@@ -7,7 +8,6 @@ import { describeRole, ROLE_ICONS } from "./role-presentation";
 import { type ReactElement, useState } from "react";
 import type { Role } from "@ridgeboard/domain/accounts/profile-routes";
 import { ScreenHeader } from "../../navigation/screen-header";
-import { WriteIconButton } from "../../components/write-button";
 import { getRoleName } from "../../i18n/role-name";
 import { roleRoutes } from "@ridgeboard/domain/people/role-routes";
 import { router } from "expo-router";
@@ -26,14 +26,7 @@ export function RoleListScreen(): ReactElement {
       <ScreenHeader
         title={t("people.roles.title")}
         actions={
-          canAdd && (
-            <WriteIconButton
-              icon="plus"
-              tone="accent"
-              label={t("people.roles.add")}
-              onPress={() => setIsAdding(true)}
-            />
-          )
+          canAdd && <AddButton label={t("people.roles.add")} onPress={() => setIsAdding(true)} />
         }
       />
       <PagedList

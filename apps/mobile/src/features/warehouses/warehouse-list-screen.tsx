@@ -8,8 +8,8 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useWriteGuard } from "../../api/use-write-guard";
+import { AddButton } from "../../components/add-button";
 import { PagedList } from "../../components/paged-list";
-import { WriteIconButton } from "../../components/write-button";
 import { ScreenHeader } from "../../navigation/screen-header";
 import { ArchiveWarehouseDialog } from "./components/archive-warehouse-dialog";
 import { WarehouseActions } from "./components/warehouse-actions";
@@ -53,16 +53,7 @@ export function WarehouseListScreen({ isAddRequested }: WarehouseListScreenProps
     <>
       <ScreenHeader
         title={t("common.navigation.warehouses")}
-        actions={
-          canAdd && (
-            <WriteIconButton
-              icon="plus"
-              tone="accent"
-              label={t("warehouses.add")}
-              onPress={openAddDialog}
-            />
-          )
-        }
+        actions={canAdd && <AddButton label={t("warehouses.add")} onPress={openAddDialog} />}
       />
       <PagedList
         list={controller.list}

@@ -13,7 +13,7 @@ export function DashboardSkeleton(): ReactElement {
         {Array.from({ length: TILE_COUNT }, (_value, index) => (
           <Skeleton
             key={index}
-            className={`h-36 grow rounded-2xl ${isWide ? "" : "basis-[40%]"}`}
+            className={`grow rounded-2xl ${isWide ? "h-25" : "h-20 basis-[40%]"}`}
           />
         ))}
       </StatGrid>

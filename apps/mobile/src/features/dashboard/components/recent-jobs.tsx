@@ -68,7 +68,7 @@ function RecentJobCard({ job, nextStepButton }: RecentJobCardProps): ReactElemen
             label={t("jobs.actions.open")}
             onPress={() => openJob(job.id)}
           />
-          {nextStepButton && <Button size="compact" {...nextStepButton} />}
+          {nextStepButton && <Button variant="tonal" size="compact" {...nextStepButton} />}
         </View>
       </View>
     </Card>

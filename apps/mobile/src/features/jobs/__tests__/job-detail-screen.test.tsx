@@ -29,6 +29,7 @@ test("the customer's phone number opens the dialer", async () => {
   const openUrl = jest.spyOn(Linking, "openURL").mockResolvedValue(true);
   await openStartedJob({ customerPhone: "+1 (555) 010-0199" });
 
+  fireEvent.press(await screen.findByRole("button", { name: "Details" }));
   fireEvent.press(await screen.findByRole("button", { name: /^Call Helen Park/ }));
 
   expect(openUrl).toHaveBeenCalledWith("tel:+15550100199");

@@ -1,10 +1,12 @@
 import type { Job } from "@ridgeboard/domain/jobs/job-routes";
 import { JOB_STATUSES } from "@ridgeboard/domain/jobs/job-rules";
+import { Button } from "@ridgeboard/ui/components/button";
 import { Card } from "@ridgeboard/ui/components/card";
 import { Divider } from "@ridgeboard/ui/components/divider";
 import { StepTrack } from "@ridgeboard/ui/components/step-track";
 import { Text } from "@ridgeboard/ui/components/text";
-import type { ReactElement } from "react";
+import { useIsWide } from "@ridgeboard/ui/theme";
+import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -21,9 +23,12 @@ interface JobOverviewCardProps {
 export function JobOverviewCard({ job, isWaitingForOthers }: JobOverviewCardProps): ReactElement {
   const { t } = useTranslation();
   const { formatMoney } = useFormat();
+  const isWide = useIsWide();
+  // Phones start with the facts collapsed, so that the job's materials are on the first screen.
+  const [isExpanded, setIsExpanded] = useState(false);
 
   return (
-    <Card className="gap-3">
+    <Card className={isWide ? "gap-3" : "py-3"}>
       <StepTrack
         label={t("jobs.detail.progress")}
         steps={JOB_STATUSES.map((status) => t(`jobs.statuses.${status}`))}
@@ -37,18 +42,33 @@ export function JobOverviewCard({ job, isWaitingForOthers }: JobOverviewCardProp
         </Text>
       )}
       <Divider />
-      <View
-        role="group"
-        aria-label={t("jobs.fields.cost")}
-        className="flex-row flex-wrap items-center justify-between gap-x-4"
-      >
-        <Text tone="muted">{t("jobs.fields.cost")}</Text>
-        <Text role="none" variant="heading" isTabular selectable>
-          {formatMoney(job.cost)}
-        </Text>
+      <View className="flex-row flex-wrap items-center justify-between gap-x-4">
+        <View role="group" aria-label={t("jobs.fields.cost")} className="shrink">
+          <Text variant="caption" tone="muted">
+            {t("jobs.fields.cost")}
+          </Text>
+          <Text role="none" variant="heading" isTabular selectable>
+            {formatMoney(job.cost)}
+          </Text>
+        </View>
+        {!isWide && (
+          <Button
+            variant="ghost"
+            size="compact"
+            icon={isExpanded ? "chevron-up" : "chevron-down"}
+            label={t("jobs.wizard.details.name")}
+            aria-expanded={isExpanded}
+            className="-me-2"
+            onPress={() => setIsExpanded(!isExpanded)}
+          />
+        )}
       </View>
-      <Divider />
-      <JobFacts job={job} />
+      {(isWide || isExpanded) && (
+        <>
+          <Divider />
+          <JobFacts job={job} />
+        </>
+      )}
     </Card>
   );
 }

@@ -12,7 +12,7 @@ export function OverviewSkeleton(): ReactElement {
     <View accessible role="progressbar" aria-label={t("common.actions.loading")} className="gap-2">
       <StatGrid>
         {Array.from({ length: TILE_COUNT }, (_value, index) => (
-          <Skeleton key={index} className="h-36 grow basis-36 rounded-2xl" />
+          <Skeleton key={index} className="h-22 grow basis-36 rounded-2xl" />
         ))}
       </StatGrid>
       <Skeleton className="h-80 rounded-2xl" />
