@@ -19,9 +19,48 @@ const PLATFORM_IMPORTS = {
   message: "packages/domain has no React and no I/O.",
 };
 
-const PHYSICAL_CLASS = String.raw`/(^|[\s:])-?((m|p)(l|r)-|(left|right)-(\d|\[)|(border|rounded)-(t|b)?(l|r)(-|\s|$))/`;
-const PHYSICAL_STYLE = "/^(margin|padding|border)(Top|Bottom)?(Left|Right)/";
-const DIRECTION_MESSAGE = "Use start and end instead of left and right, so the layout mirrors.";
+const PHYSICAL_CLASS = String.raw`/(^|[\s:])-?((m|p)(l|r)-|(left|right)-|(border|rounded)-(t|b)?(l|r)(-|\s|$))/`;
+const PHYSICAL_STYLE = "/^(left$|right$|(margin|padding|border)(Top|Bottom)?(Left|Right))/";
+const ALIGNMENT_CLASS = String.raw`/\btext-(left|right)\b/`;
+
+const PHYSICAL_LAYOUT_SYNTAX = {
+  selector: [
+    selectString(PHYSICAL_CLASS),
+    `ObjectExpression > Property[key.name=${PHYSICAL_STYLE}]`,
+  ].join(),
+  message: "Use start and end instead of left and right, so the layout mirrors.",
+};
+const PHYSICAL_ALIGNMENT_SYNTAX = {
+  selector: [
+    selectString(ALIGNMENT_CLASS),
+    ":matches(Property[key.name=textAlign], JSXAttribute[name.name=textAlign]) Literal[value=/^(left|right)$/]",
+  ].join(),
+  message: "Use the align prop of Text instead of left and right, so the text mirrors.",
+};
+
+const TEXT_PROP =
+  "/(^(subtitle|placeholder|error|hint|accessibilityHint)|[tT]itle|[mM]essage|[dD]escription|[lL]abel)$/";
+const TEXT_LITERAL = selectString(String.raw`/[A-Za-z\u0621-\u064A]/`);
+const TEXT_CONTAINER = `:matches(${[
+  `JSXAttribute[name.name=${TEXT_PROP}]`,
+  `JSXAttribute[name.name=${TEXT_PROP}] > JSXExpressionContainer`,
+  ":matches(JSXElement, JSXFragment) > JSXExpressionContainer",
+  // The theme also has `title` and `label` keys, whose values are font classes and font names.
+  `Property[key.name=${TEXT_PROP}]:not([value.value=/^font-|_/])`,
+].join()})`;
+
+const LITERAL_TEXT_SYNTAX = {
+  selector: [
+    `${TEXT_CONTAINER} > ${TEXT_LITERAL}`,
+    `${TEXT_CONTAINER} > :matches(ConditionalExpression, LogicalExpression) > ${TEXT_LITERAL}`,
+  ].join(),
+  message: "User-facing text must come from the locale catalogs, not from a literal string.",
+};
+
+/** Returns a selector for string literals and template literals that match `pattern`. */
+function selectString(pattern) {
+  return `:matches(Literal[raw=/^["']/][value=${pattern}], TemplateLiteral:has(> TemplateElement[value.cooked=${pattern}]))`;
+}
 
 function restrictImports(files, patterns) {
   return {
@@ -93,22 +132,27 @@ module.exports = defineConfig([
     [TOOLING_IMPORTS, createFeatureImportPattern(2)],
   ),
   {
-    files: ["apps/mobile/**/*.tsx", "packages/ui/**/*.tsx"],
+    files: ["{apps,packages}/**/*.tsx"],
     ignores: TEST_FILES,
     plugins: { i18next: i18nextPlugin },
+    // The default exclusions also allow upper-case words, such as "SKU".
+    rules: { "i18next/no-literal-string": ["error", { words: { exclude: [/^\P{L}+$/u] } }] },
+  },
+  {
+    files: ["apps/mobile/{app,src}/**/*.{ts,tsx}", "packages/{push,ui}/**/*.{ts,tsx}"],
+    ignores: TEST_FILES,
     rules: {
-      "i18next/no-literal-string": "error",
       "no-restricted-syntax": [
         "error",
-        { selector: `Literal[value=${PHYSICAL_CLASS}]`, message: DIRECTION_MESSAGE },
-        { selector: `TemplateElement[value.raw=${PHYSICAL_CLASS}]`, message: DIRECTION_MESSAGE },
-        { selector: `Property[key.name=${PHYSICAL_STYLE}]`, message: DIRECTION_MESSAGE },
-        {
-          selector:
-            "JSXAttribute[name.name=/(^(title|subtitle|message|placeholder|hint|description)|[lL]abel)$/] > Literal[value=/[A-Za-z]/]",
-          message: "User-facing text must come from the locale catalogs.",
-        },
+        LITERAL_TEXT_SYNTAX,
+        PHYSICAL_LAYOUT_SYNTAX,
+        PHYSICAL_ALIGNMENT_SYNTAX,
       ],
     },
+  },
+  {
+    // These two components map start and end to a physical text alignment for all other code.
+    files: ["packages/ui/src/components/text.tsx", "packages/ui/src/internal/input-box.tsx"],
+    rules: { "no-restricted-syntax": ["error", LITERAL_TEXT_SYNTAX, PHYSICAL_LAYOUT_SYNTAX] },
   },
 ]);

@@ -4,7 +4,7 @@ export default defineConfig({
   test: {
     include: [
       "{apps/server,packages/domain,packages/locales,dev}/**/__tests__/**/*.test.ts",
-      "test/{access,contract,faults,operations,release}/**/*.test.ts",
+      "test/{access,contract,faults,lint,operations,release}/**/*.test.ts",
     ],
     exclude: ["**/node_modules/**", "dev/app/**"],
     setupFiles: ["test/support/configure-property-tests.ts"],
