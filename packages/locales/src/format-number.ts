@@ -3,13 +3,21 @@ import { normalizeQuantity, roundMoney } from "@ridgeboard/domain/numbers/decima
 
 import { getNumberFormatter } from "./intl-formatters";
 
+/**
+ * Cairo draws the Arabic thousands separator almost like the decimal mark, so Arabic groups with a
+ * no-break space. A plain space would reverse the groups in right-to-left text, and Cairo has no
+ * glyph for the narrow no-break space.
+ */
 const NUMBER_SYMBOLS = {
   en: { digits: "0123456789", decimalMark: ".", groupMark: ",", minusSign: "-" },
-  ar: { digits: "٠١٢٣٤٥٦٧٨٩", decimalMark: "٫", groupMark: "٬", minusSign: "\u061c-" },
+  ar: { digits: "٠١٢٣٤٥٦٧٨٩", decimalMark: "٫", groupMark: "\u00a0", minusSign: "\u061c-" },
 } as const;
 
+const ARABIC_THOUSANDS_SEPARATOR = /\u066c/g;
+
 export function formatInteger(value: number, locale: Locale): string {
-  return getNumberFormatter(locale).format(value);
+  const text = getNumberFormatter(locale).format(value);
+  return text.replace(ARABIC_THOUSANDS_SEPARATOR, NUMBER_SYMBOLS[locale].groupMark);
 }
 
 /** `ratio` runs from 0 to 1. */

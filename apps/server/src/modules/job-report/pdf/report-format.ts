@@ -27,15 +27,10 @@ export function createReportFormat({ locale, currency, timeZone }: JobReport): R
   return {
     t: getTranslator(locale),
     formatJobNumber: (number) => formatEditableNumber(String(number), locale),
-    formatMoney: (value) => replaceArabicGroupMarks(formatMoney(value, currency, locale)),
-    formatQuantity: (value) => replaceArabicGroupMarks(formatQuantity(value, locale)),
+    formatMoney: (value) => formatMoney(value, currency, locale),
+    formatQuantity: (value) => formatQuantity(value, locale),
     formatCalendarDate: (calendarDate) => formatCalendarDate(calendarDate, locale),
     formatDate: (instant) => formatDate(instant, timeZone, locale),
     formatDateTime: (instant) => formatDateTime(instant, timeZone, locale),
   };
-}
-
-/** Cairo draws the thousands mark almost like the decimal mark, so groups get a no-break space. */
-function replaceArabicGroupMarks(number: string): string {
-  return number.replaceAll("\u066C", "\u00A0");
 }
