@@ -91,7 +91,7 @@ test("a tool that was assigned meanwhile gets its own message and keeps the sign
 
   await clickSend(page);
 
-  await expect(page.getByText("This tool isn't available any more.")).toBeVisible();
+  await expect(page.getByText("This tool is no longer available.")).toBeVisible();
   await expect(getSignaturePad(page).locator("path")).toBeVisible();
 });
 

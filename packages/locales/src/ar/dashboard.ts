@@ -24,7 +24,7 @@ export const dashboard: ArabicCatalog<typeof english> = {
     title: "جهّز شركتك",
     description: "أكمل هذه الخطوات ثم أنشئ أول مشروع.",
     progress: "تقدّم التجهيز",
-    warehouse: { title: "أضف مستودعًا", description: "ساحة أو ورشة أو شاحنة تحفظ فيها المخزون." },
+    warehouse: { title: "أضف مستودعًا", description: "ساحة أو ورشة أو شاحنة يُحفظ فيها المخزون." },
     materials: { title: "أضف المواد", description: "أصناف مخزونك بأسعارها وكمياتها." },
     team: { title: "ادعُ فريقك", description: "العمال، ومفتش جودة يعتمد المشاريع." },
   },

@@ -7,10 +7,11 @@ export const imports: ArabicCatalog<typeof english> = {
   materials: {
     title: "استيراد الأصناف",
     introTitle: "أدخل قائمة أسعارك دفعة واحدة",
-    introMessage: "تُضاف الأصناف الجديدة وتُحدَّث الموجودة بحسب رمز الصنف، وتراجع كل شيء قبل الحفظ.",
+    introMessage:
+      "تُضاف الأصناف الجديدة وتُحدَّث الموجودة بحسب رمز الصنف، ويمكنك مراجعة كل شيء قبل الحفظ.",
     templateName: "قالب الأصناف",
     warehouse: "مستودع الكميات",
-    submit_zero: "استيراد {{count, integer}} صنف",
+    submit_zero: "استيراد",
     submit_one: "استيراد صنف واحد",
     submit_two: "استيراد صنفين",
     submit_few: "استيراد {{count, integer}} أصناف",
@@ -22,10 +23,10 @@ export const imports: ArabicCatalog<typeof english> = {
     title: "استيراد المعدات",
     introTitle: "أدخل قائمة معداتك دفعة واحدة",
     introMessage:
-      "تُضاف المعدات الجديدة وتُحدَّث الموجودة بحسب الرقم التسلسلي، وتراجع كل شيء قبل الحفظ.",
+      "تُضاف المعدات الجديدة وتُحدَّث الموجودة بحسب الرقم التسلسلي، ويمكنك مراجعة كل شيء قبل الحفظ.",
     templateName: "قالب المعدات",
     warehouse: "مستودع المعدات الجديدة",
-    submit_zero: "استيراد {{count, integer}} معدّة",
+    submit_zero: "استيراد",
     submit_one: "استيراد معدّة واحدة",
     submit_two: "استيراد معدّتين",
     submit_few: "استيراد {{count, integer}} معدات",
@@ -55,7 +56,7 @@ export const imports: ArabicCatalog<typeof english> = {
   options: {
     choose: "اختر",
     encoding: "ترميز النص",
-    encodingHint: "تأكد أن الأسماء أدناه تظهر سليمة.",
+    encodingHint: "تأكد من أن الأسماء أدناه تظهر سليمة.",
     encodings: {
       "windows-1252": "غربي (ويندوز)",
       "windows-1256": "عربي (ويندوز)",
@@ -70,7 +71,7 @@ export const imports: ArabicCatalog<typeof english> = {
     decimalPoint: "النقطة، مثل 1,250.75",
     decimalComma: "الفاصلة، مثل 1.250,75",
     decimalResult: "تُقرأ {{value}}",
-    defaultUnit: "وحدة الأصناف التي بلا وحدة",
+    defaultUnit: "وحدة الأصناف التي لم تُذكر وحدتها",
     defaultCondition: "حالة المعدات التي لم تُذكر حالتها",
     countExisting: "تعديل مخزون الأصناف الموجودة أيضًا",
     countExistingOn: "يُسجَّل جردًا. استخدمه فقط إذا كانت كميات الملف حديثة.",
@@ -91,7 +92,7 @@ export const imports: ArabicCatalog<typeof english> = {
     created: "جديد",
     updated: "معدَّل",
     errors: "للتصحيح",
-    skipped: "متروك",
+    skipped: "مستبعَد",
     tab: "{{label}} ({{total, integer}})",
     unchanged_zero: "لا صفوف مطابقة لما لديك.",
     unchanged_one: "صف واحد مطابق لما لديك.",
@@ -126,7 +127,7 @@ export const imports: ArabicCatalog<typeof english> = {
     warehouse_required: "اختر مستودعًا.",
     import_has_errors: "لم يُستورد شيء لأن بعض الصفوف يحتاج إلى تصحيح.",
     import_stock_changed: "تغيّر المخزون بعد المعاينة فلم يُستورد شيء. راجع الأرقام الجديدة.",
-    import_conflict: "أضاف زميل أحد هذه السجلات للتو فلم يُستورد شيء. راجع المعاينة الجديدة.",
+    import_conflict: "أضاف شخص آخر أحد هذه السجلات للتو فلم يُستورد شيء. راجع المعاينة الجديدة.",
     import_format_unsupported: "تعذّرت قراءة الملف. احفظه بصيغة XLSX أو CSV دون كلمة مرور.",
     import_unpacked_too_large:
       "بيانات هذا الملف تتجاوز {{maxMegabytes, integer}} ميغابايت. انسخ القائمة وحدها إلى ملف جديد.",
@@ -146,7 +147,7 @@ export const imports: ArabicCatalog<typeof english> = {
     duplicate_row: "مكرر في الصف {{firstRow, integer}}. أبقِ واحدًا منهما.",
     condition_unknown: "اكتب: ممتازة أو جيدة أو عادية أو مقبولة أو تالفة.",
     warehouse_unknown:
-      "هذا الاسم لا يحدد أحد مستودعاتك. صحّحه، أو استبعد العمود من «تغيير الأعمدة».",
+      "هذا الاسم لا يطابق مستودعًا بعينه من مستودعاتك. صحّحه، أو استبعد العمود من «تغيير الأعمدة».",
     create_forbidden: "هذا سجل جديد، ودورك لا يسمح بالإضافة.",
     edit_forbidden: "سيتغيّر هذا السجل، ودورك لا يسمح بالتعديل.",
   },

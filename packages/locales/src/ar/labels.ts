@@ -9,7 +9,8 @@ export const labels: ArabicCatalog<typeof english> = {
   search: { material: "ابحث بالاسم أو رمز الصنف", equipment: "ابحث بالاسم أو الرقم التسلسلي" },
   selectAll: "تحديد الكل",
   selectedCount: "المحدد: {{selectedCount, integer}}",
-  limitReached: "يتسع الملف الواحد لـ{{max, integer}} ملصق. اطبع هذه أولًا ثم ابحث عن الباقي.",
+  limitReached:
+    "الحد الأقصى لعدد الملصقات في الملف {{max, integer}}. اطبع هذه أولًا ثم ابحث عن الباقي.",
   emptyTitle: "لا يوجد ما يُطبع له ملصق بعد",
   emptyMessage: {
     material: "أضف أصنافًا إلى المخزون، ثم اطبع ملصقاتها من هنا.",

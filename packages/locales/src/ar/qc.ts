@@ -60,7 +60,7 @@ export const qc: ArabicCatalog<typeof english> = {
     progress: "أُصلح {{fixed, integer}} من {{total, integer}}",
     fixed: "تم الإصلاح",
     notFixed: "لم يُصلح",
-    fixedBy: "أصلحه {{name, isolate}} في {{date}}",
+    fixedBy: "أُصلح على يد {{name, isolate}} في {{date}}",
     fixPhotos: "صورة الإصلاح",
     fixNote: "وصف الإصلاح (اختياري)",
     markFixed: "تسجيل الإصلاح",
@@ -84,12 +84,12 @@ export const qc: ArabicCatalog<typeof english> = {
     reviewCount_many: "{{count, integer}} فحصًا",
     reviewCount_other: "{{count, integer}} فحص",
     showAllItems: "عرض كل البنود ({{total, integer}})",
-    emptyTitle: "لا فحوص بعد",
+    emptyTitle: "لا توجد فحوص بعد",
     emptyMessage: "يظهر هنا كل اعتماد أو رفض لهذا المشروع.",
   },
   activity: {
-    punch_item_fixed: "أصلح {{actor, isolate}} البند «{{title, isolate}}»",
-    punch_item_reopened: "أعاد {{actor, isolate}} فتح البند «{{title, isolate}}»",
+    punch_item_fixed: "{{actor, isolate}}: إصلاح البند «{{title, isolate}}»",
+    punch_item_reopened: "{{actor, isolate}}: إعادة فتح البند «{{title, isolate}}»",
   },
   errors: {
     approval_has_failures: "لا يمكن اعتماد مشروع فيه بنود مخالفة. غيّر نتيجتها أو ارفض المشروع.",
@@ -98,6 +98,7 @@ export const qc: ArabicCatalog<typeof english> = {
     already_fixed: "سبق تسجيل إصلاح هذا البند.",
     checklist_full: "قائمة الفحص ممتلئة. الحد الأقصى لعدد البنود {{max, integer}}.",
     photo_not_on_job: "إحدى هذه الصور لم تعد في المشروع. أزلها ثم أعد المحاولة.",
-    rejection_notes_required: "اكتب للفريق ما يجب إصلاحه، في {{min, integer}} أحرف على الأقل.",
+    rejection_notes_required:
+      "اكتب للفريق ما يجب إصلاحه. الحد الأدنى لعدد الأحرف {{min, integer}}.",
   },
 };

@@ -2,7 +2,7 @@ import type { scanning as english } from "../en/scanning";
 import type { ArabicCatalog } from "../catalog-types";
 
 export const scanning: ArabicCatalog<typeof english> = {
-  scan: "مسح ضوئي",
+  scan: "مسح الرمز",
   code: "الباركود أو رمز الصنف أو الرقم التسلسلي",
   submitCode: "استخدام هذا الرمز",
   searchByName: "البحث بالاسم",
@@ -22,22 +22,22 @@ export const scanning: ArabicCatalog<typeof english> = {
   },
   result: {
     unknown: "لا يوجد صنف أو معدّة بهذا الرمز.",
-    unknownLabel: "هذا الملصق لصنف أو معدّة حُذفت، أو تتبع شركة أخرى، أو لا يتيح دورك عرضها.",
+    unknownLabel: "ما يشير إليه هذا الملصق محذوف، أو يتبع شركة أخرى، أو لا يسمح دورك بعرضه.",
     unreadable: "هذا ليس ملصقًا ولا باركود ولا رمز صنف ولا رقمًا تسلسليًا.",
-    ambiguousTitle: "أيّها تقصد؟",
-    material: "صنف · الرمز {{sku, isolate}}",
-    equipment: "معدّة · الرقم التسلسلي {{serial, isolate}}",
-    added: "تمت الإضافة",
+    ambiguousTitle: "أيّها المقصود؟",
+    material: "صنف، الرمز {{sku, isolate}}",
+    equipment: "معدّة، الرقم التسلسلي {{serial, isolate}}",
+    added: "أُضيف",
     alreadyAdded: "موجود في القائمة",
     outOfStock: "لا رصيد له في هذا المستودع",
     notMaterial: "هذه معدّة، ولا تُضاف هنا إلا أصناف المخزون.",
   },
   barcodes: {
     title: "الباركود",
-    empty: "اربط الباركود المطبوع على العبوة لتصل إلى الصنف بمسحه.",
+    empty: "اربط الباركود المطبوع على العبوة للوصول إلى الصنف بمسحه.",
     add: "ربط باركود",
     linkToItem: "ربط بصنف",
-    linked: "تم ربط الباركود بالصنف {{name, isolate}}",
+    linked: "رُبط الباركود بالصنف {{name, isolate}}",
     unlink: "فك الربط",
     unlinkNamed: "فك ربط {{code, isolate}}",
     unlinkTitle: "فك ربط هذا الباركود؟",

@@ -5,7 +5,7 @@ export const stock: ArabicCatalog<typeof english> = {
   items: "الأصناف",
   addItems: "إضافة أصناف",
   chooseWarehouse: "اختر مستودعًا",
-  lineDescription: "الرصيد {{quantity}} | {{sku, isolate}}",
+  lineDescription: "الرصيد {{quantity}}، {{sku, isolate}}",
   draftRestored: "هذه مسودة بدأتها سابقًا.",
   startOver: "البدء من جديد",
   receive: {

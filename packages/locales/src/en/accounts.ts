@@ -55,7 +55,7 @@ export const accounts = {
   },
   deletion: {
     action: "Delete my account",
-    summary: "Removes your login for good",
+    summary: "Removes your account for good",
     title: "Delete your account?",
     consequence:
       "You lose access to all your companies and are signed out everywhere. Your name stays in their history. This can't be undone.",

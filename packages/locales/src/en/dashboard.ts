@@ -20,7 +20,7 @@ export const dashboard = {
   setup: {
     title: "Set up your company",
     description: "Get these ready, then create your first job.",
-    progress: "Set-up progress",
+    progress: "Setup progress",
     warehouse: {
       title: "Add a warehouse",
       description: "A yard, a shop or a truck that holds stock.",

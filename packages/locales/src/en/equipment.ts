@@ -58,7 +58,7 @@ export const equipment = {
     edit: "Edit equipment",
     added: "Equipment added",
     saved: "Changes saved",
-    serialHint: "From the maker's plate, or your own asset number.",
+    serialHint: "From the manufacturer's plate, or your own asset number.",
     noWarehouseTitle: "No warehouse yet",
     noWarehouseMessage: "Every tool is kept in a warehouse, so your company needs one first.",
   },
@@ -124,7 +124,7 @@ export const equipment = {
   extend: { action: "Extend date", done: "Return date changed" },
   maintenance: {
     start: "Set Under Maintenance",
-    startNotes: "What needs doing?",
+    startNotes: "What needs to be done?",
     declinesRequests: "Open requests for this tool will be declined.",
     finish: "Back in service",
     finishNotes: "What was done?",
@@ -168,7 +168,7 @@ export const equipment = {
   },
   errors: {
     duplicate_serial: "Another tool already has this serial number.",
-    equipment_unavailable: "This tool isn't available any more. Request it when it's back.",
+    equipment_unavailable: "This tool is no longer available. Request it when it's back.",
     equipment_assigned: "Someone still has this tool. Check it in first.",
     duplicate_request: "You've already requested this tool.",
     request_closed: "This request has already been answered or withdrawn.",

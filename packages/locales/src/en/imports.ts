@@ -138,7 +138,7 @@ export const imports = {
     condition_unknown: "Use Excellent, Good, Normal, Fair or Damaged.",
     warehouse_unknown:
       "This doesn't match one of your warehouses. Fix the name, or leave the column out under Change columns.",
-    create_forbidden: "This one is new, and your role can't add.",
-    edit_forbidden: "This one would change, and your role can't edit.",
+    create_forbidden: "This row is new, and your role can't add records.",
+    edit_forbidden: "This row changes a record, and your role can't edit records.",
   },
 };

@@ -43,7 +43,7 @@ export const inventory = {
       roll: "roll",
       box: "box",
       sheet: "sheet",
-      squareMetre: "m²",
+      squareMeter: "m²",
       length: "ft",
       pail: "pail",
       tube: "tube",
@@ -89,7 +89,7 @@ export const inventory = {
     duplicate_sku: "Another item already has this SKU.",
     stock_changed: "The stock changed in the meantime. Check the new figure and save again.",
     insufficient_stock: "Not enough stock",
-    unit_fixed: "The unit can't change once the item has moved.",
+    unit_fixed: "The unit can't change after a pull, delivery, transfer or count.",
     material_has_stock: "Only an item with no stock can be deleted.",
     material_has_returnable_stock:
       "An unfinished job can still return this item. Finish the job first.",

@@ -44,7 +44,7 @@ export const jobs = {
     sections: "Job sections",
     plannedStart: "Start {{date}}",
     tabs: { materials: "Materials", team: "Team", activity: "Activity", documents: "Documents" },
-    call: "Call {{name, isolate}} on {{phone}}",
+    call: "Call {{name, isolate}} at {{phone, isolate}}",
     cannotCall: "This device can't make calls.",
     waitingFor: {
       created: "Waiting for the team to start.",

@@ -27,7 +27,7 @@ export const people = {
       label: "Deactivate",
       title: "Deactivate {{name, isolate}}?",
       message:
-        "They are signed out and lose access to this company. Their open equipment requests are declined and invitations they sent are revoked. Their name stays in the history.",
+        "They are signed out and lose access to this company. Their open checkout requests are declined and invitations they sent are revoked. Their name stays in the history.",
       done: "{{name, isolate}} is deactivated",
     },
     heldEquipmentTitle: "Equipment to collect and check in",
@@ -148,8 +148,8 @@ export const people = {
         title: "People",
         view: "See people, invitations and roles.",
         create: "Invite people, with no more access than their own.",
-        edit: "Deactivate and reactivate such people.",
-        delete: "Revoke such people's invitations.",
+        edit: "Deactivate and reactivate people with no more access than their own.",
+        delete: "Revoke invitations that give no more access than their own.",
       },
       warehouses: {
         title: "Warehouses",
@@ -182,7 +182,7 @@ export const people = {
     currencyHint: "Shown on every price and cost.",
     timeZone: "Time zone",
     timeZoneHint: "Sets when a day starts, for due dates and reports.",
-    currencyTitle: "Change the currency to {{currency}}?",
+    currencyTitle: "Change the currency to {{currency, isolate}}?",
     currencyMessage:
       "Nothing is converted. Every price and cost keeps its number: {{previousAmount, isolate}} becomes {{amount, isolate}}.",
     currencyConfirm: "Change currency",

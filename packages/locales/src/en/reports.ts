@@ -78,6 +78,7 @@ export const reports = {
     materials: "Materials",
     equipment: "Equipment",
   },
+  deletedJob: "Deleted",
   movementTypes: { pull: "Pull", return: "Return" },
   columns: {
     name: "Name",

@@ -43,7 +43,7 @@ export const scanning = {
   },
   errors: {
     duplicate_barcode: "Another item already has this code.",
-    barcode_is_label: "This is a Ridgeboard label. Scan the maker's barcode instead.",
+    barcode_is_label: "This is a Ridgeboard label. Scan the manufacturer's barcode instead.",
     too_many_barcodes: "This item can't take more barcodes. Unlink one first.",
   },
 };

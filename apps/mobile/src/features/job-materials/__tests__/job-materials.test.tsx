@@ -55,7 +55,7 @@ describe("Load the truck", () => {
     await pressButton("Load 1 item");
 
     expect(await screen.findByText("Nothing waiting to be loaded")).toBeOnTheScreen();
-    expect(screen.getByText(/Your load wasn’t saved/)).toBeOnTheScreen();
+    expect(screen.getByText(/Your load wasn't saved/)).toBeOnTheScreen();
     expect(await getStock(admin, material)).toBe("60");
   });
 

@@ -88,7 +88,7 @@ test("an Arabic reader gets Arabic headers and labels on a right-to-left sheet",
 
   const workbook = await readXlsxExport("jobs");
 
-  expect(workbook.Sheets["المشاريع"]).toMatchObject({ E1: { v: "الوضع" }, E2: { v: "جديد" } });
+  expect(workbook.Sheets["المشاريع"]).toMatchObject({ E1: { v: "الحالة" }, E2: { v: "جديد" } });
   expect(workbook.Workbook.Views[0].RTL).toBe(true);
 });
 
