@@ -1,3 +1,4 @@
+import { IDEMPOTENT_REPLAY_HEADER } from "@ridgeboard/domain/api/send-request";
 import { ApiError } from "@ridgeboard/domain/errors/api-error";
 import { collectFieldErrors } from "@ridgeboard/domain/errors/field-errors";
 
@@ -52,12 +53,14 @@ async function dispatchRequest(database, { method, url, headers, body, formData 
 }
 
 async function runOnce(database, keyFilter, requestJson, runHandler) {
+  const earlierRequest = database.find("idempotencyKeys", keyFilter);
   const storedRequest =
-    database.find("idempotencyKeys", keyFilter) ??
+    earlierRequest ??
     database.insert("idempotencyKeys", { ...keyFilter, requestJson, response: runHandler() });
   if (storedRequest.requestJson !== requestJson) throw new ApiError("idempotency_key_reused");
   try {
-    return await storedRequest.response;
+    const headers = earlierRequest ? { [IDEMPOTENT_REPLAY_HEADER]: "true" } : {};
+    return Response.json(await storedRequest.response, { headers });
   } catch (error) {
     database.remove("idempotencyKeys", keyFilter);
     throw error;

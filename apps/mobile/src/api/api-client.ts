@@ -3,8 +3,9 @@ import {
   buildRequestHeaders,
   buildRequestPath,
   fetchRoute,
+  IDEMPOTENT_REPLAY_HEADER,
+  readJsonResponse,
   type RequestCredentials,
-  sendRequest,
 } from "@ridgeboard/domain/api/send-request";
 import { ApiError, hasErrorCode, parseErrorResponse } from "@ridgeboard/domain/errors/api-error";
 
@@ -18,6 +19,8 @@ export interface CallOptions {
   /** null disables the timeout. */
   readonly timeoutMs?: number | null;
   readonly idempotencyKey?: string;
+  /** Called by `send` when the reply is the stored one of an earlier attempt with the same key. */
+  readonly onReplay?: () => void;
   readonly formData?: FormData;
   readonly headers?: Readonly<Record<string, string>>;
   /** Defaults to the active company. */
@@ -131,12 +134,15 @@ export function createApiClient(dependencies: ApiClientDependencies): ApiClient 
   }
 
   return {
-    send: (route, input, { formData, ...options } = {}) =>
+    send: (route, input, { formData, onReplay, ...options } = {}) =>
       callRoute(
         route,
         input,
-        ({ headers, signal }) =>
-          sendRequest(route, input, { ...server, headers, signal, formData }),
+        async ({ headers, signal }) => {
+          const response = await fetchRoute(route, input, { ...server, headers, signal, formData });
+          if (response.headers.has(IDEMPOTENT_REPLAY_HEADER)) onReplay?.();
+          return readJsonResponse<typeof route>(response);
+        },
         options,
       ),
     fetchResponse: (route, input, { formData, ...options } = {}) =>

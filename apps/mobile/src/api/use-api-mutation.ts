@@ -15,6 +15,7 @@ import { useServices } from "../state/services-context";
 import { useSessionState } from "../state/use-session";
 import { isSameRequest, type WriteRequest } from "./idempotency-keys";
 import { isNetworkError, isRetryableError } from "./network-error";
+import { ReplayError } from "./replay-error";
 import { useWriteGuard } from "./use-write-guard";
 
 const STALE_DATA_STATUSES = [404, 409, 422];
@@ -79,15 +80,19 @@ export function useApiMutation<Route extends WriteRoute>(
     // A toast's Retry can outlive a sign-out or a company switch.
     if (isRepeatedTap || scope.signal.aborted || !checkOnline()) return null;
 
-    const attempt = { ...request, input, key: retriedKey ?? idempotencyKey ?? acquireKey(request) };
+    const isRetry = retriedKey !== undefined || isFailureOnScreen(request);
+    const key = retriedKey ?? idempotencyKey ?? acquireKey(request, isRetry);
+    const attempt = { ...request, input, key };
     startAttempt(attempt);
+    let isReplay = false;
     let refetch: Promise<void> | undefined;
     const data = await api
-      .send(route, input, { idempotencyKey: attempt.key })
+      .send(route, input, { idempotencyKey: key, onReplay: () => (isReplay = true) })
       .then(async (reply) => {
         scope.idempotencyKeys.releaseKeys(attempt.endpoint);
         refetch = invalidateTopics(route.topics);
-        await onSuccess?.(reply, input);
+        if (isReplay && !isRetry) await reportReplay(reply, input);
+        else await onSuccess?.(reply, input);
         return reply;
       })
       .catch((error: Error) => {
@@ -100,11 +105,13 @@ export function useApiMutation<Route extends WriteRoute>(
     return data;
   }
 
-  function acquireKey(request: WriteRequest): string | undefined {
+  function isFailureOnScreen(request: WriteRequest): boolean {
+    return errorDisplay === "inline" && failure !== null && isSameRequest(failure.attempt, request);
+  }
+
+  function acquireKey(request: WriteRequest, isRetry: boolean): string | undefined {
     // The server stores the reply under the key, and these replies contain tokens.
     if (route.path.startsWith("/auth/")) return undefined;
-    const isRetry =
-      errorDisplay === "inline" && failure !== null && isSameRequest(failure.attempt, request);
     return scope.idempotencyKeys.acquireKey(request, isRetry);
   }
 
@@ -120,6 +127,14 @@ export function useApiMutation<Route extends WriteRoute>(
     await refetch;
     if (latestPendingAttempt.current === attempt) latestPendingAttempt.current = null;
     setPendingAttempts((attempts) => attempts.filter((pending) => pending !== attempt));
+  }
+
+  async function reportReplay(reply: RouteOutput<Route>, input: RouteInput<Route>): Promise<void> {
+    // The user may want a second, equal record, so the form stays open. Its key is released by now.
+    const mayBeNewIntent = route.method === "POST" && errorDisplay === "inline" && !idempotencyKey;
+    if (mayBeNewIntent) throw new ReplayError();
+    await onSuccess?.(reply, input);
+    toast.show({ tone: "warning", message: t("common.replay.notice") });
   }
 
   function reportFailure(attempt: RouteAttempt, error: Error): void {

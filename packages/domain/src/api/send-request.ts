@@ -32,7 +32,13 @@ export async function sendRequest<Route extends RouteDefinition>(
   input: RouteInput<Route>,
   options: RequestOptions,
 ): Promise<RouteOutput<Route>> {
-  const response = await fetchRoute(route, input, options);
+  return readJsonResponse<Route>(await fetchRoute(route, input, options));
+}
+
+/** Rejects with an ApiError when the status is not 2xx. */
+export async function readJsonResponse<Route extends RouteDefinition>(
+  response: Response,
+): Promise<RouteOutput<Route>> {
   const responseText = await response.text();
   if (!response.ok) throw parseErrorResponse(response.status, responseText);
   return JSON.parse(responseText) as RouteOutput<Route>;

@@ -73,6 +73,11 @@ export const common = {
     timeout: "The server took too long to reply. Try again.",
     cancelled: "That was cancelled.",
   },
+  replay: {
+    notice: "Your earlier attempt had been saved, so nothing new was recorded.",
+    formNotice:
+      "Your earlier attempt had been saved, so nothing new was recorded. Send it again only if you want it recorded twice.",
+  },
   unexpectedError: "Something went wrong. Try again.",
   roleKinds: {
     worker: "Worker",

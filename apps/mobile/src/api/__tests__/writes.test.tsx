@@ -70,14 +70,24 @@ test("Retry an hour after a lost reply writes once", async () => {
   expect(countWarehouses()).toBe(1);
 });
 
-test("entering the same input again after a lost reply writes once", async () => {
-  await loseReplyAndCloseDialog();
+describe("entering the same input again after a lost reply", () => {
+  beforeEach(async () => {
+    await loseReplyAndCloseDialog();
+    await fillAddDialog();
+    await pressButton("Save");
+  });
 
-  await fillAddDialog();
-  await pressButton("Save");
+  test("writes nothing new and says so", () => {
+    expect(countWarehouses()).toBe(1);
+    expect(screen.getByText(/earlier attempt had been saved/)).toBeOnTheScreen();
+    expect(screen.queryByText("Warehouse added")).toBeNull();
+  });
 
-  expect(server.network.getRequests(createWarehouse)).toHaveLength(2);
-  expect(countWarehouses()).toBe(1);
+  test("makes the next tap a new write", async () => {
+    await pressButton("Save");
+
+    expect(countWarehouses()).toBe(2);
+  });
 });
 
 test("a lost reply refetches the list", async () => {
