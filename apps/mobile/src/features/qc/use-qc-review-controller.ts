@@ -47,6 +47,9 @@ export interface QcReviewController {
   readonly isConfirmingApproval: boolean;
   readonly confirmApproval: () => void;
   readonly cancelApproval: () => void;
+  /** The job was edited after the review opened. The server refuses a decision until `reloadJob`. */
+  readonly hasJobChanged: boolean;
+  readonly reloadJob: () => void;
 }
 
 const EMPTY_VALUES: ReviewValues = { decision: "approved", notes: "", results: [] };
@@ -59,11 +62,13 @@ export function useQcReviewController({
   const { t } = useTranslation();
   const toast = useToast();
   const [isConfirmingApproval, setIsConfirmingApproval] = useState(false);
+  // `job` refreshes live, so its version can be one that the inspector has not looked at.
+  const [version, setVersion] = useState(job.version);
   const { draft, saveDraft, clearDraft } = useDraft<ReviewDraft>(`qc-review:${job.id}`);
   const rejectedAt = job.latestRejection?.at ?? null;
   const form = useApiForm(qcRoutes.createQcReview, {
     defaultValues: draft?.rejectedAt === rejectedAt ? draft.values : EMPTY_VALUES,
-    toInput: (values) => ({ params: { id: job.id }, body: { ...values, version: job.version } }),
+    toInput: (values) => ({ params: { id: job.id }, body: { ...values, version } }),
     onSuccess: ({ decision }) => {
       clearDraft();
       toast.show({ tone: "success", message: t(`qc.${decision}`) });
@@ -99,6 +104,11 @@ export function useQcReviewController({
     form.submit();
   }
 
+  function reloadJob(): void {
+    setVersion(job.version);
+    form.clearError();
+  }
+
   return {
     form,
     rows,
@@ -110,5 +120,7 @@ export function useQcReviewController({
     isConfirmingApproval,
     confirmApproval: () => submitDecision("approved"),
     cancelApproval: () => setIsConfirmingApproval(false),
+    hasJobChanged: job.version !== version,
+    reloadJob,
   };
 }

@@ -1,6 +1,7 @@
 import { File } from "node:buffer";
 
 import { documentRoutes } from "@ridgeboard/domain/documents/document-routes";
+import { qcRoutes } from "@ridgeboard/domain/qc/qc-routes";
 import { advanceTime, renderApp } from "@ridgeboard/test/app/render-app";
 import { createFakeCompany } from "@ridgeboard/test/fake/fake-company";
 import { createFakeServer } from "@ridgeboard/test/fake/fake-server";
@@ -91,6 +92,35 @@ describe("review", () => {
     await act(() => app.services.invalidateTopics(["jobs"]));
 
     expect(await screen.findByText("0 of 3 marked")).toBeOnTheScreen();
+  });
+
+  describe("of a job that is edited meanwhile", () => {
+    let storedJob;
+
+    beforeEach(async () => {
+      const { app, job } = await openReview();
+      storedJob = server.database.find("jobs", { id: job.id });
+      Object.assign(storedJob, { address: "9 Other Street", version: storedJob.version + 1 });
+      await act(() => app.services.invalidateTopics(["jobs"]));
+      await screen.findByText("This job changed; reload");
+    });
+
+    test("is refused", async () => {
+      fireEvent.changeText(screen.getByLabelText("Notes"), "See the punch list");
+
+      await pressButton("Reject");
+
+      expect(server.network.getRequests(qcRoutes.createQcReview)).toHaveLength(1);
+      expect(storedJob.status).toBe("qc");
+    });
+
+    test("is accepted after Reload", async () => {
+      await pressButton("Reload");
+
+      await submitRejection();
+
+      expect(storedJob.status).toBe("in_progress");
+    });
   });
 
   test("a marked item keeps its title when an admin renames it", async () => {

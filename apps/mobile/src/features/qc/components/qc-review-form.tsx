@@ -17,17 +17,25 @@ import { ReviewChecklist } from "./review-checklist";
 export function QcReviewForm({ job, checklistItems, punchList }: QcReviewData): ReactElement {
   const { t } = useTranslation();
   const controller = useQcReviewController({ job, checklistItems, punchList });
-  const { form, rows, resultError, pendingDecision, requestDecision } = controller;
+  const { form, rows, resultError, pendingDecision, requestDecision, hasJobChanged } = controller;
   const unmarkedCount = rows.filter(({ result }) => result === undefined).length;
 
   const footer = (
     <>
-      {(resultError !== undefined || form.errorText !== null) && (
+      {(resultError !== undefined || form.errorText !== null || hasJobChanged) && (
         <View className="w-full gap-2">
           {resultError && (
             <Banner tone="danger" title={resultError.title} message={resultError.message} />
           )}
-          <FormErrorBanner form={form} />
+          {hasJobChanged ? (
+            <Banner
+              tone="warning"
+              message={t("errors.version_conflict")}
+              action={{ label: t("jobs.wizard.reload"), onPress: controller.reloadJob }}
+            />
+          ) : (
+            <FormErrorBanner form={form} />
+          )}
         </View>
       )}
       <WriteButton
