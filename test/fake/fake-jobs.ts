@@ -43,6 +43,7 @@ export function buildJobResponse(database, job) {
     latestRejection:
       database.select("qcReviews", { jobId: job.id, decision: "rejected" }).at(-1) ?? null,
     documentIds: database.select("documents", { jobId: job.id }).map(({ id }) => id),
+    lastActivityId: database.select("jobActivity", { jobId: job.id }).at(-1)?.id ?? null,
     companyHasInspector: members.some(({ role, active }) => active && canReviewJobs(role)),
   };
 }

@@ -38,6 +38,11 @@ export const jobSummarySchema = z.object({
   updatedAt: instantValue,
 });
 
+const listedJobSchema = jobSummarySchema.extend({
+  /** Unlike `version`, it also changes with movements, plans, documents and punch lists. */
+  lastActivityId: idValue.nullable(),
+});
+
 const teamMemberSchema = z.object({
   id: idValue,
   displayName: z.string(),
@@ -57,6 +62,7 @@ const jobSchema = jobSummarySchema.extend({
 });
 
 export type JobSummary = z.infer<typeof jobSummarySchema>;
+export type ListedJob = z.infer<typeof listedJobSchema>;
 export type Job = z.infer<typeof jobSchema>;
 export type TeamMember = z.infer<typeof teamMemberSchema>;
 export type JobSortKey = (typeof JOB_SORT_KEYS)[number];
@@ -76,7 +82,7 @@ export const jobRoutes = {
       sort: z.enum(JOB_SORT_KEYS).default("number"),
       order: z.enum(["asc", "desc"]).default("desc"),
     }),
-    response: createPageSchema(jobSummarySchema),
+    response: createPageSchema(listedJobSchema),
   }),
   getJob: defineRoute({
     method: "GET",

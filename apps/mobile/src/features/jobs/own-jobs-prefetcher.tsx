@@ -1,4 +1,4 @@
-import { type Job, jobRoutes, type JobSummary } from "@ridgeboard/domain/jobs/job-routes";
+import { jobRoutes, type ListedJob } from "@ridgeboard/domain/jobs/job-routes";
 import { type QueryClient, useInfiniteQuery, useQueryClient } from "@tanstack/react-query";
 import { type ReactElement, useEffect } from "react";
 
@@ -51,17 +51,34 @@ function ActivePrefetcher(): null {
 async function prefetchJobs(
   queryClient: QueryClient,
   api: ApiClient,
-  jobs: readonly JobSummary[],
+  jobs: readonly ListedJob[],
   signal: AbortSignal,
 ): Promise<void> {
   await queryClient.prefetchInfiniteQuery(buildListOptions(api, jobRoutes.listJobs, { query: {} }));
   for (const job of jobs) {
     if (signal.aborted) return;
-    const jobOptions = buildQueryOptions(api, jobRoutes.getJob, { params: { id: job.id } });
-    const cachedJob = queryClient.getQueryData<Job>(jobOptions.queryKey);
-    if (cachedJob?.version === job.version && cachedJob.cost === job.cost) continue;
-    // The job comes last, because its cache entry marks the tabs as fetched.
-    await prefetchJobTabs(queryClient, api, job.id);
-    await queryClient.prefetchQuery(jobOptions);
+    await prefetchJob(queryClient, api, job);
   }
+}
+
+async function prefetchJob(
+  queryClient: QueryClient,
+  api: ApiClient,
+  job: ListedJob,
+): Promise<void> {
+  const jobOptions = buildQueryOptions(api, jobRoutes.getJob, { params: { id: job.id } });
+  // An open screen refreshes only its own tab, so a separate entry records a complete prefetch.
+  const markerKey = ["prefetched-activity-id", job.id];
+  const isCached = queryClient.getQueryData(jobOptions.queryKey) !== undefined;
+  if (isCached && queryClient.getQueryData(markerKey) === job.lastActivityId) return;
+
+  if (!(await prefetchJobTabs(queryClient, api, job.id))) return;
+  await queryClient.prefetchQuery({
+    queryKey: markerKey,
+    queryFn: async () => {
+      await queryClient.fetchQuery(jobOptions);
+      return job.lastActivityId;
+    },
+    meta: { topics: [], isPersisted: true },
+  });
 }

@@ -8,21 +8,22 @@ import type { ApiClient } from "../../api/api-client";
 import { buildListOptions } from "../../api/use-api-list";
 import { buildQueryOptions } from "../../api/use-api-query";
 
-/** Fills the cache entries that a job's tabs and punch list read. Never rejects. */
+/** Fills the cache entries that a job's tabs and punch list read. Resolves to false when one fails. */
 export async function prefetchJobTabs(
   queryClient: QueryClient,
   api: ApiClient,
   jobId: string,
-): Promise<void> {
+): Promise<boolean> {
   const params = { id: jobId };
-  await Promise.all([
-    queryClient.prefetchQuery(buildQueryOptions(api, movementRoutes.getJobMaterials, { params })),
-    queryClient.prefetchQuery(buildQueryOptions(api, qcRoutes.listQcReviews, { params })),
-    queryClient.prefetchInfiniteQuery(
+  const results = await Promise.allSettled([
+    queryClient.fetchQuery(buildQueryOptions(api, movementRoutes.getJobMaterials, { params })),
+    queryClient.fetchQuery(buildQueryOptions(api, qcRoutes.listQcReviews, { params })),
+    queryClient.fetchInfiniteQuery(
       buildListOptions(api, jobRoutes.listJobActivity, { params, query: {} }),
     ),
-    queryClient.prefetchInfiniteQuery(
+    queryClient.fetchInfiniteQuery(
       buildListOptions(api, documentRoutes.listDocuments, { params, query: GALLERY_QUERY }),
     ),
   ]);
+  return results.every(({ status }) => status === "fulfilled");
 }

@@ -1,5 +1,10 @@
 import { buildPage, getPageOffset, type Page } from "@ridgeboard/domain/api/pagination";
-import type { jobRoutes, JobSortKey, JobSummary } from "@ridgeboard/domain/jobs/job-routes";
+import type {
+  jobRoutes,
+  JobSortKey,
+  JobSummary,
+  ListedJob,
+} from "@ridgeboard/domain/jobs/job-routes";
 import type { JobStatus } from "@ridgeboard/domain/jobs/job-rules";
 import { parseJobNumber } from "@ridgeboard/domain/jobs/job-search";
 import { type Expression, type SelectQueryBuilder, sql, type SqlBool } from "kysely";
@@ -19,11 +24,15 @@ const SORT_EXPRESSIONS: Readonly<Record<JobSortKey, Expression<unknown>>> = {
   cost: sql`jobs.cost`,
 };
 
+const LAST_ACTIVITY_ID = sql<string | null>`(
+  select max(job_activity.id)::text from job_activity where job_activity.job_id = jobs.id
+)`;
+
 export async function listJobs({
   database,
   actor,
   query,
-}: RequestContext<typeof jobRoutes.listJobs>): Promise<Page<JobSummary>> {
+}: RequestContext<typeof jobRoutes.listJobs>): Promise<Page<ListedJob>> {
   let jobs = selectVisibleJobs(database, actor).where(matchesJobSearch(query.q));
   if (query.status) jobs = jobs.where(hasJobStatus(query.status));
   if (query.memberId) {
@@ -40,6 +49,7 @@ export async function listJobs({
   const rows = await database
     .selectFrom("jobs")
     .selectAll()
+    .select(LAST_ACTIVITY_ID.as("lastActivityId"))
     .where("companyId", "=", actor.companyId)
     .where(sql<boolean>`number = any(array${pageNumbers})`)
     .orderBy(SORT_EXPRESSIONS[query.sort], query.order)

@@ -1,3 +1,4 @@
+import { documentRoutes } from "@ridgeboard/domain/documents/document-routes";
 import { jobRoutes } from "@ridgeboard/domain/jobs/job-routes";
 import { createJob, createStaffedJob } from "@ridgeboard/test/support/job-fixtures";
 import { createTestCompany } from "@ridgeboard/test/support/test-company";
@@ -51,4 +52,14 @@ test.each([
 
 test("memberId lists that member's jobs", async () => {
   expect(await listNumbers({ memberId: worker.id })).toEqual([1]);
+});
+
+test("a job is listed with the id of its newest activity entry", async () => {
+  const [{ id }] = (await admin.call(jobRoutes.listJobs)).items;
+  await admin.call(documentRoutes.addNote, { params: { id }, body: { text: "Gate code 4410" } });
+
+  const [job] = (await admin.call(jobRoutes.listJobs)).items;
+
+  const [newestEntry] = (await admin.call(jobRoutes.listJobActivity, { params: { id } })).items;
+  expect(job.lastActivityId).toBe(newestEntry.id);
 });
