@@ -2,6 +2,12 @@ import { createReadStream } from "node:fs";
 
 import sharp, { type Metadata, type ResizeOptions, type Sharp } from "sharp";
 
+/** EX_DATAERR of sysexits.h. The child process exits with it when the image cannot be decoded. */
+export const DECODE_ERROR_EXIT_CODE = 65;
+
+/** libvips errors have no code, so only the message tells a full disk from a corrupt image. */
+const RESOURCE_ERROR_MESSAGE = /write|no space|out of memory|too many open files/i;
+
 const THUMBNAIL_SIZE = 480;
 /** Rotation needs the whole image in memory, which this bounds at about 10 MB. */
 const MAX_ROTATED_SIZE = 2048;
@@ -80,6 +86,13 @@ async function removeMetadata(
 /** Tolerates the decoder warnings that some cameras' files cause. `prepareImage` limits the size. */
 export function openImage(path: string): Sharp {
   return sharp(path, { failOn: "error", limitInputPixels: false });
+}
+
+/** False for a failure of this machine, after which the same image may still convert. */
+export function isDecodeError(error: unknown): boolean {
+  return (
+    error instanceof Error && !("code" in error) && !RESOURCE_ERROR_MESSAGE.test(error.message)
+  );
 }
 
 function buildResizeOptions(maxSize: number): ResizeOptions {

@@ -6,7 +6,13 @@ import pLimit from "p-limit";
 import type { Metadata } from "sharp";
 
 import { IMAGE_CONVERTER_ARGUMENTS } from "../../paths";
-import { convertImage, openImage, type PreparedImage } from "./convert-image";
+import {
+  convertImage,
+  DECODE_ERROR_EXIT_CODE,
+  isDecodeError,
+  openImage,
+  type PreparedImage,
+} from "./convert-image";
 
 const MAX_MEGAPIXELS = 110;
 /** A progressive JPEG or an interlaced PNG cannot be decoded row by row. */
@@ -25,7 +31,11 @@ export function prepareImage(uploadPath: string): Promise<PreparedImage> {
     const isLarge = metadata.width * metadata.height > MAX_IN_PROCESS_PIXELS;
     return isLarge ? convertInChildProcess(uploadPath) : convertImage(uploadPath);
   }).catch((error) => {
-    throw error instanceof ApiError ? error : new ApiError("unreadable_image");
+    if (error instanceof ApiError) throw error;
+    if (isDecodeError(error) || error.code === DECODE_ERROR_EXIT_CODE) {
+      throw new ApiError("unreadable_image");
+    }
+    throw Object.assign(new ApiError("service_unavailable"), { cause: error });
   });
 }
 

@@ -2,6 +2,7 @@ import {
   createFileTooLargeError,
   MAX_DOCUMENT_BYTES,
 } from "@ridgeboard/domain/documents/document-rules";
+import { documentMimeSchema } from "@ridgeboard/domain/documents/document-schemas";
 import { ApiError } from "@ridgeboard/domain/errors/api-error";
 import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
 
@@ -50,6 +51,8 @@ async function shrinkPhoto(photo: LocalFile): Promise<LocalFile> {
     if (isPng) return { ...photo, uri };
     return { uri, name: `${photo.name.replace(/\.\w+$/, "")}.jpg`, mimeType: "image/jpeg" };
   } catch {
+    // A phone can run out of memory here. The server also rotates a photo and drops its location.
+    if (documentMimeSchema.safeParse(photo.mimeType).success) return photo;
     throw new ApiError("unreadable_image");
   } finally {
     context.release();

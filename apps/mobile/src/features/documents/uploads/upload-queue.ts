@@ -19,12 +19,12 @@ import {
   storeUploadRecord,
 } from "./upload-storage";
 
+/** `unreadable_image` is not one: the device may hold the only copy of that photo. */
 const REFUSAL_CODES = [
   "empty_file",
   "file_too_large",
   "image_too_large",
   "unsupported_file_type",
-  "unreadable_image",
 ] as const;
 
 type CompletionListener = () => void;
