@@ -53,6 +53,8 @@ const config: ExpoConfig = {
     // Plugins edit the native files in reverse order, so these see the libraries' changes.
     "./plugins/disable-remote-push.ts",
     "./plugins/block-unused-permissions.ts",
+    "./plugins/disable-scanner-metrics.ts",
+    "./plugins/require-server-url.ts",
     ["expo-router", { asyncRoutes: { web: "production" }, sitemap: false }],
     ["expo-secure-store", { faceIDPermission: false }],
     [

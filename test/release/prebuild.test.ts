@@ -28,6 +28,10 @@ test("the server address comes from the environment", async () => {
   expect(extra.serverUrl).toBe(`https://${HOST}`);
 });
 
+test("a prebuild without a server address fails", async () => {
+  await expect(generateNativeProject({ PUBLIC_URL: "" })).rejects.toThrow("PUBLIC_URL must be");
+});
+
 describe("iOS", () => {
   const readInfoPlist = () => project.readPlist("ios/Ridgeboard/Info.plist");
 
@@ -136,6 +140,16 @@ describe("Android", () => {
   test("Firebase Messaging does not initialize itself", async () => {
     expect((await readApplication())["meta-data"]).toContainEqual({
       $: { "android:name": "firebase_messaging_auto_init_enabled", "android:value": "false" },
+    });
+  });
+
+  test("removes the backend that ML Kit sends its metrics through", async () => {
+    expect((await readApplication()).service).toContainEqual({
+      $: {
+        "android:name":
+          "com.google.android.datatransport.runtime.backends.TransportBackendDiscovery",
+        "tools:node": "remove",
+      },
     });
   });
 
