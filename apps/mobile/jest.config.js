@@ -36,7 +36,10 @@ function createProject(platform) {
       ],
     },
     transformIgnorePatterns: [`/node_modules/(?!(${TRANSFORMED_PACKAGES.join("|")}))`],
-    setupFilesAfterEnv: ["<rootDir>/../../test/app/mock-native-modules.tsx"],
+    setupFilesAfterEnv: [
+      "<rootDir>/../../test/app/restrict-to-hermes.ts",
+      "<rootDir>/../../test/app/mock-native-modules.tsx",
+    ],
   };
 }
 

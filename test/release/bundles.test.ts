@@ -62,3 +62,12 @@ test.each(["server", "iOS", "Android"])(
     expect(projectSources.filter((source) => STAND_IN_SOURCE.test(source))).toEqual([]);
   },
 );
+
+test.each(["iOS", "Android"])(
+  "the %s build never calls toSorted, which Hermes lacks",
+  async (buildName) => {
+    const code = (await readOutputFiles(buildName, ".js")).join("\n");
+
+    expect(code.includes(".toSorted(")).toBe(false);
+  },
+);

@@ -1,3 +1,4 @@
+import { OverlayVisibilityContext } from "@ridgeboard/ui/components/overlay-visibility";
 import { useNavigation } from "expo-router";
 import { type NavigationAction, usePreventRemove } from "expo-router/react-navigation";
 import { type ReactElement, useEffect, useState } from "react";
@@ -23,13 +24,16 @@ export function UnsavedChangesGuard({
   }, [isDirty]);
 
   if (blockedAction === null) return null;
+  // A screen that is not focused can be removed too, so the question is always shown.
   return (
-    <DiscardDialog
-      onDiscard={() => {
-        setBlockedAction(null);
-        navigation.dispatch(blockedAction);
-      }}
-      onKeepEditing={() => setBlockedAction(null)}
-    />
+    <OverlayVisibilityContext value={true}>
+      <DiscardDialog
+        onDiscard={() => {
+          setBlockedAction(null);
+          navigation.dispatch(blockedAction);
+        }}
+        onKeepEditing={() => setBlockedAction(null)}
+      />
+    </OverlayVisibilityContext>
   );
 }

@@ -15,6 +15,7 @@ import { isolateText } from "@ridgeboard/locales/text-direction";
 
 import { usePreferences } from "../state/use-preferences";
 import { useCompany } from "../state/use-session";
+import { getSupportedTimeZone } from "./supported-time-zone";
 
 export interface Formatters {
   readonly formatMoney: (value: string) => string;
@@ -34,7 +35,8 @@ export interface Formatters {
 /** Formatters for the user's language and the active company's currency and time zone. */
 export function useFormat(): Formatters {
   const { locale } = usePreferences();
-  const { currency, timeZone } = useCompany();
+  const { currency, timeZone: companyTimeZone } = useCompany();
+  const timeZone = getSupportedTimeZone(companyTimeZone);
   return {
     formatMoney: (value) => formatMoney(value, currency, locale),
     formatQuantity: (value, unit) => {

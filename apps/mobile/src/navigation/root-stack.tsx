@@ -7,6 +7,7 @@ import { OwnJobsPrefetcher } from "../features/jobs/own-jobs-prefetcher";
 import { PushListener } from "../features/notifications/push-listener";
 import { useLayoutDirection } from "../i18n/use-layout-direction";
 import { CrashScreen } from "./crash-screen";
+import { OverlayScope } from "./overlay-scope";
 import { RouteGuard } from "./route-guard";
 import { useStackOptions } from "./use-stack-options";
 
@@ -33,7 +34,9 @@ export function RootStack(): ReactElement {
       <Stack
         screenOptions={(entry) => ({ ...getStackOptions(entry), headerShown: false })}
         screenLayout={({ route, children }) => (
-          <RouteGuard routeName={route.name}>{children}</RouteGuard>
+          <RouteGuard routeName={route.name}>
+            <OverlayScope>{children}</OverlayScope>
+          </RouteGuard>
         )}
         unstable_screenErrorBoundary={CrashScreen}
       />

@@ -3,6 +3,8 @@ import { type ReactElement, type ReactNode, useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { Platform, View } from "react-native";
 
+import { OverlayScope } from "./overlay-scope";
+
 interface ScreenHeaderProps {
   readonly title: string;
   /** Icon buttons at the end of the header. */
@@ -31,7 +33,11 @@ export function ScreenHeader({
         title,
         headerShown: !isHidden,
         headerRight: actions
-          ? () => <View className="flex-row items-center web:px-2">{actions}</View>
+          ? () => (
+              <View className="flex-row items-center web:px-2">
+                <OverlayScope>{actions}</OverlayScope>
+              </View>
+            )
           : undefined,
       }}
     />

@@ -7,6 +7,7 @@ import { createStore } from "zustand";
 import { FetchTimeContext, type FetchTimeStore } from "../api/data-age";
 import { useIsOnline } from "../api/use-is-online";
 import { OfflineBanner } from "../components/offline-banner";
+import { OverlayScope } from "./overlay-scope";
 import { OFFICE_SECTIONS } from "./sections";
 import { useStackOptions } from "./use-stack-options";
 
@@ -38,7 +39,7 @@ function ScreenFrame({ children }: { readonly children: ReactNode }): ReactEleme
   return (
     <FetchTimeContext value={fetchTimes}>
       {isFocused && !isOnline && <OfflineBanner fetchTimes={fetchTimes} />}
-      {children}
+      <OverlayScope>{children}</OverlayScope>
     </FetchTimeContext>
   );
 }

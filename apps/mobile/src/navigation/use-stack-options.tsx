@@ -27,6 +27,8 @@ export function useStackOptions(
       isStartScreen(route.name) ? null : <BackButton hasPreviousScreen={hasPreviousScreen} />;
     return {
       title: "",
+      // From iOS 26 a swipe anywhere goes back, which competes with signing and panning a photo.
+      fullScreenGestureEnabled: false,
       headerBackButtonDisplayMode: "minimal",
       headerLeft: hasNativeBackButton ? undefined : renderBackButton,
       headerShadowVisible: false,

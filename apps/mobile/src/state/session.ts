@@ -10,6 +10,7 @@ import { createStore, type StoreApi } from "zustand";
 
 import type { ApiClient } from "../api/api-client";
 import type { TokenManager } from "../api/token-manager";
+import { clearImageCache } from "../device/image-cache";
 import {
   buildScopeKey,
   createDataScope,
@@ -209,5 +210,5 @@ function findCompany(profile: Profile | null, companyId: string | undefined): Co
 }
 
 async function wipeStoredSession(): Promise<void> {
-  await Promise.all([AsyncStorage.removeItem(SNAPSHOT_KEY), wipeStoredScopes()]);
+  await Promise.all([AsyncStorage.removeItem(SNAPSHOT_KEY), wipeStoredScopes(), clearImageCache()]);
 }

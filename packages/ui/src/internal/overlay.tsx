@@ -1,6 +1,7 @@
-import type { ReactElement, ReactNode } from "react";
+import { useContext, type ReactElement, type ReactNode } from "react";
 import { Pressable } from "react-native";
 
+import { OverlayVisibilityContext } from "../components/overlay-visibility";
 import { OverlayKindContext, useOverlayStackEntry, type OverlayKind } from "./overlay-stack";
 import { Portal } from "./portal";
 import { ToastViewport } from "./toast-host";
@@ -14,7 +15,11 @@ interface OverlayProps {
 }
 
 /** The modal layer under a dialog or a sheet. The topmost one also shows the toast. */
-export function Overlay({
+export function Overlay(props: OverlayProps): ReactElement | null {
+  return useContext(OverlayVisibilityContext) ? <VisibleOverlay {...props} /> : null;
+}
+
+function VisibleOverlay({
   kind,
   label,
   onRequestClose,

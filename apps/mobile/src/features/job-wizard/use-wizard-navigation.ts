@@ -2,6 +2,7 @@ import { useEffect, useEffectEvent, useState } from "react";
 import type { FieldErrors } from "react-hook-form";
 
 import type { Form } from "../../forms/use-schema-form";
+import { useHardwareBack } from "../../navigation/use-hardware-back";
 import type { JobFormValues } from "./job-form";
 import type { WizardStepKey, WizardStepProps } from "./wizard-step-props";
 import { findInvalidStep, findStep, WIZARD_STEPS, type WizardStep } from "./wizard-steps";
@@ -21,6 +22,7 @@ export function useWizardNavigation(
   const [step, setStep] = useState(() => findStep(initialStepKey));
   const [direction, setDirection] = useState<WizardNavigation["direction"]>(null);
   const stepIndex = WIZARD_STEPS.indexOf(step);
+  const previousStep = WIZARD_STEPS[stepIndex - 1];
   const nextStep = WIZARD_STEPS[stepIndex + 1];
 
   function goToStep(stepKey: WizardStepKey): void {
@@ -34,6 +36,8 @@ export function useWizardNavigation(
     const isValid = await form.trigger(step.fields, { shouldFocus: true });
     if (isValid && nextStep) goToStep(nextStep.key);
   }
+
+  useHardwareBack(previousStep && direction ? () => goToStep(previousStep.key) : undefined);
 
   // A save can fail on a field of another step, whose error would otherwise stay hidden.
   const showInvalidStep = useEffectEvent((errors: FieldErrors<JobFormValues>) => {
@@ -57,7 +61,7 @@ export function useWizardNavigation(
 
   return {
     step,
-    previousStep: WIZARD_STEPS[stepIndex - 1],
+    previousStep,
     isLastStep: nextStep === undefined,
     direction,
     goToStep,

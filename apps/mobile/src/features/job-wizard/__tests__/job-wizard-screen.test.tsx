@@ -3,7 +3,8 @@ import { advanceTime, renderApp } from "@ridgeboard/test/app/render-app";
 import { createFakeCompany } from "@ridgeboard/test/fake/fake-company";
 import { createFakeServer } from "@ridgeboard/test/fake/fake-server";
 import { createWarehouse } from "@ridgeboard/test/support/warehouse-fixtures";
-import { fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
+import { DeviceEventEmitter, Platform } from "react-native";
 
 import { WIZARD_STEPS } from "../wizard-steps";
 
@@ -36,6 +37,7 @@ test("saving again after a lost reply and a restart creates one job", async () =
 
   const jobPaths = server.database.select("jobs").map((job) => `/jobs/${job.id}`);
   expect(jobPaths).toEqual([restartedApp.getPathname()]);
+  expect(screen.getByText(/earlier attempt had been saved/)).toBeOnTheScreen();
 });
 
 test("a saved job leaves no draft", async () => {
@@ -56,3 +58,14 @@ test("a refused field opens its step", async () => {
 
   expect(screen.getByText("Where do the materials come from?")).toBeOnTheScreen();
 });
+
+if (Platform.OS === "android") {
+  test("the back button returns to the previous step", async () => {
+    const { app } = await openReviewStep();
+
+    act(() => DeviceEventEmitter.emit("hardwareBackPress"));
+
+    expect(app.getPathname()).toBe("/jobs/new");
+    expect(screen.getByRole("button", { name: "Next" })).toBeOnTheScreen();
+  });
+}
