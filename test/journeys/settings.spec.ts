@@ -17,7 +17,7 @@ test("language and theme apply at once and are saved on the account", async ({
 
   await expect(page.locator("html")).toHaveAttribute("dir", "rtl");
   await expect(page.locator("html")).toHaveClass(/dark/);
-  await expect(page).toHaveTitle("المزيد · Ridgeboard");
+  await expect(page).toHaveTitle("المزيد – Ridgeboard");
   await expect
     .poll(async () => (await company.admin.call(profileRoutes.getProfile, {})).user)
     .toMatchObject({ locale: "ar", theme: "dark" });

@@ -70,7 +70,7 @@ export const SCREEN_GROUPS = [
       defineScreen("dashboard-manager", "/dashboard"),
       defineScreen("inventory", "/inventory"),
       defineScreen("inventory-no-results", "/inventory?q=xylophone"),
-      defineScreen("inventory-actions", "/inventory", "inventory.list.actions"),
+      defineScreen("inventory-actions", "/inventory", "common.fields.actions"),
       defineScreen("inventory-new", "/inventory/new"),
       defineScreen("inventory-item", "/inventory/[material]"),
       defineScreen("inventory-edit", "/inventory/[material]/edit"),

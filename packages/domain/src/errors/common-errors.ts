@@ -24,7 +24,6 @@ export const commonErrors = {
   invalid_email: { status: 400, message: "The value is not an email address" },
   invalid_date: { status: 400, message: "The value is not a YYYY-MM-DD date from 1900 to 2999" },
   invalid_number: { status: 400, message: "The value is not a decimal string" },
-  ambiguous_number: { status: 400, message: "The separator may be a decimal or a thousands mark" },
   negative_number: { status: 400, message: "The value must not be negative" },
   not_positive: { status: 400, message: "The value must be greater than 0" },
   quantity_too_precise: { status: 400, message: "A quantity has at most 3 decimal places" },

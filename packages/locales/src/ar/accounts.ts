@@ -34,7 +34,12 @@ export const accounts: ArabicCatalog<typeof english> = {
     hint: "الرمز صالح لمدة {{minutes, integer}} دقائق. إن لم يصلك فتفقّد البريد غير المرغوب فيه.",
     verify: "تأكيد",
     resend: "إرسال رمز جديد",
-    resendCountdown: "يمكنك طلب رمز جديد بعد {{seconds, integer}} ث",
+    resendCountdown_zero: "يمكنك طلب رمز جديد الآن",
+    resendCountdown_one: "يمكنك طلب رمز جديد بعد ثانية",
+    resendCountdown_two: "يمكنك طلب رمز جديد بعد ثانيتين",
+    resendCountdown_few: "يمكنك طلب رمز جديد بعد {{count, integer}} ثوانٍ",
+    resendCountdown_many: "يمكنك طلب رمز جديد بعد {{count, integer}} ثانية",
+    resendCountdown_other: "يمكنك طلب رمز جديد بعد {{count, integer}} ثانية",
     resent: "الرمز الجديد في طريقه إليك.",
   },
   reset: {
@@ -84,7 +89,6 @@ export const accounts: ArabicCatalog<typeof english> = {
     browserBlocked: "تعذّر فتح المتصفح. إن كانت النوافذ المنبثقة محظورة فاسمح بها ثم أعد المحاولة.",
     title: "النظرة العامة على الويب",
     signingIn: "جارٍ تسجيل دخولك…",
-    expiredTitle: "لم يعد هذا الرابط صالحًا",
     expiredMessage:
       "سبق استخدامه أو مضت عليه أكثر من دقيقة. افتح رابطًا جديدًا من التطبيق أو سجّل الدخول هنا.",
     failedTitle: "تعذّر تسجيل دخولك",

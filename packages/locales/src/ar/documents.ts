@@ -19,7 +19,6 @@ export const documents: ArabicCatalog<typeof english> = {
   },
   picker: {
     cameraDenied: "لا يملك التطبيق إذن استخدام الكاميرا. اسمح به من إعدادات هاتفك.",
-    openSettings: "فتح الإعدادات",
     cameraFailed: "تعذّر فتح الكاميرا. جرّب اختيار صور محفوظة.",
     failed: "تعذّر فتح ملفاتك. أعد المحاولة.",
   },
@@ -44,14 +43,12 @@ export const documents: ArabicCatalog<typeof english> = {
     showUnsent: "عرض",
   },
   removal: {
-    action: "إزالة {{name, isolate}}",
     title: "إزالة {{name, isolate}}؟",
     message: "سيُحذف الملف من هذا المشروع لدى الجميع، ولا يمكن التراجع عن ذلك.",
     done: "أُزيل الملف",
   },
   viewer: {
     title: "مستند",
-    addedBy: "{{name, isolate}}، {{time}}",
     loadFailedTitle: "تعذّر تحميل الصورة",
     loadFailedMessage: "تحقق من اتصالك ثم أعد المحاولة.",
     openPdf: "فتح ملف PDF",

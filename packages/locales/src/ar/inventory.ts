@@ -14,7 +14,6 @@ export const inventory: ArabicCatalog<typeof english> = {
   lowInWarehouse: "منخفض في {{name, isolate}}",
   lowInSeveralWarehouses: "منخفض في أكثر من مستودع",
   outOfStock: "نفد المخزون",
-  warehouse: "المستودع",
   allWarehouses: "كل المستودعات",
   stockByWarehouse: "الرصيد في كل مستودع",
   search: "ابحث بالاسم أو رمز الصنف",
@@ -29,7 +28,6 @@ export const inventory: ArabicCatalog<typeof english> = {
     emptyWarehouse: "لا توجد أصناف في هذا المستودع",
   },
   list: {
-    actions: "العمليات",
     status: "الحالة",
     emptyTitle: "لا توجد أصناف بعد",
     emptyMessage: "لفائف العزل والقرميد والمسامير: كل ما يُصرف للمشاريع تجده هنا.",
@@ -62,7 +60,6 @@ export const inventory: ArabicCatalog<typeof english> = {
   },
   deletion: {
     action: "حذف الصنف",
-    title: "حذف {{name, isolate}}؟",
     message: "سيُزال من المخزون نهائيًا، وتحتفظ المشاريع التي استخدمته بسجلها وتكلفتها.",
     done: "حُذف الصنف",
   },

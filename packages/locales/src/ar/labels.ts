@@ -27,5 +27,4 @@ export const labels: ArabicCatalog<typeof english> = {
   startPosition: "أول ملصق فارغ",
   position: "الملصق {{position, integer}}",
   printHint: "اطبع بالحجم الفعلي (١٠٠٪) دون ملاءمة الصفحة.",
-  create: "إنشاء ملف PDF",
 };

@@ -2,9 +2,6 @@ import type { ArabicCatalog } from "../catalog-types";
 import type { movements as english } from "../en/movements";
 
 export const movements: ArabicCatalog<typeof english> = {
-  warehouse: "المستودع",
-  quantity: "الكمية",
-  unitPrice: "سعر الوحدة",
   addMaterial: "إضافة مادة",
   tab: {
     emptyTitle: "لا توجد مواد في هذا المشروع",
@@ -49,7 +46,6 @@ export const movements: ArabicCatalog<typeof english> = {
     material: "المادة",
     who: "المنفّذ",
     cost: "التكلفة",
-    byline: "{{name, isolate}}، {{time}}",
     quantityAtPrice: "{{quantity}} بسعر {{price}}",
     types: { pull: "صرف", return: "إرجاع" },
   },
@@ -61,7 +57,6 @@ export const movements: ArabicCatalog<typeof english> = {
     save: "حفظ الخطة",
     saved: "حُفظت الخطة",
     copy: "نسخ من مشروع آخر",
-    searchJobs: "ابحث في المشاريع",
     nothingToCopy: "ليس في {{name, isolate}} خطة أو مواد لنسخها.",
     keepOwn: "إبقاء تعديلاتي",
     takeSaved: "استخدام المحفوظة",

@@ -21,7 +21,6 @@ export const notifications: ArabicCatalog<typeof english> = {
     deniedInBrowser:
       "تبقى المستجدات ظاهرة عند رمز الجرس. لتصلك التنبيهات، اسمح بها من إعدادات الموقع في المتصفح.",
     turnOn: "تفعيل",
-    openSettings: "فتح الإعدادات",
   },
   events: {
     job_assigned: "انضممت إلى الفريق بتكليف من {{actorName, isolate}}.",

@@ -17,7 +17,6 @@ export const scanning: ArabicCatalog<typeof english> = {
     deniedTitle: "إذن الكاميرا غير مفعّل",
     deniedMessage: "اسمح باستخدام الكاميرا لقراءة الملصقات، أو اكتب الرمز أدناه.",
     allow: "السماح بالكاميرا",
-    openSettings: "فتح الإعدادات",
     failed: "تعذّر تشغيل الكاميرا. أعد المحاولة أو اكتب الرمز أدناه.",
   },
   result: {

@@ -6,8 +6,6 @@ export const stock: ArabicCatalog<typeof english> = {
   addItems: "إضافة أصناف",
   chooseWarehouse: "اختر مستودعًا",
   lineDescription: "الرصيد {{quantity}}، {{sku, isolate}}",
-  draftRestored: "هذه مسودة بدأتها سابقًا.",
-  startOver: "البدء من جديد",
   receive: {
     title: "توريد مواد",
     description: "أضف ما وصل من المورّد",

@@ -2,10 +2,8 @@ import type { warehouses as english } from "../en/warehouses";
 import type { ArabicCatalog } from "../catalog-types";
 
 export const warehouses: ArabicCatalog<typeof english> = {
-  name: "الاسم",
   location: "الموقع",
   locationHint: "اختياري. اكتب العنوان أو رقم الشاحنة.",
-  actions: "الإجراءات",
   search: "ابحث في المستودعات",
   add: "إضافة مستودع",
   addFirst: "أضف أول مستودع",
@@ -13,9 +11,7 @@ export const warehouses: ArabicCatalog<typeof english> = {
   edit: "تعديل المستودع",
   editNamed: "تعديل {{name, isolate}}",
   saved: "حُفظ المستودع",
-  archive: "أرشفة",
   archiveNamed: "أرشفة {{name, isolate}}",
-  archiveTitle: "هل تريد أرشفة {{name, isolate}}؟",
   archiveMessage: "لن يمكن اختياره للمخزون أو المشاريع بعد الآن، وسيبقى اسمه في السجلات السابقة.",
   archived: "أُرشف المستودع",
   emptyTitle: "لا توجد مستودعات بعد",

@@ -32,7 +32,8 @@ export const accounts = {
     hint: "Valid for {{minutes, integer}} minutes. No email? Check spam.",
     verify: "Verify",
     resend: "Send a new code",
-    resendCountdown: "You can ask for a new code in {{seconds, integer}} s",
+    resendCountdown_one: "You can ask for a new code in {{count, integer}} second",
+    resendCountdown_other: "You can ask for a new code in {{count, integer}} seconds",
     resent: "A new code is on its way.",
   },
   reset: {
@@ -84,7 +85,6 @@ export const accounts = {
     browserBlocked: "The browser didn't open. If pop-ups are blocked, allow them and try again.",
     title: "Web overview",
     signingIn: "Signing you in…",
-    expiredTitle: "This link no longer works",
     expiredMessage:
       "It was already used, or is more than a minute old. Open a new one from the app, or sign in here.",
     failedTitle: "Couldn't sign you in",

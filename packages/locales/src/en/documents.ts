@@ -16,7 +16,6 @@ export const documents = {
   },
   picker: {
     cameraDenied: "Ridgeboard can't use the camera. Allow it in your phone's settings.",
-    openSettings: "Open settings",
     cameraFailed: "The camera didn't open. Try choosing photos instead.",
     failed: "Your files couldn't be opened. Try again.",
   },
@@ -37,14 +36,12 @@ export const documents = {
     showUnsent: "Show",
   },
   removal: {
-    action: "Remove {{name, isolate}}",
     title: "Remove {{name, isolate}}?",
     message: "It will be deleted from this job for everyone. This can't be undone.",
     done: "Removed",
   },
   viewer: {
     title: "Document",
-    addedBy: "{{name, isolate}} · {{time}}",
     loadFailedTitle: "This photo didn't load",
     loadFailedMessage: "Check your connection and try again.",
     openPdf: "Open PDF",

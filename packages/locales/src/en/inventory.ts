@@ -11,7 +11,6 @@ export const inventory = {
   lowInWarehouse: "Low in {{name, isolate}}",
   lowInSeveralWarehouses: "Low in several warehouses",
   outOfStock: "Out of stock",
-  warehouse: "Warehouse",
   allWarehouses: "All warehouses",
   stockByWarehouse: "Stock by warehouse",
   search: "Search name or SKU",
@@ -26,7 +25,6 @@ export const inventory = {
     emptyWarehouse: "Nothing is stocked in this warehouse",
   },
   list: {
-    actions: "Actions",
     status: "Status",
     emptyTitle: "No items yet",
     emptyMessage: "Shingles, membrane, nails: everything that jobs pull from stock is listed here.",
@@ -59,7 +57,6 @@ export const inventory = {
   },
   deletion: {
     action: "Delete item",
-    title: "Delete {{name, isolate}}?",
     message: "It leaves the inventory for good. Jobs that used it keep their history and cost.",
     done: "Item deleted",
   },

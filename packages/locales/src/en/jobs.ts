@@ -12,7 +12,6 @@ export const jobs = {
     plannedStart: "Planned start",
     warehouseIds: "Warehouses",
     memberIds: "Team",
-    status: "Status",
     cost: "Cost",
   },
   actions: {
@@ -61,8 +60,7 @@ export const jobs = {
     emptyTitle: "No team yet",
     emptyMessage: "Team members can start the job, pull materials and send it to QC.",
     edit: "Edit team",
-    you: "You",
-    deactivated: "Deactivated",
+    deactivatedRole: "{{roleName, isolate}} · Deactivated",
   },
   activity: {
     job_created: "{{actor, isolate}} created the job",
@@ -95,9 +93,6 @@ export const jobs = {
     previous: "Previous",
     saveChanges: "Save changes",
     created: "Job created",
-    saved: "Changes saved",
-    draftRestored: "This is your unsaved draft.",
-    startOver: "Start over",
     conflictMessage: "What you entered is kept.",
     reload: "Reload",
     reloaded: "Reloaded. Check the job, then save again.",
@@ -112,7 +107,6 @@ export const jobs = {
       title: "Where do the materials come from?",
       description: "Choose at least one warehouse.",
       archived: "Archived",
-      emptyTitle: "No warehouses yet",
       emptyMessage: "A job needs a warehouse to draw stock from. Your draft is kept.",
       emptyMessageWithoutPermission:
         "Ask an admin or a warehouse manager to add one. Your draft is kept.",

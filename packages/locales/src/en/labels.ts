@@ -21,5 +21,4 @@ export const labels = {
   startPosition: "First free label",
   position: "Label {{position, integer}}",
   printHint: "Print at actual size (100%), not fit to page.",
-  create: "Create PDF",
 };

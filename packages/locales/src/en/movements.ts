@@ -1,7 +1,4 @@
 export const movements = {
-  warehouse: "Warehouse",
-  quantity: "Quantity",
-  unitPrice: "Unit price",
   addMaterial: "Add material",
   tab: {
     emptyTitle: "No materials on this job",
@@ -46,7 +43,6 @@ export const movements = {
     material: "Material",
     who: "By",
     cost: "Cost",
-    byline: "{{name, isolate}} · {{time}}",
     quantityAtPrice: "{{quantity}} at {{price}}",
     types: { pull: "Pulled", return: "Returned" },
   },
@@ -58,7 +54,6 @@ export const movements = {
     save: "Save plan",
     saved: "Plan saved",
     copy: "Copy from another job",
-    searchJobs: "Search jobs",
     nothingToCopy: "{{name, isolate}} has no plan and no materials to copy.",
     keepOwn: "Keep mine",
     takeSaved: "Use theirs",

@@ -15,7 +15,6 @@ export const notifications = {
     deniedInBrowser:
       "Updates still appear under the bell. To get alerts, allow them in the browser's site settings.",
     turnOn: "Turn on",
-    openSettings: "Open settings",
   },
   events: {
     job_assigned: "{{actorName, isolate}} added you to the team.",

@@ -14,7 +14,6 @@ export const scanning = {
     deniedTitle: "Camera access is off",
     deniedMessage: "Allow the camera to scan labels, or type the code below.",
     allow: "Allow camera",
-    openSettings: "Open settings",
     failed: "The camera didn't start. Try again, or type the code below.",
   },
   result: {

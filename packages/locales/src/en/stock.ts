@@ -3,8 +3,6 @@ export const stock = {
   addItems: "Add items",
   chooseWarehouse: "Choose a warehouse",
   lineDescription: "{{quantity}} in stock · {{sku, isolate}}",
-  draftRestored: "This is the draft you started earlier.",
-  startOver: "Start over",
   receive: {
     title: "Receive a delivery",
     description: "Add what a supplier brought",

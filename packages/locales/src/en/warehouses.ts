@@ -1,8 +1,6 @@
 export const warehouses = {
-  name: "Name",
   location: "Location",
   locationHint: "Optional. An address, or the truck it is on.",
-  actions: "Actions",
   search: "Search warehouses",
   add: "Add warehouse",
   addFirst: "Add your first warehouse",
@@ -10,9 +8,7 @@ export const warehouses = {
   edit: "Edit warehouse",
   editNamed: "Edit {{name, isolate}}",
   saved: "Warehouse saved",
-  archive: "Archive",
   archiveNamed: "Archive {{name, isolate}}",
-  archiveTitle: "Archive {{name, isolate}}?",
   archiveMessage: "It can no longer be chosen for stock or jobs. Past records keep its name.",
   archived: "Warehouse archived",
   emptyTitle: "No warehouses yet",

@@ -63,7 +63,7 @@ function RedemptionFailure({ error, onRetry }: RedemptionFailureProps): ReactEle
     <EmptyState
       icon="clock"
       tone="warning"
-      title={t("accounts.webLink.expiredTitle")}
+      title={t("common.states.linkExpiredTitle")}
       message={t("accounts.webLink.expiredMessage")}
       action={{
         label: profile

@@ -33,7 +33,7 @@ export function formatFileSize(t: TFunction, format: Formatters, sizeBytes: numb
 }
 
 export function describeUploader(t: TFunction, format: Formatters, document: JobDocument): string {
-  return t("documents.viewer.addedBy", {
+  return t("common.byline", {
     name: document.uploaderName,
     time: format.formatDateTime(document.createdAt),
   });

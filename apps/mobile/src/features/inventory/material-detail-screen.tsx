@@ -91,7 +91,7 @@ export function MaterialDetailScreen({
             <Section title={t("inventory.history.title")}>
               {material.stock.length > 1 && (
                 <FilterChips
-                  label={t("inventory.warehouse")}
+                  label={t("common.fields.warehouse")}
                   options={warehouseFilters}
                   value={controller.historyWarehouseId}
                   onChange={controller.setHistoryWarehouseId}

@@ -43,7 +43,7 @@ export function MaterialListScreen(): ReactElement {
         actions={
           <>
             <ScanButton />
-            <ActionsMenu title={t("inventory.list.actions")} actions={actions} />
+            <ActionsMenu title={t("common.fields.actions")} actions={actions} />
             {canAdd && <AddButton label={t("inventory.add")} onPress={openAddForm} />}
           </>
         }

@@ -65,7 +65,7 @@ export function useJobWizardController(
       discardDraft();
       toast.show({
         tone: "success",
-        message: t(job ? "jobs.wizard.saved" : "jobs.wizard.created"),
+        message: t(job ? "common.forms.changesSaved" : "jobs.wizard.created"),
       });
       attachments.submitUploads(savedJob.id);
       returnToJob(savedJob.id, attachments.uploads.length > 0 ? "documents" : undefined);

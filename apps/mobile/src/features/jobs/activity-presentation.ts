@@ -50,7 +50,9 @@ export function describeActivity(
     case "job_updated":
       return {
         message: t("jobs.activity.job_updated", { actor }),
-        detail: payload.fields.map((field) => t(`jobs.fields.${field}`)).join(" · "),
+        detail: payload.fields
+          .map((field) => t(`jobs.fields.${field}`))
+          .join(t("common.separator")),
       };
     case "note_added":
       return { message: t("documents.activity.note_added", { actor }), detail: payload.text };

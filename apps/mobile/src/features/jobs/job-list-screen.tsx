@@ -48,7 +48,7 @@ export function JobListScreen(): ReactElement {
               onChangeText={controller.setSearchText}
             />
             <FilterChips
-              label={t("jobs.fields.status")}
+              label={t("common.fields.status")}
               options={controller.chips.map((chip) => ({
                 value: chip,
                 label: getChipLabel(t, chip),

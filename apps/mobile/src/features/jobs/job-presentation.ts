@@ -26,5 +26,5 @@ export function describeJobSite(t: TFunction, job: JobSummary, locale: Locale): 
 
 export function describeMemberRole(t: TFunction, member: TeamMember): string {
   const roleName = getRoleName(t, { kind: member.roleKind, name: member.roleName });
-  return member.active ? roleName : `${roleName} · ${t("jobs.team.deactivated")}`;
+  return member.active ? roleName : t("jobs.team.deactivatedRole", { roleName });
 }

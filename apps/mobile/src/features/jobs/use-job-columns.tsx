@@ -52,7 +52,7 @@ export function useJobColumns(): Column<JobSummary>[] {
     },
     {
       key: "status",
-      title: t("jobs.fields.status"),
+      title: t("common.fields.status"),
       flex: 1.7,
       render: (job) => <JobBadges job={job} />,
     },

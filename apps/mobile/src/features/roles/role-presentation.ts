@@ -33,7 +33,9 @@ export function describeRole(t: TFunction, role: RoleRights): string {
   if (role.kind !== "custom") return t(`people.roles.kinds.${role.kind}`);
   const modules = PERMISSION_MODULES.filter((module) => hasPermission(role, module, "view"));
   if (modules.length === 0) return t("people.roles.noPermissions");
-  return modules.map((module) => t(`people.roles.modules.${module}.title`)).join(" · ");
+  return modules
+    .map((module) => t(`people.roles.modules.${module}.title`))
+    .join(t("common.separator"));
 }
 
 export function getPermissionName(t: TFunction, { module, action }: Permission): string {

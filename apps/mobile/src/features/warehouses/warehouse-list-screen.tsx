@@ -38,11 +38,11 @@ export function WarehouseListScreen({ isAddRequested }: WarehouseListScreenProps
   }
 
   const columns: Column<Warehouse>[] = [
-    { key: "name", title: t("warehouses.name"), render: ({ name }) => name },
+    { key: "name", title: t("common.fields.name"), render: ({ name }) => name },
     { key: "location", title: t("warehouses.location"), render: ({ location }) => location },
     {
       key: "actions",
-      title: t("warehouses.actions"),
+      title: t("common.fields.actions"),
       width: 128,
       align: "end",
       render: renderActions,

@@ -42,7 +42,7 @@ export function ResendCodeButton({
   if (remainingSeconds > 0 && !isRequired) {
     return (
       <Text tone="muted" align="center" isTabular className="py-3">
-        {t("accounts.code.resendCountdown", { seconds: remainingSeconds })}
+        {t("accounts.code.resendCountdown", { count: remainingSeconds })}
       </Text>
     );
   }

@@ -36,7 +36,7 @@ export function PhotoGrid({ photos, onRemove }: PhotoGridProps): ReactElement | 
               <IconButton
                 icon="x"
                 variant="secondary"
-                label={t("documents.removal.action", { name: photo.name })}
+                label={t("common.forms.removeNamed", { name: photo.name })}
                 onPress={() => onRemove(photo.id)}
               />
             </View>

@@ -39,7 +39,7 @@ export function RemoveDocumentButton({
       <WriteIconButton
         icon="trash-2"
         tone="muted"
-        label={t("documents.removal.action", { name })}
+        label={t("common.forms.removeNamed", { name })}
         onPress={() => setIsConfirming(true)}
       />
       {isConfirming && (

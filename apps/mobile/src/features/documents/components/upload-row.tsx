@@ -45,7 +45,7 @@ export function UploadRow({ upload, onRetry, onDiscard }: UploadRowProps): React
           <IconButton
             icon="x"
             tone="muted"
-            label={t("documents.removal.action", { name })}
+            label={t("common.forms.removeNamed", { name })}
             onPress={onDiscard}
           />
         </>

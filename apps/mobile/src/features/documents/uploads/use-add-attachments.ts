@@ -23,7 +23,7 @@ export function useAddAttachments(
       icon: "camera-off",
       message: t("documents.picker.cameraDenied"),
       action: {
-        label: t("documents.picker.openSettings"),
+        label: t("common.actions.openSettings"),
         onPress: () => void Linking.openSettings(),
       },
     });

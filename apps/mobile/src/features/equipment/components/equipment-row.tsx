@@ -20,7 +20,9 @@ export function EquipmentRow({ equipment, onPress }: EquipmentRowProps): ReactEl
   return (
     <ListRow
       title={equipment.name}
-      subtitle={[equipment.serial, equipment.warehouseName].map(format.isolateText).join(" · ")}
+      subtitle={[equipment.serial, equipment.warehouseName]
+        .map(format.isolateText)
+        .join(t("common.separator"))}
       badges={
         <>
           <StatusBadges equipment={equipment} />

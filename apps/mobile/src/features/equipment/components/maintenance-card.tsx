@@ -23,7 +23,10 @@ export function MaintenanceCard({ entry }: { readonly entry: MaintenanceEntry })
     <ListRow
       leading={<IconTile {...ENTRY_ICONS[entry.kind]} />}
       title={t(`equipment.maintenance.kinds.${entry.kind}`)}
-      subtitle={`${format.isolateText(entry.actorName)} · ${format.formatDateTime(entry.at)}`}
+      subtitle={t("common.byline", {
+        name: entry.actorName,
+        time: format.formatDateTime(entry.at),
+      })}
       badges={<ConditionBadge condition={entry.condition} />}
     >
       {entry.notes !== "" && <Text selectable>{entry.notes}</Text>}

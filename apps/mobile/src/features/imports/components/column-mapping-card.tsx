@@ -42,7 +42,7 @@ export function ColumnMappingCard({ controller, report }: QuestionProps): ReactE
   }
 
   function joinTitles(listedColumns: readonly Column[]): string {
-    return listedColumns.map((column) => isolateText(getTitle(column))).join(" · ");
+    return listedColumns.map((column) => isolateText(getTitle(column))).join(t("common.separator"));
   }
 
   function getSelectedColumn(field: ImportField): string {

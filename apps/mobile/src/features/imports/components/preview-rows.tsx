@@ -37,7 +37,9 @@ export function ItemRow({ item }: { readonly item: ImportItem }): ReactElement {
   return (
     <ListRow
       title={item.name}
-      subtitle={`${isolateText(item.key)} · ${t("imports.preview.row", { row: item.row })}`}
+      subtitle={[isolateText(item.key), t("imports.preview.row", { row: item.row })].join(
+        t("common.separator"),
+      )}
     >
       <View className="flex-row flex-wrap gap-x-6 gap-y-1 pt-1">
         {changes.map((change) => (

@@ -40,7 +40,7 @@ export function DeleteMaterialButton({ material }: { readonly material: Material
       <WriteConfirmDialog
         isOpen={isConfirming}
         mutation={mutation}
-        title={t("inventory.deletion.title", { name: material.name })}
+        title={t("common.forms.deleteTitle", { name: material.name })}
         message={t("inventory.deletion.message")}
         confirmLabel={t("common.actions.delete")}
         isDestructive

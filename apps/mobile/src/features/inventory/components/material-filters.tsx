@@ -31,7 +31,7 @@ export function MaterialFilters({
       <View className="flex-row flex-wrap items-center gap-x-3">
         <View className={isWide ? "w-56" : "shrink grow basis-36"}>
           <SelectField
-            label={t("inventory.warehouse")}
+            label={t("common.fields.warehouse")}
             isLabelHidden
             options={[{ value: "", label: t("inventory.allWarehouses") }, ...options]}
             value={filters.warehouseId ?? ""}

@@ -53,7 +53,7 @@ export function CopyPlanSheet({ jobId, onCopy, onClose }: CopyPlanSheetProps): R
       toolbar={
         <>
           <SearchField
-            label={t("movements.plan.searchJobs")}
+            label={t("jobs.list.search")}
             maxLength={MAX_SEARCH_LENGTH}
             value={controller.searchText}
             onChangeText={controller.setSearchText}

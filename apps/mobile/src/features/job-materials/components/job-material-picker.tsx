@@ -64,7 +64,7 @@ export function JobMaterialPicker({
       toolbar={
         hasWarehouseChoice && (
           <FilterChips
-            label={t("movements.warehouse")}
+            label={t("common.fields.warehouse")}
             options={warehouses.map(({ id, name }) => ({ value: id, label: name }))}
             value={warehouse.id}
             onChange={setChosenWarehouseId}

@@ -22,7 +22,7 @@ export function MovementCard({ movement, jobTitle, onPress }: MovementCardProps)
   return (
     <ListRow
       title={movement.materialName}
-      subtitle={t("movements.log.byline", {
+      subtitle={t("common.byline", {
         name: movement.performerName,
         time: formatDateTime(movement.at),
       })}
@@ -61,7 +61,7 @@ export function useMovementColumns(): Column<Movement>[] {
       title: t("movements.log.type"),
       render: (row) => <MovementTypeBadge movement={row} />,
     },
-    { key: "warehouse", title: t("movements.warehouse"), render: (row) => row.warehouseName },
+    { key: "warehouse", title: t("common.fields.warehouse"), render: (row) => row.warehouseName },
     { key: "who", title: t("movements.log.who"), flex: 1.4, render: (row) => row.performerName },
     {
       key: "at",
@@ -71,13 +71,13 @@ export function useMovementColumns(): Column<Movement>[] {
     },
     {
       key: "quantity",
-      title: t("movements.quantity"),
+      title: t("inventory.quantity"),
       align: "end",
       render: (row) => formatQuantity(row.quantity, row.unit),
     },
     {
       key: "unitPrice",
-      title: t("movements.unitPrice"),
+      title: t("inventory.unitPrice"),
       align: "end",
       render: (row) => formatMoney(row.unitPrice),
     },

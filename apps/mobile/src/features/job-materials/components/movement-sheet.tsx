@@ -42,7 +42,7 @@ export function MovementSheet({
       <FormNumberField
         form={form}
         name="quantity"
-        label={t("movements.quantity")}
+        label={t("inventory.quantity")}
         unit={line.unit}
         hasStepper
         stepperMaximum={maximumQuantity}

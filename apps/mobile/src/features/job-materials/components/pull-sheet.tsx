@@ -46,7 +46,7 @@ export function PullSheet({ jobId, line, onClose }: PullSheetProps): ReactElemen
         />
       )}
       {unitPrice !== null && (
-        <DetailRow label={t("movements.unitPrice")} value={formatMoney(unitPrice)} />
+        <DetailRow label={t("inventory.unitPrice")} value={formatMoney(unitPrice)} />
       )}
       {cost !== null && (
         <DetailRow label={t("movements.pull.addedCost")} value={formatMoney(cost)} />

@@ -47,7 +47,7 @@ export function JobReportDialog({ job, onClose }: JobReportDialogProps): ReactEl
       footer={
         <WriteButton
           icon="file-text"
-          label={t("jobReport.create")}
+          label={t("common.actions.createPdf")}
           isBusy={isBusy}
           onPress={() => void downloadReport()}
         />
@@ -65,7 +65,7 @@ export function JobReportDialog({ job, onClose }: JobReportDialogProps): ReactEl
         onChange={setCopy}
       />
       <RadioGroup
-        label={t("jobReport.language")}
+        label={t("settings.language")}
         options={localeSchema.options.map((value) => ({
           value,
           label: t(`settings.languages.${value}`),

@@ -11,8 +11,8 @@ export function DraftBanner({ onDiscard }: { readonly onDiscard: () => void }): 
     <>
       <Banner
         icon="edit-3"
-        message={t("jobs.wizard.draftRestored")}
-        action={{ label: t("jobs.wizard.startOver"), onPress: () => setIsConfirming(true) }}
+        message={t("common.forms.draftRestored")}
+        action={{ label: t("common.actions.startOver"), onPress: () => setIsConfirming(true) }}
       />
       {isConfirming && (
         <DiscardDialog onDiscard={onDiscard} onKeepEditing={() => setIsConfirming(false)} />

@@ -57,7 +57,7 @@ function NoWarehousesState({ onCreate }: { readonly onCreate: () => void }): Rea
   return (
     <EmptyState
       icon="package"
-      title={t("jobs.wizard.warehouses.emptyTitle")}
+      title={t("warehouses.emptyTitle")}
       message={
         canCreate
           ? t("jobs.wizard.warehouses.emptyMessage")

@@ -22,7 +22,8 @@ export function JobFacts({ job, showsTeam = false }: JobFactsProps): ReactElemen
   const { t } = useTranslation();
   const toast = useToast();
   const { formatCalendarDate, isolateText } = useFormat();
-  const joinNames = (names: readonly string[]): string => names.map(isolateText).join(" · ");
+  const joinNames = (names: readonly string[]): string =>
+    names.map(isolateText).join(t("common.separator"));
 
   function callCustomer(): void {
     openURL(`tel:${removePhoneSeparators(job.customerPhone)}`).catch(() =>

@@ -31,7 +31,7 @@ export function JobTeamTab({ job }: { readonly job: Job }): ReactElement {
           leading={<Avatar name={member.displayName} tone={member.active ? "accent" : "neutral"} />}
           title={member.displayName}
           subtitle={describeMemberRole(t, member)}
-          value={member.id === userId ? t("jobs.team.you") : undefined}
+          value={member.id === userId ? t("people.members.you") : undefined}
           valueTone="muted"
         />
       ))}

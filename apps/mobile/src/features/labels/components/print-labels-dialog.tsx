@@ -59,7 +59,7 @@ export function PrintLabelsDialog({ type, ids, onClose }: PrintLabelsDialogProps
       footer={
         <WriteButton
           icon="file-text"
-          label={t("labels.create")}
+          label={t("common.actions.createPdf")}
           isBusy={isBusy}
           onPress={() => void downloadLabels()}
         />

@@ -25,7 +25,7 @@ export function PushPermissionHint(): ReactElement | null {
     return <Banner {...props} message={t("notifications.permission.deniedInBrowser")} />;
   }
   const action = {
-    label: t("notifications.permission.openSettings"),
+    label: t("common.actions.openSettings"),
     onPress: () => void Linking.openSettings(),
   };
   return <Banner {...props} message={t("notifications.permission.denied")} action={action} />;

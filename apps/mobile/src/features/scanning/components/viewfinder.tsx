@@ -33,7 +33,7 @@ export function Viewfinder({ onScan }: CameraPreviewProps): ReactElement | null 
       action={
         permission.canAskAgain
           ? { label: t("scanning.camera.allow"), onPress: () => void requestPermission() }
-          : { label: t("scanning.camera.openSettings"), onPress: () => void openSettings() }
+          : { label: t("common.actions.openSettings"), onPress: () => void openSettings() }
       }
     />
   );

@@ -58,8 +58,8 @@ export function StockFormPage({
         {controller.offersStartOver && (
           <Banner
             tone="accent"
-            message={t("stock.draftRestored")}
-            action={{ label: t("stock.startOver"), onPress: () => setOverlay("discard") }}
+            message={t("common.forms.draftRestored")}
+            action={{ label: t("common.actions.startOver"), onPress: () => setOverlay("discard") }}
           />
         )}
         <View className="gap-4">{fields}</View>

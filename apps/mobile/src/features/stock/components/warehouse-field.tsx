@@ -17,7 +17,7 @@ export function WarehouseField({ label, ...props }: WarehouseFieldProps): ReactE
   return (
     <FormSelectField
       {...props}
-      label={label ?? t("inventory.warehouse")}
+      label={label ?? t("common.fields.warehouse")}
       placeholder={t("stock.chooseWarehouse")}
     />
   );

@@ -28,9 +28,9 @@ export function ArchiveWarehouseDialog({
   return (
     <WriteConfirmDialog
       mutation={mutation}
-      title={t("warehouses.archiveTitle", { name: warehouse.name })}
+      title={t("common.forms.archiveTitle", { name: warehouse.name })}
       message={t("warehouses.archiveMessage")}
-      confirmLabel={t("warehouses.archive")}
+      confirmLabel={t("common.actions.archive")}
       isDestructive
       onConfirm={() => void mutation.send({ params: { id: warehouse.id } })}
       onClose={onClose}

@@ -66,7 +66,7 @@ function WarehouseFields({ form }: { readonly form: Form<WarehouseValues> }): Re
   const { t } = useTranslation();
   return (
     <>
-      <FormTextField form={form} name="name" label={t("warehouses.name")} autoFocus />
+      <FormTextField form={form} name="name" label={t("common.fields.name")} autoFocus />
       <FormTextField
         form={form}
         name="location"

@@ -31,7 +31,7 @@ export function ChecklistResult({
       <Details {...props} note={result.note} photos={result.photos} />
       {fix && (
         <>
-          <StatusRow tone="accent" status={t("jobReport.pdf.fixed")}>
+          <StatusRow tone="accent" status={t("qc.punchList.fixed")}>
             <Text style={{ flex: 1 }}>{fix.fixerName}</Text>
             <Text size={9} color={COLORS.muted}>
               {formatDateTime(fix.at)}

@@ -33,8 +33,8 @@ function MaterialsTable({ report: { materials }, format }: ReportProps): ReactEl
   }
 
   const itemColumns: Column<CustomerLine>[] = [
-    { title: t("jobReport.pdf.material"), flex: 11, getText: (line) => line.materialName },
-    { title: t("jobReport.pdf.sku"), flex: 6, getText: (line) => line.sku },
+    { title: t("movements.log.material"), flex: 11, getText: (line) => line.materialName },
+    { title: t("inventory.sku"), flex: 6, getText: (line) => line.sku },
   ];
   const usageColumns: Column<CustomerLine>[] = [
     {
@@ -43,7 +43,7 @@ function MaterialsTable({ report: { materials }, format }: ReportProps): ReactEl
       align: "end",
       getText: (line) => formatQuantity(line.netQuantity),
     },
-    { title: t("jobReport.pdf.unit"), flex: 3, getText: (line) => line.unit },
+    { title: t("inventory.unit"), flex: 3, getText: (line) => line.unit },
   ];
   if (!("cost" in materials)) {
     return <Table columns={[...itemColumns, ...usageColumns]} items={materials.items} />;
@@ -51,7 +51,7 @@ function MaterialsTable({ report: { materials }, format }: ReportProps): ReactEl
 
   const officeColumns: Column<OfficeLine>[] = [
     ...itemColumns,
-    { title: t("jobReport.pdf.warehouse"), flex: 6, getText: (line) => line.warehouseName },
+    { title: t("common.fields.warehouse"), flex: 6, getText: (line) => line.warehouseName },
     {
       title: t("jobReport.pdf.planned"),
       flex: 4,
@@ -83,7 +83,7 @@ function CostTotals({ materials, format: { t, formatMoney } }: CostTotalsProps):
     <View wrap={false} style={{ marginTop: 6 }}>
       {plannedCost !== null && (
         <Row style={TOTAL_ROW_STYLE}>
-          <Text color={COLORS.muted}>{t("jobReport.pdf.plannedCost")}</Text>
+          <Text color={COLORS.muted}>{t("movements.plan.cost")}</Text>
           <Text color={COLORS.muted}>{formatMoney(plannedCost)}</Text>
         </Row>
       )}

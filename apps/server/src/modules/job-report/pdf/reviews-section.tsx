@@ -11,7 +11,7 @@ export function ReviewsSection({ report, format }: ReportProps): ReactElement {
   const { t } = format;
   return (
     <>
-      <SectionTitle>{t("jobReport.pdf.reviews")}</SectionTitle>
+      <SectionTitle>{t("qc.history.title")}</SectionTitle>
       {reviews.length === 0 && <Text color={COLORS.muted}>{t("jobReport.pdf.noReviews")}</Text>}
       {reviews.map((review) => (
         <Fragment key={review.id}>
