@@ -17,7 +17,12 @@ import { normalizeSpaces } from "./record-keys";
 
 /** What Excel saves for the codes 4006381333931 and 3-4 unless their column is formatted as text. */
 const SCIENTIFIC_NOTATION = /^\d([.,]\d+)?E\+\d+$/i;
-const SHORT_DATE = /^\d{1,2}-(Jan|Feb|Mar|Apr|May|Jun|Jul|Aug|Sep|Oct|Nov|Dec)$/;
+const MONTH_NAME = [
+  "Jan|Feb|Mar|Apr|May|Jun|Jul|Aug|Sep|Oct|Nov|Dec",
+  "Mrz|Mär|Mai|Okt|Dez",
+  "يناير|فبراير|مارس|أبريل|مايو|يوني[وه]|يولي[وه]|أغسطس|سبتمبر|أكتوبر|نوفمبر|ديسمبر",
+].join("|");
+const SHORT_DATE = new RegExp(`^(\\d{1,2}(-|\\. )(${MONTH_NAME})|(${MONTH_NAME})[- ]\\d{2})$`);
 
 export interface RowPlan {
   readonly name: string;

@@ -59,10 +59,44 @@ test("a tool without a serial is an error, not a heading", async () => {
   expect(drill).toEqual(["required"]);
 });
 
-test("a second currency is an error", async () => {
-  const [, nails] = await readRows("SKU,Price\nFelt,$5\nNails,€5");
+test.each([
+  ["$5", "€5"],
+  ["5 USD", "5 EUR"],
+  ["450 ج.م", "$12"],
+])("a price of %s makes %s an error", async (firstPrice, secondPrice) => {
+  const [, nails] = await readRows(`SKU,Price\nFelt,${firstPrice}\nNails,${secondPrice}`);
   expect(nails).toEqual(["mixed_currencies"]);
 });
+
+test.each([
+  ["1.200,- €", "1200.00"],
+  [" $-   ", "0.00"],
+  [" -   € ", "0.00"],
+  ["450 L.E.", "450.00"],
+  ["450 جنيه مصري", "450.00"],
+  ["450 ج", "450.00"],
+  ["ج.م.\u200f 1,250.00", "1250.00"],
+])("the price %j is %s", async (text, unitPrice) => {
+  expect(await readRows(`SKU;Price\nF1;${text}`)).toEqual([{ sku: "F1", unitPrice }]);
+});
+
+test("a dash without a currency is not read as a price of zero", async () => {
+  expect(await readRows("SKU,Price\nF1,-")).toEqual([["invalid_number"]]);
+});
+
+test.each(["Price (per 100)", "Price (€/1.000)", "السعر (لكل ١٠٠)"])(
+  "the column %s is not the unit price",
+  async (title) => {
+    expect(await readRows(`SKU;Name;${title}\nN1;Nails;9`)).toEqual([{ sku: "N1", name: "Nails" }]);
+  },
+);
+
+test.each(["Price (03/2027)", "Price (incl. tax 14%)", "Price (€/m²)"])(
+  "the column %s is the unit price",
+  async (title) => {
+    expect(await readRows(`SKU;${title}\nN1;9`)).toEqual([{ sku: "N1", unitPrice: "9.00" }]);
+  },
+);
 
 test("an unclosed quote is refused with its row", async () => {
   await expect(parseFile(`${HEADER}"Nails,N1,box,1,3\n${FELT_LINE}`)).rejects.toMatchObject({

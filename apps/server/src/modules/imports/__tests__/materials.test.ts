@@ -67,6 +67,9 @@ describe("a preview", () => {
   test.each([
     ["Tape,4.00638E+12,roll,1,1", "scientific_notation"],
     ["Tape,4-Mar,roll,1,1", "date_cell"],
+    ["Tape,Mar-25,roll,1,1", "date_cell"],
+    ["Tape,04. Mrz,roll,1,1", "date_cell"],
+    ["Tape,04-مارس,roll,1,1", "date_cell"],
     ["Felt,4410,roll,12.50,1", "leading_zeros_lost"],
     ["Tape,T-1,roll,,1", "required"],
     ["Tape,T-1,,1,1\nGlue,G-1,,1,1", "default_unit_required"],

@@ -8,6 +8,8 @@ export const CURRENCY_CODES = Intl.supportedValuesOf("currency");
 
 /** A remark after a title, as in "Price (USD)", "Price USD" or "Qty [pcs]". */
 const TITLE_SUFFIX = new RegExp(`[([].*|[ _](${CURRENCY_CODES.join("|")})$`, "is");
+/** "Price (per 100)" and "Qty (x1000)" are not the figure of one unit. */
+const MULTIPLIER = /(\bper|(?<!\p{N})\/|\bx|×|لكل)\s*(\p{N}[.,]?\p{N}|hundred|thousand|dozen)/iu;
 
 /** Comma-separated titles by rank: "Unit price" is preferred to "Cost", which may be a line total. */
 const COLUMN_TITLES: Record<ImportField, readonly string[]> = {
@@ -56,7 +58,7 @@ const CONDITION_NAMES: Record<EquipmentCondition, string> = {
 
 const TOTAL_LABELS = new Set(
   splitTerms(
-    "total, totals, subtotal, grand total, sum, total value, المجموع, الإجمالي, المجموع الكلي, المجموع الفرعي, الإجمالي العام",
+    "total, totals, subtotal, grand total, sum, total value, summe, gesamt, gesamtsumme, zwischensumme, المجموع, الإجمالي, المجموع الكلي, المجموع الفرعي, الإجمالي العام",
   ),
 );
 
@@ -81,7 +83,9 @@ const CONDITIONS = new Map(
 );
 
 export function matchTitle(text: string): TitleMatch | undefined {
-  const title = text.slice(0, MAX_TERM_LENGTH).replace(TITLE_SUFFIX, "");
+  const fullTitle = text.slice(0, MAX_TERM_LENGTH);
+  if (MULTIPLIER.test(fullTitle)) return undefined;
+  const title = fullTitle.replace(TITLE_SUFFIX, "");
   return TITLE_MATCHES.get(foldTerm(title.replace(/#\s*$/, "no")));
 }
 
