@@ -7,6 +7,7 @@ import type { CommandContext } from "../../platform/http/command";
 import { createNotifications } from "../notifications/create-notifications";
 import { declineRequests } from "./decline-requests";
 import { lockUsage } from "./lock-equipment";
+import { publishHolderChange } from "./publish-holder-change";
 import { validateReturnDate } from "./return-date";
 import { getUsage } from "./usage-queries";
 
@@ -36,6 +37,7 @@ export async function approveRequest(
     .set({ status: "assigned", holderId: usage.requesterId })
     .where("id", "=", equipment.id)
     .execute();
+  publishHolderChange(context, usage.requesterId);
   await declineRequests(context, equipment, { reason: "assigned_elsewhere" });
 
   await createNotifications(context, {

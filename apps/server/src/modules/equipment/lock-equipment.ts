@@ -2,6 +2,7 @@ import { ApiError } from "@ridgeboard/domain/errors/api-error";
 import { type Expression, sql } from "kysely";
 
 import type { CompanyTransactionContext } from "../../platform/http/command";
+import { publishHolderChange } from "./publish-holder-change";
 import type { EquipmentRow, UsageRow } from "./tables";
 
 export interface LockedUsage {
@@ -9,19 +10,24 @@ export interface LockedUsage {
   readonly usage: UsageRow;
 }
 
-/** Every command takes this lock before it checks the state of the equipment or its usages. */
-export function lockEquipment(
-  { transaction, actor }: CompanyTransactionContext,
+/**
+ * Every command takes this lock before it checks the state of the equipment or its usages. If the
+ * command commits, the current holder receives a change event.
+ */
+export async function lockEquipment(
+  context: CompanyTransactionContext,
   equipmentId: string | Expression<string>,
 ): Promise<EquipmentRow> {
-  return transaction
+  const equipment = await context.transaction
     .selectFrom("equipment")
     .selectAll()
     .where("id", "=", equipmentId)
-    .where("companyId", "=", actor.companyId)
+    .where("companyId", "=", context.actor.companyId)
     .where("archived", "=", sql.lit(false))
     .forNoKeyUpdate()
     .executeTakeFirstOrThrow(() => new ApiError("not_found"));
+  publishHolderChange(context, equipment.holderId);
+  return equipment;
 }
 
 /** Also locks the usage row, because `declineOpenRequests` writes it without the equipment lock. */

@@ -29,13 +29,16 @@ export function getReadableTopics(role: RoleRights): Topic[] {
 /** `viewer` must be the change's user or, when it names none, a member of its company. */
 export function getVisibleTopics(
   viewer: Viewer & { readonly companyId: string },
-  { topics, companyId = viewer.companyId, jobId }: Change,
+  { topics, companyId = viewer.companyId, userId, jobId }: Change,
   jobsById: ReadonlyMap<string, JobAccessFields>,
 ): Topic[] {
   // Push covers all of a user's companies; screens show only the active one.
   if (companyId !== viewer.companyId) return topics.filter((topic) => topic === "notifications");
 
-  const readableTopics = topics.filter((topic) => READ_RULES[topic](viewer.role));
+  // An equipment change that names a user is for the holder, who needs no permission.
+  const readableTopics = topics.filter(
+    (topic) => READ_RULES[topic](viewer.role) || (topic === "equipment" && userId !== undefined),
+  );
   if (jobId === undefined) return readableTopics;
   const job = jobsById.get(jobId);
   if (job && canViewJob(viewer, job)) return readableTopics;

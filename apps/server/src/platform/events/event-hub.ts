@@ -52,6 +52,11 @@ export class EventHub {
     return stream;
   }
 
+  countSessionStreams({ userId, sessionId }: Pick<Listener, "userId" | "sessionId">): number {
+    const listeners = this.registry.getRecipients({ topics: [], userId });
+    return listeners.filter((listener) => listener.sessionId === sessionId).length;
+  }
+
   async close(): Promise<void> {
     this.isClosed = true;
     clearInterval(this.heartbeatTimer);

@@ -3,6 +3,8 @@ import { buildSearchText } from "@ridgeboard/domain/text/search";
 import { type RawBuilder, sql } from "kysely";
 
 import { mapConstraintViolation } from "../../../platform/database/database-errors";
+import type { CompanyTransactionContext } from "../../../platform/http/command";
+import { publishHolderChange } from "../../equipment/publish-holder-change";
 import { BATCH_SIZE, splitIntoBatches } from "../batches";
 import { assertNoErrors } from "../import-report";
 import { type ImportPlan, planImport } from "../plan-import";
@@ -17,7 +19,7 @@ async function previewImport(request: ImportRequest): Promise<ImportReport> {
   return (await planAllEquipment(request)).report;
 }
 
-async function applyImport(request: ImportRequest): Promise<ImportReport> {
+async function applyImport(request: ImportRequest, context: CompanyTransactionContext): Promise<ImportReport> {
   const { database, actor } = request;
   const { report, created, updated } = await planAllEquipment(request);
   assertNoErrors(report);
@@ -30,13 +32,15 @@ async function applyImport(request: ImportRequest): Promise<ImportReport> {
       .catch(mapConstraintViolation("equipment_serial_unique", "file", "import_conflict"));
   }
   for (const plans of splitIntoBatches(updated)) {
-    await sql`
+    const { rows } = await sql<{ holderId: string | null }>`
       update equipment
       set name = imported.name, condition = imported.condition,
         warehouse_id = imported.warehouse_id, search_text = imported.search_text
       from ${unnestEquipment(plans)}
       where equipment.id = imported.id
+      returning equipment.holder_id
     `.execute(database);
+    for (const { holderId } of rows) publishHolderChange(context, holderId);
   }
   return report;
 }

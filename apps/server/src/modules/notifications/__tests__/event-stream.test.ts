@@ -2,9 +2,11 @@ import { once } from "node:events";
 
 import { tokenRoutes } from "@ridgeboard/domain/accounts/token-routes";
 import { TOPICS } from "@ridgeboard/domain/api/topics";
+import { equipmentRoutes } from "@ridgeboard/domain/equipment/equipment-routes";
 import { jobRoutes } from "@ridgeboard/domain/jobs/job-routes";
-import { HEARTBEAT_INTERVAL_MS } from "@ridgeboard/domain/notifications/event-routes";
+import { eventRoutes, HEARTBEAT_INTERVAL_MS } from "@ridgeboard/domain/notifications/event-routes";
 import { notificationRoutes } from "@ridgeboard/domain/notifications/notification-routes";
+import { assignEquipment, createEquipment } from "@ridgeboard/test/support/equipment-fixtures";
 import { createJob, updateJob } from "@ridgeboard/test/support/job-fixtures";
 import { createStockedJob, pullMaterial } from "@ridgeboard/test/support/movement-fixtures";
 import { openEventStream } from "@ridgeboard/test/support/notification-fixtures";
@@ -18,6 +20,7 @@ import { EventHub } from "../../../platform/events/event-hub";
 import { authenticateRequest } from "../../../platform/http/authenticate";
 import { startServer } from "../../../start-server";
 import { createSession } from "../../accounts/create-session";
+import { MAX_STREAMS_PER_SESSION } from "../stream-events";
 
 const server = setUpTestServer();
 let company;
@@ -130,6 +133,36 @@ describe("visibility", () => {
   });
 });
 
+describe("a holder without equipment.view", () => {
+  let heldEquipment;
+
+  beforeEach(async () => {
+    heldEquipment = await createEquipment(admin);
+    await assignEquipment(admin, worker, heldEquipment);
+    await updateRole(admin, worker.roleId, { permissions: buildPermissionGrid(["jobs.view"]) });
+  });
+
+  function renameEquipment({ id }) {
+    return admin.call(equipmentRoutes.updateEquipment, { params: { id }, body: { name: "Saw" } });
+  }
+
+  test("learns of a change to the equipment that they hold", async () => {
+    const stream = await openIdleStream(worker);
+
+    await renameEquipment(heldEquipment);
+
+    expect(await takeTopics(stream)).toContain("equipment");
+  });
+
+  test("learns nothing of other equipment", async () => {
+    const stream = await openIdleStream(worker);
+
+    await renameEquipment(await createEquipment(admin));
+
+    expect(await takeTopics(stream)).not.toContain("equipment");
+  });
+});
+
 describe("lifetime", () => {
   test("the first event catches up on every topic that the role may read", async () => {
     const adminStream = await openEventStream(admin);
@@ -221,6 +254,12 @@ describe("resource use", () => {
 
     expect(new Set(chunks.flat())).toEqual(new Set(['data: {"topics":["account","jobs"]}\n\n']));
     expect(transformResult).toHaveBeenCalledTimes(2);
+  });
+
+  test("a session's streams are limited in number", async () => {
+    for (let index = 0; index < MAX_STREAMS_PER_SESSION; index += 1) await openEventStream(worker);
+
+    expect((await worker.fetch(eventRoutes.streamEvents)).status).toBe(429);
   });
 
   test("an idle stream gets heartbeats", async () => {
