@@ -1,6 +1,7 @@
+import type pg from "pg";
 import type { Logger } from "pino";
 
-import { createDatabase, type Database } from "./database/create-database";
+import { createDatabase, createSessionPool, type Database } from "./database/create-database";
 import { getConnectionConfig } from "./database/create-pool";
 import { DatabaseMonitor } from "./database/database-monitor";
 import { ChangeBus } from "./events/change-bus";
@@ -22,7 +23,7 @@ export interface Services {
   /** A separate pool for aggregates over the ledger, so they never hold `database`'s connections. */
   readonly reportDatabase: Database;
   /** A separate pool for exports, which hold a connection for as long as the client reads. */
-  readonly exportDatabase: Database;
+  readonly exportPool: pg.Pool;
   readonly databaseMonitor: DatabaseMonitor;
   readonly changeBus: ChangeBus;
   readonly eventHub: EventHub;
@@ -37,7 +38,7 @@ export async function createServices(settings: Settings): Promise<Services> {
   const { createSocket } = databaseMonitor;
   const database = createDatabase(settings.DATABASE_URL, settings.DATABASE_POOL_SIZE, createSocket);
   const reportDatabase = createDatabase(settings.DATABASE_URL, REPORT_POOL_SIZE, createSocket);
-  const exportDatabase = createDatabase(settings.DATABASE_URL, EXPORT_POOL_SIZE, createSocket);
+  const exportPool = createSessionPool(settings.DATABASE_URL, EXPORT_POOL_SIZE, createSocket);
   const listenConfig = { ...getConnectionConfig(settings.DATABASE_URL), stream: createSocket };
   const changeBus = new ChangeBus(listenConfig, database, logger);
   await changeBus.connect();
@@ -48,7 +49,7 @@ export async function createServices(settings: Settings): Promise<Services> {
     logger,
     database,
     reportDatabase,
-    exportDatabase,
+    exportPool,
     databaseMonitor,
     changeBus,
     eventHub,
@@ -61,7 +62,7 @@ export async function closeServices(services: Services): Promise<void> {
   await services.changeBus.close();
   await services.database.destroy();
   await services.reportDatabase.destroy();
-  await services.exportDatabase.destroy();
+  await services.exportPool.end();
   await services.databaseMonitor.close();
   services.fileStore.close();
   await services.workerPool.close();

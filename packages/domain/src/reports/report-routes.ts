@@ -23,6 +23,9 @@ const reportJobSchema = z.object({
   title: z.string(),
   customerName: z.string(),
   status: jobStatusSchema,
+  isDeleted: z
+    .boolean()
+    .describe("A deleted job is listed only for a range in which it has a cost"),
   cost: moneyValue.describe("The change in the job's rounded cost during the date range"),
 });
 

@@ -34,7 +34,8 @@ export function ReportJobsScreen(): ReactElement {
     return filters.status && t(`jobs.statuses.${filters.status}`);
   }
 
-  function renderStatus({ status }: ReportJob): ReactElement {
+  function renderStatus({ status, isDeleted }: ReportJob): ReactElement {
+    if (isDeleted) return <Badge tone="neutral" label={t("reports.deletedJob")} />;
     return <Badge tone={JOB_STATUS_TONES[status]} label={t(`jobs.statuses.${status}`)} />;
   }
 

@@ -29,6 +29,35 @@ const BALANCE_QUERY = sql<Finding>`
   where balance_after <> expected_balance
 `;
 
+const MATERIAL_USAGE_QUERY = sql<Finding>`
+  select 'material_usage' as kind, company_id, format(
+    'material %s in warehouse %s has %s used costing %s, but the ledger sums to %s costing %s',
+    material_id, warehouse_id, used_quantity, used_cost,
+    coalesce(ledger.quantity, 0), coalesce(ledger.cost, 0)
+  ) as description
+  from stock_levels
+  left join (
+    select material_id, warehouse_id,
+      -sum(quantity_change) as quantity, -sum(quantity_change * unit_price) as cost
+    from ledger_entries where job_id is not null group by material_id, warehouse_id
+  ) ledger using (material_id, warehouse_id)
+  where used_quantity <> coalesce(ledger.quantity, 0) or used_cost <> coalesce(ledger.cost, 0)
+`;
+
+const MOVEMENT_COST_QUERY = sql<Finding>`
+  select 'movement_cost' as kind, company_id, format(
+    'ledger entry %s has cost %s, but the rounded cost of its job changed by %s',
+    id, job_cost_change, expected_change
+  ) as description
+  from (
+    select id, company_id, job_cost_change, -quantity_change * unit_price as exact_change,
+      sum(-quantity_change * unit_price) over (partition by job_id order by id) as exact_cost
+    from ledger_entries where job_id is not null
+  ) entry,
+  lateral (select round(exact_cost, 2) - round(exact_cost - exact_change, 2) as expected_change) expected
+  where job_cost_change is distinct from expected_change
+`;
+
 const JOB_LINE_QUERY = sql<Finding>`
   select 'job_line' as kind, company_id, format(
     'job %s has %s of material %s from warehouse %s costing %s, but the ledger sums to %s costing %s',
@@ -93,6 +122,8 @@ const HOLDER_QUERY = sql<Finding>`
 const QUERIES: readonly RawBuilder<Finding>[] = [
   STOCK_QUERY,
   BALANCE_QUERY,
+  MATERIAL_USAGE_QUERY,
+  MOVEMENT_COST_QUERY,
   JOB_LINE_QUERY,
   JOB_COST_QUERY,
   JOB_TOTALS_QUERY,

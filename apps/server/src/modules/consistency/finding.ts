@@ -1,5 +1,13 @@
 export type FindingKind =
-  "stock" | "balance" | "job_line" | "job_cost" | "job_totals" | "holder" | "file";
+  | "stock"
+  | "balance"
+  | "material_usage"
+  | "movement_cost"
+  | "job_line"
+  | "job_cost"
+  | "job_totals"
+  | "holder"
+  | "file";
 
 /** One stored value that disagrees with the records that it is derived from. */
 export interface Finding {

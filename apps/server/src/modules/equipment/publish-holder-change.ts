@@ -6,5 +6,9 @@ export function publishHolderChange(
   holderId: string | null,
 ): void {
   if (holderId === null) return;
-  publishChange({ topics: ["equipment", "notifications"], companyId: actor.companyId, userId: holderId });
+  publishChange({
+    topics: ["equipment", "notifications"],
+    companyId: actor.companyId,
+    userId: holderId,
+  });
 }

@@ -17,6 +17,8 @@ export interface InventoryTables {
     materialId: string;
     warehouseId: string;
     quantity: GeneratedAlways<string>;
+    usedQuantity: GeneratedAlways<string>;
+    usedCost: GeneratedAlways<string>;
     minimumQuantity: Generated<string>;
     isLow: GeneratedAlways<boolean>;
   };
@@ -30,6 +32,7 @@ export interface InventoryTables {
     quantityChange: string;
     balanceAfter: GeneratedAlways<string>;
     unitPrice: string;
+    jobCostChange: GeneratedAlways<string | null>;
     note: Generated<string>;
     performedBy: string;
     at: Generated<string>;

@@ -23,20 +23,25 @@ type MemberKey = Pick<CompanyActor, "companyId" | "userId">;
 
 /** A condition on the `jobs` table: the company's, not archived, and visible to `actor`. */
 export function isJobVisibleTo(actor: CompanyViewer): Expression<SqlBool> {
-  const isLive = sql`jobs.company_id = ${actor.companyId} and not jobs.archived`;
+  return sql`(not jobs.archived and ${isJobHistoryVisibleTo(actor)})`;
+}
+
+/** As `isJobVisibleTo`, but with archived jobs, whose movements stay in the reports. */
+export function isJobHistoryVisibleTo(actor: CompanyViewer): Expression<SqlBool> {
+  const isInCompany = sql`jobs.company_id = ${actor.companyId}`;
   switch (getJobVisibility(actor.role)) {
     case "none":
       return sql.lit(false);
     case "assigned":
-      return sql`(${isLive} and ${isJobAssignedTo(actor)})`;
+      return sql`(${isInCompany} and ${isJobAssignedTo(actor)})`;
     case "assigned_or_created":
-      return sql`(${isLive} and jobs.id in (
+      return sql`(${isInCompany} and jobs.id in (
         ${selectAssignedJobIds(actor)}
         union all
         select id from jobs where company_id = ${actor.companyId} and created_by = ${actor.userId}
       ))`;
     case "all":
-      return sql`(${isLive})`;
+      return sql`(${isInCompany})`;
   }
 }
 

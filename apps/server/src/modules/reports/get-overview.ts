@@ -8,11 +8,11 @@ import {
 import { type RawBuilder, sql } from "kysely";
 
 import type { RequestContext } from "../../platform/http/endpoint";
-import { isJobVisibleTo } from "../jobs/job-access";
 import { fillMonths } from "./fill-months";
 import {
-  ENTRY_COST,
-  isMovementInRange,
+  canViewAllJobs,
+  isAllTime,
+  isMovementInScope,
   type ReportScope,
   selectRangeJobs,
   STOCK_LEVEL_VALUE,
@@ -42,29 +42,29 @@ export async function getOverview(
 }
 
 function selectOverview(scope: ReportScope, today: string): RawBuilder<OverviewRow> {
-  const costChanges = sql`
-    select job_id, sum(exact_change) as exact_change from job_months group by job_id
-  `;
   return sql`(
-    with job_months as (${selectJobMonths(scope)}),
-      range_jobs as (${selectRangeJobs(scope, costChanges)})
+    with range_jobs as (
+      select id, number, status, is_deleted, cost, first_review from (${selectRangeJobs(scope)}) jobs
+    )
     select
       count(*)::integer as total_jobs,
-      coalesce(sum(cost), 0.00) as overall_cost,
+      (select coalesce(sum(cost), 0.00) from range_jobs) as overall_cost,
       json_build_object(
         'approved', count(*) filter (where first_review = 'approved'),
         'rejected', count(*) filter (where first_review = 'rejected')
       ) as first_reviews,
       (
         select json_object_agg(status, job_count)
-        from (select status, count(*) as job_count from range_jobs group by status) statuses
+        from (
+          select status, count(*) as job_count from range_jobs where not is_deleted group by status
+        ) statuses
       ) as job_counts,
-      ${aggregateRows(selectMonthCosts())} as cost_by_month,
+      ${aggregateRows(selectMonthCosts(scope))} as cost_by_month,
       ${aggregateRows(selectCostliestJobs())} as costliest_jobs,
       ${aggregateRows(selectCostliestMaterials(scope))} as costliest_materials,
       ${aggregateRows(selectStockValues(scope))} as stock_by_warehouse,
       (${selectEquipmentCounts(scope, today)}) as equipment
-    from range_jobs
+    from range_jobs where not is_deleted
   )`;
 }
 
@@ -72,32 +72,38 @@ function aggregateRows(query: RawBuilder<unknown>): RawBuilder<unknown> {
   return sql`(select coalesce(json_agg(result), '[]') from (${query}) result)`;
 }
 
-function selectJobMonths(scope: ReportScope): RawBuilder<unknown> {
+/** One index scan per month, which is faster than converting every row's time to the time zone. */
+function selectMonthCosts(scope: ReportScope): RawBuilder<unknown> {
+  const { timeZone } = scope.actor;
+  // The series starts a day early: where clocks go back at midnight, a month starts at the second one.
   return sql`
-    select entry.job_id, date_trunc('month', entry.at at time zone ${scope.actor.timeZone}) as month,
-      sum(${ENTRY_COST}) as exact_change
-    from ledger_entries entry where ${isMovementInRange(scope)}
-    group by 1, 2
-  `;
-}
-
-function selectMonthCosts(): RawBuilder<unknown> {
-  return sql`
-    select month::date, sum(round(exact_cost, 2) - round(exact_cost - exact_change, 2))::text as cost
+    select month::date, total.cost::text
     from (
-      select month, exact_change,
-        opening_exact_cost + sum(exact_change) over (partition by job_id order by month) as exact_cost
-      from job_months join range_jobs on range_jobs.id = job_months.job_id
-    ) running_totals
-    group by month order by month
+      select min(entry.at) - interval '1 day' as start_at, max(entry.at) as end_at
+      from ledger_entries entry where ${isMovementInScope(scope)}
+    ) bounds,
+    generate_series(
+      date_trunc('month', start_at at time zone ${timeZone}), end_at at time zone ${timeZone}, '1 month'
+    ) month,
+    lateral (
+      select sum(entry.job_cost_change) as cost from ledger_entries entry
+      where ${isMovementInScope(scope)} and entry.at >= month at time zone ${timeZone}
+        and entry.at < (month + interval '1 month') at time zone ${timeZone}
+    ) total
+    where total.cost is not null
+    order by month
   `;
 }
 
 function selectCostliestJobs(): RawBuilder<unknown> {
   return sql`
-    select id, number, title, customer_name as "customerName", status, cost::text
-    from range_jobs where cost > 0
-    order by range_jobs.cost desc, number desc limit ${RANKING_SIZE}
+    select id, jobs.number, title, customer_name as "customerName", jobs.status,
+      is_deleted as "isDeleted", costliest.cost::text
+    from (
+      select * from range_jobs where cost > 0 order by cost desc, number desc limit ${RANKING_SIZE}
+    ) costliest
+    join jobs using (id)
+    order by costliest.cost desc, jobs.number desc
   `;
 }
 
@@ -105,16 +111,28 @@ function selectCostliestMaterials(scope: ReportScope): RawBuilder<unknown> {
   return sql`
     select materials.id, materials.name, materials.unit, used.quantity::text, used.cost::text
     from (
-      select entry.material_id, -sum(entry.quantity_change) as quantity,
-        round(sum(${ENTRY_COST}), 2) as cost
-      from ledger_entries entry join jobs on jobs.id = entry.job_id
-      where ${isMovementInRange(scope)} and ${isJobVisibleTo(scope.actor)}
-      group by entry.material_id
-      order by cost desc, entry.material_id limit ${RANKING_SIZE}
+      select material_id, sum(used_quantity) as quantity, round(sum(used_cost), 2) as cost
+      from (${selectMaterialUsage(scope)}) usage
+      group by material_id
+      order by cost desc, material_id limit ${RANKING_SIZE}
     ) used
     join materials on materials.id = used.material_id
     where used.cost > 0
     order by used.cost desc, materials.id
+  `;
+}
+
+function selectMaterialUsage(scope: ReportScope): RawBuilder<unknown> {
+  if (isAllTime(scope) && canViewAllJobs(scope)) {
+    return sql`
+      select material_id, used_quantity, used_cost
+      from warehouses join stock_levels on stock_levels.warehouse_id = warehouses.id
+      where warehouses.company_id = ${scope.actor.companyId} and used_quantity > 0
+    `;
+  }
+  return sql`
+    select material_id, -quantity_change as used_quantity, -quantity_change * unit_price as used_cost
+    from ledger_entries entry where ${isMovementInScope(scope)}
   `;
 }
 

@@ -8,9 +8,8 @@ import type {
 import { sql } from "kysely";
 
 import type { RequestContext } from "../../platform/http/endpoint";
-import { isJobVisibleTo } from "../jobs/job-access";
 import { hasJobStatus } from "../jobs/list-jobs";
-import { isMovementInRange, MOVEMENT_NAME_JOINS, selectRangeJobs } from "./report-scope";
+import { isMovementInScope, MOVEMENT_NAME_JOINS, selectRangeJobs } from "./report-scope";
 
 const DIRECTIONS = { asc: sql`asc`, desc: sql`desc` };
 const JOB_SORT_COLUMNS: Readonly<Record<ReportJobSortKey, string>> = {
@@ -26,8 +25,8 @@ export async function listReportJobs(
   const direction = DIRECTIONS[query.order];
   const { rows } = await sql<ReportJob>`
     select * from (${selectRangeJobs(context)}) jobs
-    where ${query.status ? hasJobStatus(query.status) : sql`true`}
-      and ${query.firstReview ? sql`first_review = ${query.firstReview}` : sql`true`}
+    where ${query.status ? sql`not is_deleted and ${hasJobStatus(query.status)}` : sql`true`}
+      and ${query.firstReview ? sql`not is_deleted and first_review = ${query.firstReview}` : sql`true`}
     order by ${sql.ref(JOB_SORT_COLUMNS[query.sort])} ${direction}, number ${direction}
     limit ${query.limit + 1} offset ${getPageOffset(query)}
   `.execute(services.reportDatabase);
@@ -38,18 +37,19 @@ export async function listReportJobs(
 export async function listReportMovements(
   context: RequestContext<typeof reportRoutes.listMovements>,
 ): Promise<Page<ReportMovement>> {
-  const { services, actor, query } = context;
+  const { services, query } = context;
   const order = sql`entry.at ${DIRECTIONS[query.order]}, entry.id ${DIRECTIONS[query.order]}`;
   const { rows } = await sql<ReportMovement>`
     select entry.*, abs(entry.quantity_change) as quantity, materials.name as material_name,
-      materials.unit, warehouses.name as warehouse_name, users.display_name as performer_name
+      materials.unit, warehouses.name as warehouse_name, users.display_name as performer_name,
+      jobs.title as job_title
     from (
-      select entry.*, jobs.title as job_title
-      from ledger_entries entry join jobs on jobs.id = entry.job_id
-      where ${isMovementInRange(context)} and ${isJobVisibleTo(actor)}
+      select * from ledger_entries entry
+      where ${isMovementInScope(context)}
         and ${query.materialId ? sql`entry.material_id = ${query.materialId}` : sql`true`}
       order by ${order} limit ${query.limit + 1} offset ${getPageOffset(query)}
     ) entry ${MOVEMENT_NAME_JOINS}
+    join jobs on jobs.id = entry.job_id
     order by ${order}
   `.execute(services.reportDatabase);
   return buildPage(rows, query);

@@ -22,16 +22,25 @@ export function createDatabase(
   poolSize: number,
   createSocket?: pg.ClientConfig["stream"],
 ): Database {
-  const pool = createPool(databaseUrl, {
+  const pool = createSessionPool(databaseUrl, poolSize, createSocket);
+  return new Kysely({
+    dialect: new PostgresDialect({ pool: enablePreparedStatements(pool) }),
+    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
+  });
+}
+
+/** The driver's pool behind a Database, for statements that Kysely cannot run. */
+export function createSessionPool(
+  databaseUrl: string,
+  poolSize: number,
+  createSocket?: pg.ClientConfig["stream"],
+): pg.Pool {
+  return createPool(databaseUrl, {
     max: poolSize,
     idleTimeoutMillis: 300_000,
     types: createTypeParsers(),
     stream: createSocket,
     options: `-c jit=off -c timezone=UTC -c datestyle=ISO ${DEAD_CLIENT_OPTIONS}`,
-  });
-  return new Kysely({
-    dialect: new PostgresDialect({ pool: enablePreparedStatements(pool) }),
-    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
   });
 }
 

@@ -36,7 +36,7 @@ async function listFindings(fileStore = server.services.fileStore) {
 }
 
 async function listFindingKinds() {
-  return (await listFindings()).map((finding) => finding.kind);
+  return [...new Set((await listFindings()).map((finding) => finding.kind))];
 }
 
 /** Runs `statement`, which ends in a WHERE clause, on the company's rows with `table`'s triggers off. */
@@ -67,7 +67,14 @@ describe("derived values", () => {
   test.each([
     ["stock_levels", "quantity = 71", ["stock"]],
     ["ledger_entries", "balance_after = balance_after + 1", ["balance"]],
-    ["ledger_entries", "unit_price = 1", ["job_line", "job_cost"]],
+    [
+      "ledger_entries",
+      "unit_price = 1",
+      ["material_usage", "movement_cost", "job_line", "job_cost"],
+    ],
+    ["ledger_entries", "job_cost_change = job_cost_change + 0.01", ["movement_cost"]],
+    ["stock_levels", "used_quantity = 1", ["material_usage"]],
+    ["stock_levels", "used_cost = 1", ["material_usage"]],
     ["job_lines", "net_quantity = 30.001", ["job_line"]],
     ["job_lines", "exact_cost = 1", ["job_line"]],
     ["jobs", "exact_cost = exact_cost + 0.001", ["job_cost"]],
@@ -84,7 +91,7 @@ describe("derived values", () => {
 
   test.each([
     ["ledger_entries", "type = 'opening'", ["stock", "balance"]],
-    ["ledger_entries", "true", ["stock", "job_line", "job_cost"]],
+    ["ledger_entries", "true", ["stock", "material_usage", "job_line", "job_cost"]],
     ["job_lines", "true", ["job_line"]],
     ["job_totals", "true", ["job_totals"]],
   ])("deleted %s where %s are reported as %j", async (table, condition, expectedKinds) => {

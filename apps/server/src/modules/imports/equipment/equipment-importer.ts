@@ -19,7 +19,10 @@ async function previewImport(request: ImportRequest): Promise<ImportReport> {
   return (await planAllEquipment(request)).report;
 }
 
-async function applyImport(request: ImportRequest, context: CompanyTransactionContext): Promise<ImportReport> {
+async function applyImport(
+  request: ImportRequest,
+  context: CompanyTransactionContext,
+): Promise<ImportReport> {
   const { database, actor } = request;
   const { report, created, updated } = await planAllEquipment(request);
   assertNoErrors(report);

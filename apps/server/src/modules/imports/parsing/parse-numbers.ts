@@ -61,7 +61,10 @@ export function parseNumberCell({ text, number }: Cell, format: NumberFormat): s
 
 function parseWithBothMarks(text: string): { withPoint: string | null; withComma: string | null } {
   if (text.length > MAX_NUMBER_LENGTH) return { withPoint: null, withComma: null };
-  const amount = removeFormatCharacters(text).trim().replace(CURRENCY_AFFIX, "").replace(DASH_FRACTION, "00");
+  const amount = removeFormatCharacters(text)
+    .trim()
+    .replace(CURRENCY_AFFIX, "")
+    .replace(DASH_FRACTION, "00");
   if (DASH_AMOUNT.test(amount) && findCurrency(text)) return { withPoint: "0", withComma: "0" };
   return {
     withPoint: parseNumberWithMark(amount, "."),

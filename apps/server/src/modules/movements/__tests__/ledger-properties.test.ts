@@ -1,3 +1,4 @@
+import { importFile } from "@ridgeboard/test/support/import-fixtures";
 import {
   countStock,
   createMaterial,
@@ -21,6 +22,7 @@ import fc from "fast-check";
 import { sql } from "kysely";
 import { expect, test } from "vitest";
 
+import { findLedgerMismatches } from "../../consistency/find-ledger-mismatches";
 import { createStockModel, formatCents, formatEighths } from "./stock-model";
 
 const INDEXES = [0, 1];
@@ -66,6 +68,17 @@ const OPERATIONS = {
     model.stock[step.materialIndex][step.warehouseIndex] = step.eighths;
     await countStock(admin, warehouse, [{ materialId: material.id, quantity, expectedQuantity }]);
   },
+  async importCount(step, { material, warehouse, quantity }) {
+    model.stock[step.materialIndex][step.warehouseIndex] = step.eighths;
+    model.prices[step.materialIndex] = step.cents;
+    const csv = `SKU,Price,Quantity\n${material.sku},${formatCents(step.cents)},${quantity}`;
+    const query = { warehouseId: warehouse.id, countExisting: true };
+    const { stockFingerprint } = await importFile(admin, "materials", csv, {
+      ...query,
+      preview: true,
+    });
+    await importFile(admin, "materials", csv, { ...query, stockFingerprint });
+  },
   async receive(step, { material, warehouse, quantity }) {
     model.stock[step.materialIndex][step.warehouseIndex] += step.eighths;
     model.prices[step.materialIndex] = step.cents;
@@ -109,6 +122,7 @@ test("random operations keep stock and cost equal to the ledger and to the model
       expect((await getJob(admin, job)).cost).toBe(model.getCost(jobIndex));
       expect((await getJobMaterials(admin, job)).cost).toBe(model.getCost(jobIndex));
     }
+    expect(await findLedgerMismatches(server.database)).toEqual([]);
   });
 }, 120_000);
 

@@ -1,7 +1,11 @@
+import { text } from "node:stream/consumers";
+
 import { read as readWorkbook } from "@e965/xlsx";
 import { reportRoutes } from "@ridgeboard/domain/reports/report-routes";
 import fc from "fast-check";
-import { beforeEach, expect, test } from "vitest";
+import { sql } from "kysely";
+import Papa from "papaparse";
+import { beforeEach, describe, expect, test } from "vitest";
 
 import {
   assignEquipment,
@@ -17,7 +21,9 @@ import {
 import { createTestCompany } from "../../../../../../test/support/test-company";
 import { setUpTestServer } from "../../../../../../test/support/test-server";
 import { createWarehouse } from "../../../../../../test/support/warehouse-fixtures";
-import { escapeFormula, unescapeFormula } from "../exports/formula-escaping";
+import { copyToStream } from "../../../platform/database/copy-to-stream";
+import { buildCopyStatement } from "../exports/build-copy-statement";
+import { unescapeFormula } from "../exports/formula-escaping";
 
 const server = setUpTestServer();
 let admin;
@@ -152,14 +158,26 @@ test("an empty XLSX export still has its headers", async () => {
   expect(sheet.A1.v).toBe("Name");
 });
 
-const textArbitrary = fc.string({ unit: fc.constantFrom(..."'=+-@＝ \t\r1aب") });
+describe("any text, passed to COPY as a parameter", () => {
+  const textArbitrary = fc.string({ unit: fc.constantFrom(..."'=+-@＝ \t\r\n1aب\\\",;$.") });
+  const texts = fc.sample(textArbitrary, { numRuns: 1000, seed: 1 });
 
-test("escaped text never starts a formula", () => {
-  fc.assert(fc.property(textArbitrary, (text) => !/^\s*[=+\-@＝]/.test(escapeFormula(text))));
-});
+  async function exportTexts() {
+    const source = {
+      columns: [{ key: "name", type: "text" }],
+      rowQuery: sql`select unnest(array[${sql.join(texts)}]) as name`,
+    };
+    const csv = await copyToStream(server.services.exportPool, buildCopyStatement(source), text);
+    return Papa.parse<string[]>(csv.trimEnd(), { delimiter: ",", newline: "\n" }).data.flat();
+  }
 
-test("unescaping restores any text", () => {
-  fc.assert(fc.property(textArbitrary, (text) => unescapeFormula(escapeFormula(text)) === text));
+  test("never starts a formula", async () => {
+    expect((await exportTexts()).filter((cell) => /^\s*[=+\-@＝]/.test(cell))).toEqual([]);
+  });
+
+  test("is restored by unescaping", async () => {
+    expect((await exportTexts()).map(unescapeFormula)).toEqual(texts);
+  });
 });
 
 async function readXlsxExport(dataset) {

@@ -11,8 +11,8 @@ import {
 } from "../../../../../../test/support/report-fixtures";
 import { createTestCompany } from "../../../../../../test/support/test-company";
 import { setUpTestServer } from "../../../../../../test/support/test-server";
+import { copyToStream } from "../../../platform/database/copy-to-stream";
 import { createCsvStream } from "../exports/create-csv-stream";
-import { readExportRows } from "../exports/read-export-rows";
 
 const ROW_COUNT = MAX_XLSX_ROW_COUNT + 1;
 
@@ -59,14 +59,14 @@ test.each(["identity", "gzip"])(
 
     await response.body.cancel();
 
-    await expect.poll(listCursorProcessIds).toEqual([]);
+    await expect.poll(listExportProcessIds).toEqual([]);
   },
 );
 
 test("a lost database connection fails the download instead of ending it early", async () => {
   const response = await openUnreadExport();
-  await expect.poll(listCursorProcessIds).toHaveLength(1);
-  const [processId] = await listCursorProcessIds();
+  await expect.poll(listExportProcessIds).toHaveLength(1);
+  const [processId] = await listExportProcessIds();
 
   await sql`select pg_terminate_backend(${processId})`.execute(server.database);
 
@@ -74,27 +74,28 @@ test("a lost database connection fails the download instead of ending it early",
 });
 
 test("a reader that stalls frees its connection", async () => {
-  const rowQuery = sql`select generate_series(1, 1000000)::text as quantity`;
+  const statement = sql`copy (select generate_series(1, 100000000)) to stdout`;
   const columns = [{ key: "quantity", header: "Quantity", type: "number" }];
 
-  const stalledExport = readExportRows(server.services.exportDatabase, rowQuery, (batches) => {
-    const stream = createCsvStream(columns, batches, 50);
+  const stalledExport = copyToStream(server.services.exportPool, statement, (csvRows) => {
+    const stream = createCsvStream(columns, csvRows, 50);
     stream.read();
     return finished(stream);
   });
 
   await expect(stalledExport).rejects.toThrow("made no progress");
-  expect(await listCursorProcessIds()).toEqual([]);
+  expect(await listExportProcessIds()).toEqual([]);
 });
 
 function openUnreadExport(encoding = "identity") {
   return fetchExport(admin, "materials.csv", {}, { headers: { "Accept-Encoding": encoding } });
 }
 
-async function listCursorProcessIds() {
+async function listExportProcessIds() {
   const { rows } = await sql`
     select pid from pg_stat_activity
-    where datname = current_database() and query like 'fetch % from export_rows'
+    where datname = current_database() and backend_type = 'client backend'
+      and state = 'active' and query ~ '^[[:space:]]*copy'
   `.execute(server.database);
   return rows.map((row) => row.pid);
 }

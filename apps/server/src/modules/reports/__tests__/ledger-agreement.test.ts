@@ -1,3 +1,4 @@
+import { jobRoutes } from "@ridgeboard/domain/jobs/job-routes";
 import { roundMoney, sumDecimals } from "@ridgeboard/domain/numbers/decimal";
 import { reportRoutes } from "@ridgeboard/domain/reports/report-routes";
 import fc from "fast-check";
@@ -56,6 +57,46 @@ describe("a month boundary in Riyadh", () => {
   });
 });
 
+describe("a job that pulled in January, returned in February and was then deleted", () => {
+  let admin;
+
+  beforeAll(async () => {
+    const company = await createTestCompany(server);
+    const target = await createStockedJob(company);
+    await insertMovement(server, target, "40", "2026-01-15T12:00:00Z");
+    await insertMovement(server, target, "-40", "2026-02-15T12:00:00Z");
+    admin = company.admin;
+    await admin.call(jobRoutes.deleteJob, { params: { id: target.job.id } });
+  });
+
+  test.each([
+    { name: "January", range: JANUARY, expectedCost: "500.00" },
+    { name: "February", range: FEBRUARY, expectedCost: "-500.00" },
+    { name: "all time", range: {}, expectedCost: "0.00" },
+  ])("still costs $expectedCost in every view of $name", async ({ range, expectedCost }) => {
+    await expectCostInEveryView(admin, range, expectedCost);
+  });
+
+  test("is not counted as a job", async () => {
+    expect(await getOverview(admin, JANUARY)).toMatchObject({ totalJobs: 0, activeJobs: 0 });
+  });
+
+  test("is exported as deleted", async () => {
+    expect(await readCsvExport(admin, "jobs", JANUARY)).toMatchObject([{ Status: "Deleted" }]);
+  });
+
+  test("is not listed for a range in which it costs nothing", async () => {
+    expect(await readCsvExport(admin, "jobs")).toEqual([]);
+  });
+});
+
+test("a movement in the repeated first hour of a month is counted", async () => {
+  const company = await createTestCompany(server, { timeZone: "America/Havana" });
+  await insertMovement(server, await createStockedJob(company), "2", "2020-11-01T04:30:00Z");
+
+  await expectCostInEveryView(company.admin, {}, "25.00");
+});
+
 test("tiles, charts and exports agree with the raw ledger for any movements", async () => {
   const movementArbitrary = fc.record({
     jobIndex: fc.nat(1),
@@ -77,6 +118,10 @@ test("tiles, charts and exports agree with the raw ledger for any movements", as
       for (const range of [{}, JANUARY, FEBRUARY, { from: "2026-01-31", to: "2026-02-01" }]) {
         await expectCostInEveryView(company.admin, range, await sumRawLedger(company, range));
       }
+      // All time is read from stored totals, and a range from the ledger.
+      expect(await getOverview(company.admin)).toEqual(
+        await getOverview(company.admin, { from: "1900-01-01" }),
+      );
     }),
     { numRuns: 5 },
   );

@@ -1,13 +1,13 @@
 import { Readable } from "node:stream";
 
-import type { ExportColumn } from "./export-columns";
-import type { RowBatches } from "./read-export-rows";
-import { writeCsvHeader, writeCsvRows } from "./write-csv";
+import Papa from "papaparse";
 
-/** Fetches a batch only when the reader needs it, and fails after `stallTimeoutMs` without one. */
+import type { ExportColumn } from "./export-columns";
+
+/** Puts the header before `csvRows`, and fails when no chunk passes for `stallTimeoutMs`. */
 export function createCsvStream(
   columns: readonly ExportColumn[],
-  batches: RowBatches,
+  csvRows: AsyncIterable<Buffer>,
   stallTimeoutMs: number,
 ): Readable {
   const stream = Readable.from(generateChunks(), { objectMode: false });
@@ -15,13 +15,22 @@ export function createCsvStream(
     stream.destroy(new Error(`The export made no progress for ${stallTimeoutMs} ms`));
   }, stallTimeoutMs);
 
-  async function* generateChunks(): AsyncGenerator<string> {
-    yield writeCsvHeader(columns);
-    for await (const rows of batches) {
+  async function* generateChunks(): AsyncGenerator<string | Buffer> {
+    yield formatHeader(columns);
+    for await (const chunk of csvRows) {
       stallTimer.refresh();
-      yield writeCsvRows(columns, rows);
+      yield chunk;
     }
   }
 
   return stream.once("close", () => clearTimeout(stallTimer));
+}
+
+/** Without the byte-order mark Excel does not read the file as UTF-8. */
+function formatHeader(columns: readonly ExportColumn[]): string {
+  const line = Papa.unparse([columns.map(({ header }) => header)], {
+    quotes: (header: string) => header.includes(";"),
+    escapeFormulae: true,
+  });
+  return `${Papa.BYTE_ORDER_MARK}${line}\n`;
 }

@@ -1,19 +1,17 @@
 import type { ExportDataset } from "@ridgeboard/domain/reports/export-routes";
 import type { TFunction } from "i18next";
 
+/** Dates are `YYYY-MM-DD`, and times add ` HH:MM:SS` in local time. */
 export type CellType = "text" | "number" | "money" | "date" | "dateTime";
 
 export interface ExportColumn {
-  /** The property of an ExportRow. */
+  /** The name of the column in its source's `rowQuery`. */
   readonly key: string;
   readonly header: string;
   readonly type: CellType;
   /** In characters. */
   readonly width: number;
 }
-
-/** Numbers are decimal strings. Dates are `YYYY-MM-DD`, and times add ` HH:MM:SS` in local time. */
-export type ExportRow = Readonly<Record<string, string | null>>;
 
 /** Each key is also the catalog key of the column's header, under `reports.columns`. */
 const COLUMN_FORMATS = {

@@ -4,23 +4,19 @@ import type { TFunction } from "i18next";
 import { type Expression, type RawBuilder, sql, type SqlBool } from "kysely";
 
 import type { RequestContext } from "../../../platform/http/endpoint";
-import { isJobVisibleTo } from "../../jobs/job-access";
 import {
-  ENTRY_COST,
-  isMovementInRange,
+  isMovementInScope,
   MOVEMENT_NAME_JOINS,
   selectRangeJobs,
   STOCK_LEVEL_VALUE,
 } from "../report-scope";
-import { buildExportColumns, type ExportColumn, type ExportRow } from "./export-columns";
+import { buildExportColumns, type ExportColumn } from "./export-columns";
 
 export type ExportContext = RequestContext<ExportRoute>;
 
 export interface ExportSource {
   readonly columns: readonly ExportColumn[];
-  readonly rowQuery: RawBuilder<ExportRow>;
-  /** A cheaper query with as many rows as `rowQuery`. */
-  readonly countQuery?: RawBuilder<unknown>;
+  readonly rowQuery: RawBuilder<unknown>;
 }
 
 interface WarehouseName {
@@ -125,8 +121,10 @@ function buildJobSource(context: ExportContext, t: TFunction): ExportSource {
   return {
     columns: buildExportColumns("jobs", t),
     rowQuery: sql`
-      select jobs.number::text as "jobNumber", jobs.title as job, jobs.customer_name as customer,
-        jobs.address, ${translateColumn("jobs.status", statusLabels)} as status,
+      select jobs.number as "jobNumber", jobs.title as job, jobs.customer_name as customer,
+        jobs.address,
+        case when jobs.archived then ${t("reports.deletedJob")}
+          else ${translateColumn("jobs.status", statusLabels)} end as status,
         jobs.planned_start as "plannedStart",
         ${formatLocalTime("jobs.created_at", context)} as "createdAt", range_jobs.cost
       from (${selectRangeJobs(context)}) range_jobs join jobs on jobs.id = range_jobs.id
@@ -136,36 +134,22 @@ function buildJobSource(context: ExportContext, t: TFunction): ExportSource {
   };
 }
 
-/** A row's cost is the change in its job's rounded running total, so the column sums exactly. */
 function buildMovementSource(context: ExportContext, t: TFunction): ExportSource {
   const typeLabels = t("reports.movementTypes", { returnObjects: true });
-  const isInWarehouse = matchesWarehouse("entry.warehouse_id", context);
   return {
     columns: buildExportColumns("movements", t),
     rowQuery: sql`
       select ${formatLocalTime("entry.at", context)} as at,
         ${translateColumn("entry.type", typeLabels)} as type,
-        jobs.number::text as "jobNumber", jobs.title as job,
+        jobs.number as "jobNumber", jobs.title as job,
         materials.name as material, materials.sku, warehouses.name as warehouse,
         trim_scale(-entry.quantity_change) as quantity, materials.unit,
-        entry.unit_price as "unitPrice",
-        round(entry.running_cost, 2) - round(entry.running_cost - ${ENTRY_COST}, 2) as cost,
+        entry.unit_price as "unitPrice", entry.job_cost_change as cost,
         users.display_name as performer
-      from (
-        select entry.*, range_jobs.opening_exact_cost + sum(${ENTRY_COST}) over (
-          partition by entry.job_id order by entry.at, entry.id rows unbounded preceding
-        ) as running_cost
-        from ledger_entries entry
-        join (${selectRangeJobs(context)}) range_jobs on range_jobs.id = entry.job_id
-        where ${isMovementInRange(context)}
-      ) entry ${MOVEMENT_NAME_JOINS}
+      from ledger_entries entry ${MOVEMENT_NAME_JOINS}
       join jobs on jobs.id = entry.job_id
-      where ${isInWarehouse}
+      where ${isMovementInScope(context)} and ${matchesWarehouse("entry.warehouse_id", context)}
       order by entry.at, entry.id
-    `,
-    countQuery: sql`
-      select from ledger_entries entry join jobs on jobs.id = entry.job_id
-      where ${isMovementInRange(context)} and ${isJobVisibleTo(context.actor)} and ${isInWarehouse}
     `,
   };
 }
@@ -175,7 +159,8 @@ function matchesWarehouse(column: string, { query }: ExportContext): Expression<
 }
 
 function translateColumn(column: string, labels: object): RawBuilder<string> {
-  return sql`(${JSON.stringify(labels)}::jsonb ->> ${sql.ref(column)}::text)`;
+  const cases = Object.entries(labels).map(([value, label]) => sql`when ${value} then ${label}`);
+  return sql`case ${sql.ref(column)}::text ${sql.join(cases, sql` `)} end`;
 }
 
 function formatLocalTime(column: string, { actor }: ExportContext): RawBuilder<string> {

@@ -1,7 +1,7 @@
+import { text } from "node:stream/consumers";
 import { finished } from "node:stream/promises";
 
 import { getToday } from "@ridgeboard/domain/dates/calendar-date";
-import { ApiError } from "@ridgeboard/domain/errors/api-error";
 import {
   type ExportDataset,
   type ExportFormat,
@@ -12,9 +12,10 @@ import { create as createContentDisposition } from "content-disposition";
 import type { FastifyReply } from "fastify";
 import pLimit, { type LimitFunction } from "p-limit";
 
+import { copyToStream } from "../../../platform/database/copy-to-stream";
+import { buildCopyStatement } from "./build-copy-statement";
 import { createCsvStream } from "./create-csv-stream";
 import { buildExportSource, type ExportContext, type ExportSource } from "./export-sources";
-import { exceedsRowCount, readExportRows } from "./read-export-rows";
 import type { XlsxInput } from "./write-xlsx";
 
 const STALL_TIMEOUT_MS = 60_000;
@@ -51,8 +52,8 @@ function getCompanyLimit(companyId: string): LimitFunction {
 }
 
 function sendCsv({ services, reply }: ExportContext, source: ExportSource): Promise<void> {
-  return readExportRows(services.exportDatabase, source.rowQuery, async (batches) => {
-    const stream = createCsvStream(source.columns, batches, STALL_TIMEOUT_MS);
+  return copyToStream(services.exportPool, buildCopyStatement(source), async (csvRows) => {
+    const stream = createCsvStream(source.columns, csvRows, STALL_TIMEOUT_MS);
     void reply.type("text/csv; charset=utf-8").send(stream);
     // Fastify logs a failed stream and drops the connection, so a partial file never looks complete.
     await Promise.allSettled([finished(stream)]);
@@ -61,17 +62,12 @@ function sendCsv({ services, reply }: ExportContext, source: ExportSource): Prom
 
 async function sendXlsx(
   { services, route, reply }: ExportContext,
-  { columns, rowQuery, countQuery = rowQuery }: ExportSource,
+  source: ExportSource,
   sheet: Pick<XlsxInput, "sheetName" | "isRightToLeft">,
 ): Promise<void> {
-  if (await exceedsRowCount(services.exportDatabase, countQuery, MAX_XLSX_ROW_COUNT)) {
-    throw new ApiError("export_too_large", { values: { max: MAX_XLSX_ROW_COUNT } });
-  }
-  const serializedBatches: string[] = [];
-  await readExportRows(services.exportDatabase, rowQuery, async (batches) => {
-    for await (const rows of batches) serializedBatches.push(JSON.stringify(rows));
-  });
-  const input = { ...sheet, columns, serializedBatches };
+  const statement = buildCopyStatement(source, MAX_XLSX_ROW_COUNT + 1);
+  const csvRows = await copyToStream(services.exportPool, statement, text);
+  const input = { ...sheet, columns: source.columns, csvRows };
   const workbook = await services.workerPool.runTask("writeXlsx", input);
   void reply.type(route.responseContentType).send(workbook);
 }

@@ -26,12 +26,15 @@ create index materials_by_price on materials (company_id, unit_price, id) where 
 create index materials_search on materials using gin (company_id, search_text gin_trgm_ops)
   where not archived;
 
--- Only the trigger on ledger_entries writes quantity.
+-- Only the trigger on ledger_entries writes quantity, and the net of all pulls and returns:
+-- used_quantity and its exact used_cost.
 create table stock_levels (
   company_id uuid not null,
   material_id uuid not null,
   warehouse_id uuid not null,
   quantity numeric(18, 3) not null default 0 constraint stock_not_negative check (quantity >= 0),
+  used_quantity numeric not null default 0,
+  used_cost numeric not null default 0,
   minimum_quantity numeric(18, 3) not null default 0
     constraint stock_minimum_not_negative check (minimum_quantity >= 0),
   is_low boolean not null generated always as (quantity < minimum_quantity) stored,

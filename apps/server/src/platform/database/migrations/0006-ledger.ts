@@ -1,5 +1,6 @@
 export const ledgerMigration = /* sql */ `
 -- Every change of stock. quantity_change is signed from the warehouse's side: a pull is negative.
+-- job_cost_change is the change in the job's rounded cost, so the sums of any periods add up.
 create table ledger_entries (
   id bigint generated always as identity primary key,
   company_id uuid not null,
@@ -12,6 +13,7 @@ create table ledger_entries (
   quantity_change numeric(18, 3) not null,
   balance_after numeric(18, 3) not null,
   unit_price numeric(11, 2) not null,
+  job_cost_change numeric,
   note text not null default '',
   performed_by uuid not null,
   at timestamptz not null default clock_timestamp(),
@@ -27,7 +29,7 @@ create table ledger_entries (
 );
 create index ledger_entries_by_material on ledger_entries (material_id, id);
 create index ledger_entries_by_job on ledger_entries (job_id, id) where job_id is not null;
-create index ledger_entries_by_time on ledger_entries (company_id, at);
+create index ledger_entries_by_time on ledger_entries (company_id, at) include (job_cost_change);
 
 -- The net of a job's pulls and returns of one material from one warehouse.
 create table job_lines (
@@ -48,13 +50,18 @@ create function apply_ledger_entry() returns trigger language plpgsql as $$
 declare
   cost_change numeric := -new.quantity_change * new.unit_price;
 begin
-  update stock_levels set quantity = quantity + new.quantity_change
-    where material_id = new.material_id and warehouse_id = new.warehouse_id
-    returning quantity into new.balance_after;
   if new.job_id is null then
+    update stock_levels set quantity = quantity + new.quantity_change
+      where material_id = new.material_id and warehouse_id = new.warehouse_id
+      returning quantity into new.balance_after;
     return new;
   end if;
 
+  update stock_levels
+    set quantity = quantity + new.quantity_change,
+      used_quantity = used_quantity - new.quantity_change, used_cost = used_cost + cost_change
+    where material_id = new.material_id and warehouse_id = new.warehouse_id
+    returning quantity into new.balance_after;
   update job_lines
     set net_quantity = net_quantity - new.quantity_change, exact_cost = exact_cost + cost_change
     where job_id = new.job_id and material_id = new.material_id and warehouse_id = new.warehouse_id;
@@ -64,7 +71,8 @@ begin
       new.company_id, new.job_id, new.material_id, new.warehouse_id, -new.quantity_change, cost_change
     );
   end if;
-  update jobs set exact_cost = exact_cost + cost_change where id = new.job_id;
+  update jobs set exact_cost = exact_cost + cost_change where id = new.job_id
+    returning cost - round(exact_cost - cost_change, 2) into new.job_cost_change;
   return new;
 end $$;
 
