@@ -2,6 +2,7 @@ import { CamelCasePlugin, Kysely, PostgresDialect, type Transaction } from "kyse
 import pg from "pg";
 
 import type { DatabaseSchema } from "../../modules/database-schema";
+import { ClosableCursor } from "./closable-cursor";
 import { createPool } from "./create-pool";
 import { enablePreparedStatements } from "./prepared-statements";
 
@@ -24,7 +25,7 @@ export function createDatabase(
 ): Database {
   const pool = createSessionPool(databaseUrl, poolSize, createSocket);
   return new Kysely({
-    dialect: new PostgresDialect({ pool: enablePreparedStatements(pool) }),
+    dialect: new PostgresDialect({ pool: enablePreparedStatements(pool), cursor: ClosableCursor }),
     plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
   });
 }
