@@ -23,14 +23,19 @@ export type LockedStockLevels = ReadonlyMap<string, LockedStockLevel>;
 
 /** Locks the stock levels that exist. A material that a warehouse never held has none. */
 export async function lockStockLevels(
-  { transaction, actor }: CompanyTransactionContext,
+  context: CompanyTransactionContext,
   keys: readonly StockKey[],
 ): Promise<LockedStockLevels> {
-  const { rows } = await sql<LockedStockLevel>`
+  const { transaction, actor } = context;
+  const { rows } = await sql<LockedStockLevel & { wasRestocked: boolean }>`
     select level.material_id, level.warehouse_id, trim_scale(level.quantity) as quantity,
       level.minimum_quantity,
       material.name as material_name, material.sku, material.unit, material.unit_price,
-      warehouse.name as warehouse_name
+      warehouse.name as warehouse_name,
+      level.quantity > (
+        select quantity from stock_levels
+        where material_id = level.material_id and warehouse_id = level.warehouse_id
+      ) as was_restocked
     from unnest(${bindIdArray(keys.map((key) => key.materialId))},
       ${bindIdArray(keys.map((key) => key.warehouseId))}) as requested (material_id, warehouse_id)
     join stock_levels level using (material_id, warehouse_id)
@@ -40,6 +45,9 @@ export async function lockStockLevels(
     order by level.material_id, level.warehouse_id
     for no key update of level
   `.execute(transaction);
+  // After a lock wait only the locked row is current; the rest comes from the earlier snapshot.
+  // A receipt that committed during the wait may have changed the price, so read it again.
+  if (rows.some((row) => row.wasRestocked)) return lockStockLevels(context, keys);
   return new Map(rows.map((row) => [serializeStockKey(row), row]));
 }
 

@@ -5,6 +5,7 @@ import type { Movement } from "@ridgeboard/domain/movements/movement-schemas";
 import { sql } from "kysely";
 
 import type { DatabaseTransaction } from "../../platform/database/create-database";
+import { bindIdArray } from "../../platform/database/prepared-statements";
 import type { CompanyTransactionContext } from "../../platform/http/command";
 import { getLockedLevel } from "../inventory/lock-stock-levels";
 import type { VisibleJob } from "../jobs/job-access";
@@ -24,6 +25,7 @@ export async function returnLines(
   job: VisibleJob,
   lines: readonly RequestedLine[],
 ): Promise<Movement[]> {
+  await lockReferencedRows(context, lines);
   const levels = await lockLineLevels(context, lines);
   const histories = await readLineHistories(context.transaction, job.id, lines);
   assertWithinNet(lines, histories);
@@ -34,6 +36,28 @@ export async function returnLines(
     return allocateReturn(pastMovements, line.quantity).map((part) => ({ ...part, level }));
   });
   return recordMovements(context, job.id, "return", returns);
+}
+
+/**
+ * A return at several prices updates its stock level more than once. PostgreSQL then checks the
+ * level's foreign keys again, which would take these locks after the level's, against the lock order.
+ */
+async function lockReferencedRows(
+  { transaction, actor }: CompanyTransactionContext,
+  lines: readonly StockKey[],
+): Promise<void> {
+  await sql`
+    with locked_warehouses as (
+      select from unnest(${bindIdArray(lines.map((line) => line.warehouseId))}) as requested (id)
+      join warehouses using (id)
+      where company_id = ${actor.companyId} order by id for key share of warehouses
+    ), locked_materials as (
+      select from unnest(${bindIdArray(lines.map((line) => line.materialId))}) as requested (id)
+      join materials using (id)
+      where company_id = ${actor.companyId} order by id for key share of materials
+    )
+    select from locked_warehouses union all select from locked_materials
+  `.execute(transaction);
 }
 
 async function readLineHistories(

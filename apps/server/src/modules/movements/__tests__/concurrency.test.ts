@@ -1,4 +1,9 @@
-import { createStockedMaterial, getStock } from "@ridgeboard/test/support/inventory-fixtures";
+import {
+  createStockedMaterial,
+  getStock,
+  receiveStock,
+  updateMaterial,
+} from "@ridgeboard/test/support/inventory-fixtures";
 import { advanceJob, createJob } from "@ridgeboard/test/support/job-fixtures";
 import {
   buildLine,
@@ -39,6 +44,21 @@ async function countBlockedConnections() {
     select pid from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'
   `.execute(server.database);
   return rows.length;
+}
+
+/** Queues the calls, in order, behind a lock on the stock level. Resolves with responses or errors. */
+async function runInLockOrder(...startCalls) {
+  const blocker = await server.database.startTransaction().execute();
+  await sql`select from stock_levels where material_id = ${material.id} for no key update`.execute(
+    blocker,
+  );
+  const outcomes = [];
+  for (const startCall of startCalls) {
+    outcomes.push(startCall().catch((error) => error));
+    await expect.poll(countBlockedConnections, { timeout: 10_000 }).toBe(outcomes.length);
+  }
+  await blocker.commit().execute();
+  return Promise.all(outcomes);
 }
 
 test("50 simultaneous pulls into five jobs on a stock of 20 give 20 movements", async () => {
@@ -106,6 +126,31 @@ test("two people who load the same plan at once load it once", async () => {
 
   expect(outcomes).toEqual({ ok: 1, net_quantity_changed: 1 });
   expect(await getStock(admin, material)).toBe("15");
+});
+
+test("a return at two prices does not deadlock with an edit of its material", async () => {
+  await pullMaterial(worker, target, "1");
+  await updateMaterial(admin, material, { unitPrice: "20.00" });
+  await pullMaterial(worker, target, "1");
+  const stock = [{ warehouseId: warehouse.id, minimumQuantity: "5" }];
+
+  const outcomes = await runInLockOrder(
+    () => returnMaterial(worker, target, "2"),
+    () => updateMaterial(admin, material, { stock }),
+  );
+
+  expect(outcomes).toMatchObject([{ type: "return" }, { stock: [{ quantity: "20" }] }]);
+});
+
+test("a pull that waits for a delivery is charged the delivery's price", async () => {
+  const lines = [{ materialId: material.id, quantity: "10", unitPrice: "20.00" }];
+
+  const [, movement] = await runInLockOrder(
+    () => receiveStock(admin, warehouse, lines),
+    () => pullMaterial(worker, target, "30"),
+  );
+
+  expect(movement.unitPrice).toBe("20.00");
 });
 
 describe("a repeated Idempotency-Key", () => {
