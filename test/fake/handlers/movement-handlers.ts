@@ -1,3 +1,4 @@
+import { paginateJobMaterials } from "@ridgeboard/domain/movements/paginate-job-materials";
 import { assertTransitionAllowed } from "@ridgeboard/domain/jobs/job-transitions";
 import {
   addFieldPaths,
@@ -21,7 +22,9 @@ export const movementHandlers = [
     paginateRows(database.select("ledgerEntries", { jobId: job.id }).reverse(), query),
   ),
 
-  defineJobHandler(movementRoutes.getJobMaterials, getJobMaterials),
+  defineJobHandler(movementRoutes.getJobMaterials, (context, job) =>
+    paginateJobMaterials(getJobMaterials(context, job), context.query),
+  ),
 
   defineJobHandler(movementRoutes.createMovement, (context, job) => {
     const moveLines = context.body.type === "pull" ? pullLines : returnLines;

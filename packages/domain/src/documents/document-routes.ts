@@ -1,7 +1,7 @@
 import { z } from "zod";
 
 import { PUBLIC_ACCESS, requirePermission } from "../api/access";
-import { createPageSchema, pageQuery } from "../api/pagination";
+import { createPageSchema, searchPageQuery } from "../api/pagination";
 import { createMultilineField, createTextField, idField, idParams } from "../api/request-fields";
 import { emptyResponse } from "../api/response-fields";
 import { defineRoute } from "../api/route";
@@ -28,7 +28,7 @@ export const documentRoutes = {
     access: VIEW_ACCESS,
     topics: ["jobs"],
     params: idParams,
-    query: pageQuery,
+    query: searchPageQuery,
     response: createPageSchema(documentSchema),
   }),
   uploadDocument: defineRoute({

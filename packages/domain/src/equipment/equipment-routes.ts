@@ -144,7 +144,7 @@ export const equipmentRoutes = {
     access: VIEWER_OR_HOLDER_ACCESS,
     topics: ["equipment"],
     params: idParams,
-    query: pageQuery,
+    query: searchPageQuery,
     response: createPageSchema(usageSchema),
   }),
   requestCheckout: defineRoute({

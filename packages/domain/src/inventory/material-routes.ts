@@ -89,8 +89,8 @@ const openingStockFields = z.object({
 
 const stockEditFields = openingStockFields.extend({
   expectedQuantity: expectedQuantityField
-    .default("0")
-    .describe("The stock that `quantity` replaces; any other current figure gives 409"),
+    .optional()
+    .describe("The stock that `quantity` replaces; needed to change a stock other than 0"),
 });
 
 export const materialRoutes = {

@@ -48,16 +48,20 @@ export function assertStockAvailable<Line extends { readonly quantity: string }>
 
 /**
  * Throws `stock_changed`, with `current` on `<arrayPath>.<index>.quantity` of each outdated line.
- * A line without `quantity` writes no stock and is not checked.
+ * A line without `quantity` writes no stock and is not checked. One without `expectedQuantity`
+ * can only fill an empty level or repeat the current figure.
  */
 export function assertStockUnchanged<
-  Line extends { readonly quantity?: string; readonly expectedQuantity: string },
+  Line extends { readonly quantity?: string; readonly expectedQuantity?: string },
 >(arrayPath: string, lines: readonly Line[], getCurrentQuantity: (line: Line) => string): void {
   const getFieldPath: FieldPathGetter<Line> = (_line, index) => `${arrayPath}.${index}.quantity`;
   assertLines("stock_changed", getFieldPath, lines, (line) => {
     if (line.quantity === undefined) return null;
     const current = getCurrentQuantity(line);
-    return compareDecimals(line.expectedQuantity, current) === 0 ? null : { current };
+    const acceptedQuantities =
+      line.expectedQuantity === undefined ? ["0", line.quantity] : [line.expectedQuantity];
+    const isUnchanged = acceptedQuantities.some((value) => compareDecimals(value, current) === 0);
+    return isUnchanged ? null : { current };
   });
 }
 

@@ -1,7 +1,7 @@
 import { z } from "zod";
 
 import { ACCOUNT_ACCESS, requirePermission, requireRole } from "../api/access";
-import { createPageSchema, pageQuery, searchPageQuery } from "../api/pagination";
+import { createPageSchema, searchPageQuery } from "../api/pagination";
 import { idField, idParams, versionField } from "../api/request-fields";
 import {
   calendarDateValue,
@@ -109,7 +109,7 @@ export const jobRoutes = {
     access: VIEW_ACCESS,
     topics: ["jobs"],
     params: idParams,
-    query: pageQuery,
+    query: searchPageQuery,
     response: createPageSchema(jobActivitySchema),
   }),
   listTeamOptions: defineRoute({

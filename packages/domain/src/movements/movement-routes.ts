@@ -1,7 +1,7 @@
 import { z } from "zod";
 
 import { requirePermission } from "../api/access";
-import { createPageSchema, pageQuery } from "../api/pagination";
+import { createPageSchema, searchPageQuery } from "../api/pagination";
 import {
   idField,
   idParams,
@@ -14,6 +14,7 @@ import { createIssue } from "../errors/field-errors";
 import { serializeStockKey, type StockKey } from "../inventory/ledger";
 import { MAX_STOCK_LINES } from "../inventory/material-fields";
 import {
+  jobLineSchema,
   jobMaterialsSchema,
   MOVEMENT_TYPES,
   movementResultSchema,
@@ -50,7 +51,7 @@ export const movementRoutes = {
     access: VIEW_ACCESS,
     topics: ["jobs"],
     params: idParams,
-    query: pageQuery,
+    query: searchPageQuery,
     response: createPageSchema(movementSchema),
   }),
   getJobMaterials: defineRoute({
@@ -60,7 +61,10 @@ export const movementRoutes = {
     access: VIEW_ACCESS,
     topics: ["jobs", "inventory"],
     params: idParams,
-    response: jobMaterialsSchema,
+    query: searchPageQuery.extend({
+      limit: searchPageQuery.shape.limit.unwrap().optional().describe("Defaults to every line"),
+    }),
+    response: createPageSchema(jobLineSchema).extend(jobMaterialsSchema.shape),
   }),
   createMovement: defineRoute({
     method: "POST",

@@ -29,7 +29,7 @@ export const movementResultSchema = movementSchema.extend({
     .describe("One per price for a return. The top-level fields repeat the first."),
 });
 
-const jobLineSchema = lineNamesSchema.extend({
+export const jobLineSchema = lineNamesSchema.extend({
   sku: z.string(),
   netQuantity: quantityValue.describe("Pulled minus returned"),
   cost: moneyValue,

@@ -2,7 +2,7 @@ import { z } from "zod";
 
 import { localeSchema } from "../accounts/preferences";
 import { ACCOUNT_ACCESS, MEMBER_ACCESS } from "../api/access";
-import { createPageSchema, pageQuery } from "../api/pagination";
+import { createPageSchema, searchPageQuery } from "../api/pagination";
 import { createTextField, idParams } from "../api/request-fields";
 import { emptyResponse, idValue, instantValue } from "../api/response-fields";
 import { defineRoute } from "../api/route";
@@ -47,7 +47,7 @@ export const notificationRoutes = {
     summary: "List the caller's notifications in the company, newest first",
     access: MEMBER_ACCESS,
     topics: ["notifications", "account"],
-    query: pageQuery.extend(localeQuery.shape),
+    query: searchPageQuery.extend(localeQuery.shape),
     response: createPageSchema(notificationSchema).extend({ unread: z.number() }),
   }),
   listUnreadNotifications: defineRoute({

@@ -47,7 +47,7 @@ export function useCopyPlanController({ onCopy, onClose }: CopyPlanOptions): Cop
     setPendingJobId(job.id);
     setErrorText(null);
     void api
-      .send(movementRoutes.getJobMaterials, { params: { id: job.id } })
+      .send(movementRoutes.getJobMaterials, { params: { id: job.id }, query: {} })
       .then((materials) => handleMaterials(job, materials))
       .catch((error: unknown) => setErrorText(getErrorText(t, error)))
       .finally(() => setPendingJobId(null));

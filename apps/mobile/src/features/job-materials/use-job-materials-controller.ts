@@ -33,7 +33,7 @@ interface JobMaterialsController {
 export function useJobMaterialsController(job: Job): JobMaterialsController {
   const viewer = useViewer();
   const params = { id: job.id };
-  const materials = useApiQuery(movementRoutes.getJobMaterials, { params });
+  const materials = useApiQuery(movementRoutes.getJobMaterials, { params, query: {} });
   const confirmMovement = useMovementFeedback();
   const mutation = useApiMutation(movementRoutes.createMovement, { onSuccess: confirmMovement });
   const [sheet, setSheet] = useState<MaterialsSheet | null>(null);

@@ -16,7 +16,9 @@ export async function prefetchJobTabs(
 ): Promise<boolean> {
   const params = { id: jobId };
   const results = await Promise.allSettled([
-    queryClient.fetchQuery(buildQueryOptions(api, movementRoutes.getJobMaterials, { params })),
+    queryClient.fetchQuery(
+      buildQueryOptions(api, movementRoutes.getJobMaterials, { params, query: {} }),
+    ),
     queryClient.fetchQuery(buildQueryOptions(api, qcRoutes.listQcReviews, { params })),
     queryClient.fetchInfiniteQuery(
       buildListOptions(api, jobRoutes.listJobActivity, { params, query: {} }),

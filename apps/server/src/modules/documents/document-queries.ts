@@ -7,7 +7,7 @@ import type { SelectQueryBuilder } from "kysely";
 
 import { isOneOf } from "../../platform/database/conditions";
 import type { Database } from "../../platform/database/create-database";
-import { fetchPage } from "../../platform/database/fetch-page";
+import { fetchMatchingPage } from "../../platform/database/fetch-page";
 import type { RequestContext } from "../../platform/http/endpoint";
 import type { Settings } from "../../platform/settings";
 import type { DatabaseSchema } from "../database-schema";
@@ -28,7 +28,7 @@ export async function listDocuments({
     .where("documents.jobId", "=", job.id)
     .orderBy("documents.createdAt", "desc")
     .orderBy("documents.id", "desc");
-  const page = await fetchPage(documents, query);
+  const page = await fetchMatchingPage(documents, query, (row) => [row.name, row.caption]);
   return { ...page, items: page.items.map((row) => addSignedUrls(services.settings, row)) };
 }
 

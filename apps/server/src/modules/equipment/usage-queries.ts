@@ -5,7 +5,7 @@ import { hasPermission } from "@ridgeboard/domain/permissions/permissions";
 import { type RawBuilder, type SelectQueryBuilder, sql } from "kysely";
 
 import type { Database } from "../../platform/database/create-database";
-import { fetchPage } from "../../platform/database/fetch-page";
+import { fetchMatchingPage, fetchPage } from "../../platform/database/fetch-page";
 import type { RequestContext } from "../../platform/http/endpoint";
 import type { DatabaseSchema } from "../database-schema";
 import { getEquipment } from "./equipment-queries";
@@ -23,7 +23,7 @@ export async function listUsages({
     .$if(!canViewAll, (builder) => builder.where("requesterId", "=", actor.userId))
     .orderBy("requestedAt", "desc")
     .orderBy("id", "desc");
-  return fetchPage(usages, query);
+  return fetchMatchingPage(usages, query, (row) => [row.requesterName, row.notes]);
 }
 
 export function listCheckoutRequests({

@@ -1,5 +1,6 @@
 import type { movementRoutes } from "@ridgeboard/domain/movements/movement-routes";
-import type { JobMaterials } from "@ridgeboard/domain/movements/movement-schemas";
+import { paginateJobMaterials } from "@ridgeboard/domain/movements/paginate-job-materials";
+import type { RouteOutput } from "@ridgeboard/domain/api/route";
 import {
   type JobLineRecord,
   summarizeJobMaterials,
@@ -10,13 +11,17 @@ import type { Database } from "../../platform/database/create-database";
 import type { RequestContext } from "../../platform/http/endpoint";
 import { getVisibleJob } from "../jobs/job-access";
 
+type Route = typeof movementRoutes.getJobMaterials;
+
 export async function getJobMaterials({
   database,
   actor,
   params,
-}: RequestContext<typeof movementRoutes.getJobMaterials>): Promise<JobMaterials> {
+  query,
+}: RequestContext<Route>): Promise<RouteOutput<Route>> {
   const job = await getVisibleJob(database, actor, params.id);
-  return summarizeJobMaterials(actor.role, job, await readJobLines(database, job.id));
+  const lines = await readJobLines(database, job.id);
+  return paginateJobMaterials(summarizeJobMaterials(actor.role, job, lines), query);
 }
 
 /** Every line that is planned or has had a movement, by material name. */

@@ -3,7 +3,7 @@ import type { movementRoutes } from "@ridgeboard/domain/movements/movement-route
 import type { Movement, MovementType } from "@ridgeboard/domain/movements/movement-schemas";
 import { sql } from "kysely";
 
-import { fetchPage } from "../../platform/database/fetch-page";
+import { fetchMatchingPage } from "../../platform/database/fetch-page";
 import type { RequestContext } from "../../platform/http/endpoint";
 import { getVisibleJob } from "../jobs/job-access";
 
@@ -23,6 +23,7 @@ export async function listMovements({
     .select([
       sql<string>`abs(entry.quantity_change)`.as("quantity"),
       "materials.name as materialName",
+      "materials.sku",
       "materials.unit",
       "warehouses.name as warehouseName",
       "users.displayName as performerName",
@@ -30,5 +31,10 @@ export async function listMovements({
     .where("entry.jobId", "=", job.id)
     .orderBy("entry.id", "desc")
     .$narrowType<{ jobId: string; type: MovementType }>();
-  return fetchPage(movements, query);
+  return fetchMatchingPage(movements, query, (row) => [
+    row.materialName,
+    row.sku,
+    row.warehouseName,
+    row.performerName,
+  ]);
 }

@@ -8,7 +8,7 @@ import {
 import { type SelectQueryBuilder, sql } from "kysely";
 
 import type { Database } from "../../platform/database/create-database";
-import { fetchPage } from "../../platform/database/fetch-page";
+import { fetchMatchingPage } from "../../platform/database/fetch-page";
 import type { RequestContext } from "../../platform/http/endpoint";
 import type { DatabaseSchema } from "../database-schema";
 import type { CompanyViewer } from "../jobs/job-access";
@@ -23,7 +23,9 @@ export async function listNotifications({
   query,
 }: RequestContext<ListRoute>): Promise<RouteOutput<ListRoute>> {
   const [page, { unread }] = await Promise.all([
-    fetchPage(selectNotifications(database, actor), query),
+    fetchMatchingPage(selectNotifications(database, actor), query, (row) =>
+      Object.values(row.payload),
+    ),
     database
       .selectFrom("notifications")
       .select(sql<number>`count(*)::integer`.as("unread"))

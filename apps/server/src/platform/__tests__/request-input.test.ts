@@ -38,6 +38,14 @@ test("an oversized array is refused without an error for each item", async () =>
   expect(error.code).toBe("request_too_large");
 });
 
+test("a bare ?preview is refused, not taken for a real import", async () => {
+  const route = { method: "POST", path: "/imports/materials?preview" };
+
+  await expect(admin.call(route)).rejects.toMatchObject({
+    fields: { preview: { code: "invalid_value" } },
+  });
+});
+
 test("a signature may be a data URL", async () => {
   const signature = `data:image/png;base64,${await createSignature()}`;
 

@@ -26,9 +26,7 @@ export function configureEndpoints(app: FastifyInstance): void {
     }
   });
 
-  app.setValidatorCompiler<z.ZodType>(({ schema, httpPart }) => (input) => {
-    return validateRequestPart(schema, httpPart, input ?? {});
-  });
+  app.setValidatorCompiler<z.ZodType>((part) => (input) => validateRequestPart(part, input ?? {}));
 
   // Parsing drops every property that the response schema does not declare.
   app.setSerializerCompiler<z.ZodType>(({ schema }) => (response) => {

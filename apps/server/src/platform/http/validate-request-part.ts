@@ -5,24 +5,29 @@ import type { z } from "zod";
 /** Above what any route accepts. zod checks an array's length only after reporting every item. */
 const MAX_BODY_VALUE_COUNT = 30_000;
 
+interface RequestPart {
+  readonly schema: z.ZodType;
+  readonly method: string;
+  readonly httpPart?: string;
+}
+
 type ValidationResult = { readonly value: unknown } | { readonly error: ApiError };
 
 export function validateRequestPart(
-  schema: z.ZodType,
-  httpPart: string | undefined,
+  { schema, method, httpPart }: RequestPart,
   input: object,
 ): ValidationResult {
   if (httpPart === "body" && hasTooManyValues(input)) {
     return { error: new ApiError("request_too_large") };
   }
-  const result = schema.safeParse(httpPart === "querystring" ? omitEmptyValues(input) : input);
+  const result = schema.safeParse(method === "GET" ? omitEmptyValues(input) : input);
   if (result.success) return { value: result.data };
   if (httpPart === "params") return { error: new ApiError("not_found") };
   const fields = collectFieldErrors(result.error.issues);
   return { error: new ApiError("invalid_input", { fields }) };
 }
 
-/** `?page=&status=` means the same as leaving both parameters out. */
+/** For reads such as `?page=&status=` only: a write must not take a bare `?preview` for false. */
 function omitEmptyValues(query: object): object {
   return Object.fromEntries(Object.entries(query).filter(([, value]) => value !== ""));
 }

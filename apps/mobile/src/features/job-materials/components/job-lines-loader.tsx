@@ -29,7 +29,7 @@ export function JobLinesLoader({ jobId, isAllowed, children }: JobLinesLoaderPro
   const viewer = useViewer();
   const input = { params: { id: jobId } };
   const jobQuery = useApiQuery(jobRoutes.getJob, input);
-  const materialsQuery = useApiQuery(movementRoutes.getJobMaterials, input);
+  const materialsQuery = useApiQuery(movementRoutes.getJobMaterials, { ...input, query: {} });
   const job = jobQuery.data;
 
   if (!job || !materialsQuery.data) {

@@ -20,7 +20,10 @@ export function OutstandingMaterials({
   readonly job: Pick<JobSummary, "id">;
 }): ReactElement {
   const { t } = useTranslation();
-  const materials = useApiQuery(movementRoutes.getJobMaterials, { params: { id: job.id } });
+  const materials = useApiQuery(movementRoutes.getJobMaterials, {
+    params: { id: job.id },
+    query: {},
+  });
 
   function renderLines({ items, plannedCost }: JobMaterials): ReactElement {
     const lines = getOutstandingLines(items);

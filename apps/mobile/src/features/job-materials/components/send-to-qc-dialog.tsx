@@ -29,7 +29,7 @@ interface SendToQcDialogProps {
 export function SendToQcDialog({ job, onClose }: SendToQcDialogProps): ReactElement {
   const { t } = useTranslation();
   const input = { params: { id: job.id } };
-  const materials = useApiQuery(movementRoutes.getJobMaterials, input);
+  const materials = useApiQuery(movementRoutes.getJobMaterials, { ...input, query: {} });
   const punchList = usePunchList(job.id);
 
   if (materials.data)

@@ -139,6 +139,12 @@ describe("editing", () => {
     await expect(updateMaterial(admin, material, { stock })).rejects.toMatchObject({ status: 409 });
   });
 
+  test("a record that is sent back with a new name keeps its stock", async () => {
+    const renamedMaterial = { ...material, name: "PVC membrane" };
+
+    expect(await updateMaterial(admin, material, renamedMaterial)).toEqual(renamedMaterial);
+  });
+
   test("another material's SKU is refused", async () => {
     const other = await createMaterial(admin);
 
