@@ -2,7 +2,6 @@ import { randomUUID } from "node:crypto";
 
 import { documentRoutes } from "@ridgeboard/domain/documents/document-routes";
 import {
-  canChangeDocument,
   createFileTooLargeError,
   isPhoto,
   MAX_DOCUMENT_BYTES,
@@ -54,29 +53,11 @@ export const documentHandlers = [
       uploaderName: actor.displayName,
     });
     recordJobActivity(database, actor, job.id, {
-      ...buildEvent("document_added", document),
+      kind: "document_added",
+      payload: { documentId: document.id, name: document.name, mime },
       document,
     });
     return signUrls(document);
-  }),
-
-  defineHandler(documentRoutes.updateDocument, (context) =>
-    Object.assign(findChangeableDocument(context), context.body),
-  ),
-
-  defineHandler(documentRoutes.deleteDocument, (context) => {
-    const { database, actor } = context;
-    const document = findChangeableDocument(context);
-    if (isUsedByQcResult(database, document)) throw new ApiError("document_in_use");
-    database.remove("documents", { id: document.id });
-    delete database.find("jobActivity", { document }).document;
-    recordJobActivity(database, actor, document.jobId, buildEvent("document_removed", document));
-  }),
-
-  defineHandler(documentRoutes.addNote, (context) => {
-    const { database, actor, body } = context;
-    const job = findAttachableJob(context);
-    recordJobActivity(database, actor, job.id, { kind: "note_added", payload: body });
   }),
 ];
 
@@ -86,19 +67,6 @@ function findAttachableJob({ database, actor, params }) {
   return job;
 }
 
-function findChangeableDocument({ database, actor, params }) {
-  const job = findVisibleJob(database, actor, params.id);
-  const document = database.findOrThrow("documents", { id: params.documentId, jobId: job.id });
-  if (!canChangeDocument(actor, job, document)) throw new ApiError("forbidden");
-  return document;
-}
-
-function isUsedByQcResult(database, document) {
-  return database
-    .select("qcResults")
-    .some(({ photos, fix }) => photos.includes(document) || fix?.photos.includes(document));
-}
-
 async function detectMime(file) {
   if (!file) throw createFieldError("file", "required");
   if (file.size === 0) throw createFieldError("file", "empty_file");
@@ -106,10 +74,6 @@ async function detectMime(file) {
   const mime = MIME_BY_SIGNATURE[Buffer.from(await file.arrayBuffer()).toString("hex", 0, 3)];
   if (!mime) throw new ApiError("unsupported_file_type");
   return mime;
-}
-
-function buildEvent(kind, { id, name, mime }) {
-  return { kind, payload: { documentId: id, name, mime } };
 }
 
 /** Like the server's, the URLs differ at each read. The fake serves no file behind them. */

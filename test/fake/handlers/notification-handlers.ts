@@ -27,10 +27,6 @@ export const notificationHandlers = [
     return listNotifications(context, filter)[0];
   }),
 
-  defineHandler(notificationRoutes.markAllNotificationsRead, ({ database, actor }) => {
-    for (const row of database.select("notifications", getOwnerFilter(actor))) row.read = true;
-  }),
-
   defineHandler(notificationRoutes.registerDevice, ({ database, actor, body }) => {
     const updatedAt = new Date().toISOString();
     database.remove("deviceTokens", { token: body.token });
