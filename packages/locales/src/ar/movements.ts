@@ -82,7 +82,6 @@ export const movements: ArabicCatalog<typeof english> = {
     done_other: "حُمّل {{count, integer}} صنف",
   },
   leftovers: {
-    title: "إرسال للفحص",
     message: "أدخل الكميات التي ستعود إلى المستودع، ويُحسب الباقي مستهلكًا.",
     quantity: "الفائض",
     sent: "أُرسل المشروع إلى فحص الجودة",

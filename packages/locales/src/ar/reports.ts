@@ -25,7 +25,6 @@ export const reports: ArabicCatalog<typeof english> = {
   noMaterialCost: "لا توجد تكلفة مواد في هذه الفترة.",
   months: {
     title: "تكلفة المواد حسب الشهر",
-    month: "الشهر",
     total: "الإجمالي",
     showTable: "عرض الجدول",
     showChart: "عرض الرسم البياني",
@@ -64,7 +63,6 @@ export const reports: ArabicCatalog<typeof english> = {
     title: "تصدير",
     menuDescription: "حفظ في ملف Excel أو CSV",
     dataset: "البيانات المطلوبة",
-    allWarehouses: "كل المستودعات",
     format: "نوع الملف",
     formats: { xlsx: "ملف Excel", csv: "ملف CSV" },
     formatHints: { xlsx: "حتى {{max, integer}} صف", csv: "أي عدد من الصفوف" },

@@ -71,7 +71,6 @@ export const movements = {
     done_other: "Loaded {{count, integer}} items",
   },
   leftovers: {
-    title: "Send to QC",
     message: "Enter what goes back to the warehouse. The rest counts as used.",
     quantity: "Left over",
     sent: "Sent to QC",

@@ -22,7 +22,6 @@ export const reports = {
   noMaterialCost: "No material cost in this period.",
   months: {
     title: "Material cost by month",
-    month: "Month",
     total: "Total",
     showTable: "Show as a table",
     showChart: "Show as a chart",
@@ -61,7 +60,6 @@ export const reports = {
     title: "Export",
     menuDescription: "Save as an Excel or CSV file",
     dataset: "What to export",
-    allWarehouses: "All warehouses",
     format: "File type",
     formats: { xlsx: "Excel (XLSX)", csv: "CSV" },
     formatHints: { xlsx: "Up to {{max, integer}} rows", csv: "Any number of rows" },

@@ -42,7 +42,7 @@ export function SendToQcDialog({ job, onClose }: SendToQcDialogProps): ReactElem
       />
     );
   return (
-    <Dialog title={t("movements.leftovers.title")} subtitle={job.title} onClose={onClose}>
+    <Dialog title={t("jobs.actions.send_to_qc")} subtitle={job.title} onClose={onClose}>
       <QueryPlaceholder query={materials} skeleton={<SkeletonList rowCount={2} />} />
     </Dialog>
   );
@@ -91,9 +91,9 @@ function LeftoversDialog({
   return (
     <FormDialog
       form={form}
-      title={t("movements.leftovers.title")}
+      title={t("jobs.actions.send_to_qc")}
       subtitle={job.title}
-      submitLabel={t("movements.leftovers.title")}
+      submitLabel={t("jobs.actions.send_to_qc")}
       onClose={onClose}
     >
       <OpenPunchItemsBanner punchList={punchList} />

@@ -68,10 +68,7 @@ export function ExportDialog({ defaults, onClose }: ExportDialogProps): ReactEle
       {warehouses.length > 1 && (
         <SelectField
           label={t("reports.columns.warehouse")}
-          options={[
-            { value: ALL_WAREHOUSES, label: t("reports.export.allWarehouses") },
-            ...warehouses,
-          ]}
+          options={[{ value: ALL_WAREHOUSES, label: t("inventory.allWarehouses") }, ...warehouses]}
           value={values.warehouseId}
           onChange={(warehouseId) => setValues({ warehouseId })}
         />
