@@ -1,15 +1,11 @@
-import { getConnectionConfig } from "@ridgeboard/server/platform/database/create-pool";
-import pg from "pg";
+import type pg from "pg";
 
 /** Writes the database directly, because the API accepts no date in the past. */
 export async function backdateEquipmentHistory(
-  databaseUrl: string,
+  client: pg.Client,
   overdueEquipmentIds: readonly string[],
 ): Promise<void> {
-  const client = new pg.Client(getConnectionConfig(databaseUrl));
-  await client.connect();
-  try {
-    await client.query(`
+  await client.query(`
       update equipment_usages
       set requested_at = requested_at - interval '16 days 50 minutes',
         decided_at = decided_at - interval '16 days',
@@ -33,12 +29,9 @@ export async function backdateEquipmentHistory(
         decided_at = decided_at - interval '6 days'
       where state = 'approved';
     `);
-    await client.query(
-      `update equipment_usages set expected_return = current_date - 3
+  await client.query(
+    `update equipment_usages set expected_return = current_date - 3
       where state = 'approved' and equipment_id = any($1)`,
-      [overdueEquipmentIds],
-    );
-  } finally {
-    await client.end();
-  }
+    [overdueEquipmentIds],
+  );
 }

@@ -1,6 +1,7 @@
 import { addDays, getToday } from "@ridgeboard/domain/dates/calendar-date";
 import { equipmentRoutes } from "@ridgeboard/domain/equipment/equipment-routes";
 import type { Equipment, EquipmentCondition } from "@ridgeboard/domain/equipment/equipment-schemas";
+import type pg from "pg";
 
 import { backdateEquipmentHistory } from "./backdate-equipment-history";
 import { drawSignature } from "./draw-signature";
@@ -11,7 +12,7 @@ import type { SampleInventory } from "./seed-inventory";
 export async function seedEquipment(
   team: SampleTeam,
   { warehouseIds }: SampleInventory,
-  databaseUrl: string,
+  databaseClient: pg.Client,
 ): Promise<void> {
   const overdueEquipmentIds: string[] = [];
   await Promise.all(
@@ -23,7 +24,7 @@ export async function seedEquipment(
       if (state === "overdue") overdueEquipmentIds.push(equipment.id);
     }),
   );
-  await backdateEquipmentHistory(databaseUrl, overdueEquipmentIds);
+  await backdateEquipmentHistory(databaseClient, overdueEquipmentIds);
 }
 
 async function seedHistory(

@@ -1,3 +1,7 @@
+import { getConnectionConfig } from "@ridgeboard/server/platform/database/create-pool";
+import pg from "pg";
+
+import { backdateJobHistory } from "./backdate-job-history";
 import type { SampleServer, SampleTeam } from "./sample-context";
 import { seedDocuments } from "./seed-documents";
 import { seedEquipment } from "./seed-equipment";
@@ -11,6 +15,14 @@ export async function seedSampleCompany(server: SampleServer): Promise<SampleTea
   const inventory = await seedInventory(team);
   const jobs = await seedJobs(team, inventory);
   await seedDocuments(team, jobs);
-  await seedEquipment(team, inventory, server.databaseUrl);
+
+  const databaseClient = new pg.Client(getConnectionConfig(server.databaseUrl));
+  await databaseClient.connect();
+  try {
+    await backdateJobHistory(databaseClient);
+    await seedEquipment(team, inventory, databaseClient);
+  } finally {
+    await databaseClient.end();
+  }
   return team;
 }
