@@ -14,16 +14,23 @@ const memberSchema = userSchema.extend({
   joinedAt: instantValue,
 });
 
+const MEMBER_SORT_KEYS = ["name", "email", "role", "joinedAt"] as const;
+
 export type Member = z.infer<typeof memberSchema>;
+export type MemberSortKey = (typeof MEMBER_SORT_KEYS)[number];
 
 export const memberRoutes = {
   listMembers: defineRoute({
     method: "GET",
     path: "/users",
-    summary: "List the company's members by name",
+    summary: "List the company's members",
     access: requirePermission("users", "view"),
     topics: ["people"],
-    query: searchPageQuery.extend({ status: z.enum(["active", "deactivated"]).optional() }),
+    query: searchPageQuery.extend({
+      status: z.enum(["active", "deactivated"]).optional(),
+      sort: z.enum(MEMBER_SORT_KEYS).default("name"),
+      order: z.enum(["asc", "desc"]).default("asc"),
+    }),
     response: createPageSchema(memberSchema),
   }),
   getMember: defineRoute({

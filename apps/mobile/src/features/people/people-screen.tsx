@@ -1,4 +1,5 @@
 import { Banner } from "@ridgeboard/ui/components/banner";
+import { Button } from "@ridgeboard/ui/components/button";
 import { FilterChips } from "@ridgeboard/ui/components/filter-chips";
 import { IconButton } from "@ridgeboard/ui/components/icon-button";
 import { AddButton } from "../../components/add-button";
@@ -7,6 +8,7 @@ import { InviteDialog } from "./components/invite-dialog";
 import { MAX_SEARCH_LENGTH } from "@ridgeboard/domain/api/pagination";
 import { MemberList } from "./components/member-list";
 import { PEOPLE_VIEWS, usePeopleController } from "./use-people-controller";
+import { useIsWide } from "@ridgeboard/ui/theme";
 import type { ReactElement } from "react";
 import { ScreenHeader } from "../../navigation/screen-header";
 import { SearchField } from "@ridgeboard/ui/components/search-field";
@@ -21,11 +23,17 @@ interface PeopleScreenProps {
 export function PeopleScreen({ isInviteRequested }: PeopleScreenProps): ReactElement {
   const { t } = useTranslation();
   const { getWriteProps } = useWriteGuard();
+  const isWide = useIsWide();
   const controller = usePeopleController(isInviteRequested);
   const { view, setView, isFiltered, canInvite, openInviteDialog } = controller;
   const inviteAction = canInvite
     ? { label: t("people.invitations.invite"), ...getWriteProps(openInviteDialog) }
     : undefined;
+  const rolesAction = {
+    icon: "shield",
+    label: t("people.roles.title"),
+    onPress: (): void => router.push("/settings/roles"),
+  } as const;
 
   const header = (
     <>
@@ -56,12 +64,11 @@ export function PeopleScreen({ isInviteRequested }: PeopleScreenProps): ReactEle
         title={t("common.navigation.people")}
         actions={
           <>
-            <IconButton
-              icon="shield"
-              tone="accent"
-              label={t("people.roles.title")}
-              onPress={() => router.push("/settings/roles")}
-            />
+            {isWide ? (
+              <Button {...rolesAction} variant="ghost" size="compact" />
+            ) : (
+              <IconButton {...rolesAction} tone="accent" />
+            )}
             {canInvite && (
               <AddButton label={t("people.invitations.invite")} onPress={openInviteDialog} />
             )}
@@ -76,7 +83,13 @@ export function PeopleScreen({ isInviteRequested }: PeopleScreenProps): ReactEle
           inviteAction={inviteAction}
         />
       ) : (
-        <MemberList list={controller.members} header={header} isFiltered={isFiltered} />
+        <MemberList
+          list={controller.members}
+          sort={controller.sort}
+          onSortChange={controller.setSort}
+          header={header}
+          isFiltered={isFiltered}
+        />
       )}
       {controller.isInviteDialogOpen && (
         <InviteDialog onSent={() => setView("invited")} onClose={controller.closeInviteDialog} />

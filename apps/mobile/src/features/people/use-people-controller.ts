@@ -1,8 +1,12 @@
 import { type ApiList, useApiList } from "../../api/use-api-list";
 import { type Invitation, invitationRoutes } from "@ridgeboard/domain/people/invitation-routes";
-import { type Member, memberRoutes } from "@ridgeboard/domain/people/member-routes";
+import {
+  type Member,
+  memberRoutes,
+  type MemberSortKey,
+} from "@ridgeboard/domain/people/member-routes";
+import type { Sort } from "@ridgeboard/ui/components/data-list";
 import { router } from "expo-router";
-import { searchPageQuery } from "@ridgeboard/domain/api/pagination";
 import { useCanCall } from "../../state/use-session";
 import { useState } from "react";
 import { useUrlFilters } from "../../navigation/use-url-filters";
@@ -12,7 +16,7 @@ export const PEOPLE_VIEWS = ["active", "invited", "deactivated"] as const;
 
 type PeopleView = (typeof PEOPLE_VIEWS)[number];
 
-const filtersSchema = searchPageQuery.extend({ view: z.enum(PEOPLE_VIEWS) });
+const filtersSchema = memberRoutes.listMembers.query.extend({ view: z.enum(PEOPLE_VIEWS) });
 
 interface PeopleController {
   readonly view: PeopleView;
@@ -20,6 +24,8 @@ interface PeopleController {
   readonly searchText: string;
   readonly setSearchText: (text: string) => void;
   readonly isFiltered: boolean;
+  readonly sort: Sort;
+  readonly setSort: (sort: Sort) => void;
   readonly members: ApiList<Member>;
   readonly invitations: ApiList<Invitation>;
   readonly isOnlyMember: boolean;
@@ -31,9 +37,9 @@ interface PeopleController {
 
 export function usePeopleController(isInviteRequested: boolean): PeopleController {
   const { filters, setFilters, searchText, setSearchText } = useUrlFilters(filtersSchema);
-  const { q, view = "active" } = filters;
+  const { q, view = "active", sort = "name", order = "asc" } = filters;
   const status = view === "deactivated" ? "deactivated" : "active";
-  const members = useApiList(memberRoutes.listMembers, { query: { q, status } });
+  const members = useApiList(memberRoutes.listMembers, { query: { q, status, sort, order } });
   const invitations = useApiList(invitationRoutes.listInvitations, { query: { q } });
   const canInvite = useCanCall(invitationRoutes.createInvitation);
   const [isInviting, setIsInviting] = useState(false);
@@ -49,6 +55,8 @@ export function usePeopleController(isInviteRequested: boolean): PeopleControlle
     searchText,
     setSearchText,
     isFiltered: Boolean(q),
+    sort: { key: sort, direction: order },
+    setSort: ({ key, direction }) => setFilters({ sort: key as MemberSortKey, order: direction }),
     members,
     invitations,
     isOnlyMember:

@@ -1,6 +1,6 @@
 import type { ApiList } from "../../../api/use-api-list";
 import { Avatar } from "@ridgeboard/ui/components/avatar";
-import type { Column } from "@ridgeboard/ui/components/data-list";
+import type { Column, Sort } from "@ridgeboard/ui/components/data-list";
 import { EmptyState } from "@ridgeboard/ui/components/empty-state";
 import { ListRow } from "@ridgeboard/ui/components/list-row";
 import type { Member } from "@ridgeboard/domain/people/member-routes";
@@ -17,6 +17,8 @@ interface MemberListProps {
   readonly list: ApiList<Member>;
   readonly header: ReactNode;
   readonly isFiltered: boolean;
+  readonly sort: Sort;
+  readonly onSortChange: (sort: Sort) => void;
 }
 
 export function MemberList(props: MemberListProps): ReactElement {
@@ -24,17 +26,24 @@ export function MemberList(props: MemberListProps): ReactElement {
   const { formatDate } = useFormat();
 
   const columns: Column<Member>[] = [
-    { key: "name", title: t("people.members.name"), render: renderNameCell },
-    { key: "email", title: t("people.members.email"), render: ({ email }) => email },
+    { key: "name", title: t("people.members.name"), isSortable: true, render: renderNameCell },
+    {
+      key: "email",
+      title: t("people.members.email"),
+      isSortable: true,
+      render: ({ email }) => email,
+    },
     {
       key: "role",
       title: t("people.members.role"),
+      isSortable: true,
       render: (member) => <MemberBadges member={member} />,
     },
     {
       key: "joinedAt",
       title: t("people.members.joined"),
       width: 150,
+      isSortable: true,
       render: ({ joinedAt }) => formatDate(joinedAt),
     },
   ];

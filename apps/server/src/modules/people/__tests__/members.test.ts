@@ -32,6 +32,19 @@ test("search ignores alef forms and word order", async () => {
   expect(await listNames({ q: "سالم احمد" })).toEqual(["أحمد سالم"]);
 });
 
+test.each([
+  ["name", ["Adam", "Dana Whitfield", "Zoe"]],
+  ["email", ["Zoe", "Adam", "Dana Whitfield"]],
+  ["role", ["Dana Whitfield", "Zoe", "Adam"]],
+  ["joinedAt", ["Dana Whitfield", "Adam", "Zoe"]],
+])("the list sorts by %s in both directions", async (sort, expectedNames) => {
+  await company.addMember("worker", { displayName: "Adam", email: `b-${company.id}@roofing.test` });
+  await company.addMember("qc", { displayName: "Zoe", email: `a-${company.id}@roofing.test` });
+
+  expect(await listNames({ sort })).toEqual(expectedNames);
+  expect(await listNames({ sort, order: "desc" })).toEqual(expectedNames.toReversed());
+});
+
 test("the status filter separates active and deactivated members", async () => {
   const worker = await company.addMember("worker");
   await updateMember(admin, worker.id, { active: false });

@@ -1,7 +1,7 @@
 import type { Page } from "@ridgeboard/domain/api/pagination";
 import { ApiError } from "@ridgeboard/domain/errors/api-error";
-import type { Member, memberRoutes } from "@ridgeboard/domain/people/member-routes";
-import { type NotNull, type SelectQueryBuilder, sql } from "kysely";
+import type { Member, memberRoutes, MemberSortKey } from "@ridgeboard/domain/people/member-routes";
+import { type Expression, type NotNull, type SelectQueryBuilder, sql } from "kysely";
 
 import { matchesSearchWords } from "../../../platform/database/conditions";
 import type { Database } from "../../../platform/database/create-database";
@@ -12,6 +12,13 @@ import { ROLE_COLUMN } from "../roles/role-queries";
 
 /** Matches users_by_name, which indexes a prefix because an index entry has a size limit. */
 export const USER_NAME_ORDER = sql<string>`left(users.search_text, 100)`;
+
+const SORT_EXPRESSIONS: Readonly<Record<MemberSortKey, Expression<unknown>>> = {
+  name: USER_NAME_ORDER,
+  email: sql`users.email`,
+  role: sql`(lower(roles.name), ${USER_NAME_ORDER})`,
+  joinedAt: sql`memberships.created_at`,
+};
 
 const ROLE_BY_COMPANY = sql<Member["roleByCompany"]>`json_build_object(
   memberships.company_id, memberships.role_id
@@ -24,8 +31,8 @@ export function listMembers({
 }: RequestContext<typeof memberRoutes.listMembers>): Promise<Page<Member>> {
   let members = selectMembers(database, actor.companyId)
     .where(matchesSearchWords("users.searchText", query.q))
-    .orderBy(USER_NAME_ORDER)
-    .orderBy("users.id");
+    .orderBy(SORT_EXPRESSIONS[query.sort], query.order)
+    .orderBy("users.id", query.order);
   if (query.status) members = members.where("memberships.active", "=", query.status === "active");
   return fetchPage(members, query);
 }
