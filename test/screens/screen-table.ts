@@ -26,8 +26,10 @@ export const SCREEN_GROUPS = [
     user: "worker",
     screens: [
       defineScreen("dashboard-worker", "/"),
+      defineScreen("dashboard-recent-jobs", "/dashboard", createScrollStep("dashboard.recentJobs")),
       defineScreen("notifications", "/dashboard/notifications"),
       defineScreen("job-materials", "/jobs/[startedJob]"),
+      defineScreen("job-details", "/jobs/[startedJob]", "jobs.wizard.details.name"),
       defineScreen("job-team", "/jobs/[startedJob]?tab=team"),
       defineScreen("job-pull-picker", "/jobs/[startedJob]", "movements.pull.title"),
       defineScreen("job-pull", "/jobs/[newJob]", "movements.pull.submit"),
@@ -108,6 +110,11 @@ export const SCREEN_GROUPS = [
       defineScreen("wizard-documents", "/jobs/[newJob]/edit?step=team", NEXT),
       defineScreen("wizard-review", "/jobs/[newJob]/edit?step=team", NEXT, NEXT),
       defineScreen("reports", "/settings/reports"),
+      defineScreen(
+        "reports-charts",
+        "/settings/reports",
+        createScrollStep("reports.statuses.title"),
+      ),
       defineScreen("reports-export", "/settings/reports", "reports.export.title"),
       defineScreen("reports-jobs", "/settings/reports/jobs"),
       defineScreen("reports-movements", "/settings/reports/movements"),
@@ -162,6 +169,13 @@ export const SCREEN_GROUPS = [
 
 function defineScreen(name, path, ...steps) {
   return { name, path, steps };
+}
+
+function createScrollStep(headingKey) {
+  return (page, t) =>
+    page
+      .getByRole("heading", { name: t(headingKey) })
+      .evaluate((heading) => heading.scrollIntoView());
 }
 
 function openThemeSheet(page, t) {

@@ -8,6 +8,10 @@ import { signInPage } from "../journeys/support/sign-in-page";
 export const PHONE_VIEWPORT = { width: 360, height: 780 };
 export const DESKTOP_VIEWPORT = { width: 1280, height: 800 };
 
+const SERVER_ERROR_RESPONSE = {
+  status: 500,
+  json: { code: "internal_error", message: "Internal server error" },
+};
 const IDLE_POLL_OPTIONS = {
   message: "The screen must finish loading",
   intervals: [25],
@@ -25,7 +29,7 @@ export async function createScreenVisitor({ server, sampleData, page, group, loc
   await page.emulateMedia({ reducedMotion: "reduce" });
   await blockLiveUpdates(page);
   if (group.failingUrl)
-    await page.route(group.failingUrl, (route) => route.fulfill({ status: 500 }));
+    await page.route(group.failingUrl, (route) => route.fulfill(SERVER_ERROR_RESPONSE));
   if (user)
     await server.database.updateTable("users").set({ locale }).where("id", "=", user.id).execute();
 
@@ -96,14 +100,14 @@ function trackPendingRequests(page) {
   return requests;
 }
 
-/** Runs in the page. True when nothing is loading and the document stays the same for 100 ms. */
+/** Runs in the page. True when a screen is mounted, loaded and unchanged for 100 ms. */
 async function isRendered() {
   const initialHtml = document.body.innerHTML;
   await new Promise((resolve) => setTimeout(resolve, 100));
   await new Promise(requestAnimationFrame);
   return (
     document.body.innerHTML === initialHtml &&
-    document.body.innerText.trim() !== "" &&
+    [...document.querySelectorAll("h1, h2")].some((heading) => heading.textContent !== "") &&
     document.fonts.status === "loaded" &&
     [...document.images].every((image) => image.complete || image.loading === "lazy") &&
     document.querySelector("[role=progressbar]:not([aria-valuenow])") === null

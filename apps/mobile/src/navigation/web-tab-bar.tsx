@@ -65,17 +65,17 @@ export function WebTabBar({ state, navigation }: BottomTabBarProps): ReactElemen
       aria-label={t("common.navigation.label")}
       className="w-60 border-e border-border bg-surface"
     >
-      <ScrollView contentContainerClassName="gap-1 p-3">
-        <View className="flex-row items-center gap-2 pb-4 ps-2 pt-1">
+      <ScrollView contentContainerClassName="gap-1 px-3 py-2">
+        <View className="flex-row items-center gap-2 ps-2">
           <Logo size={36} />
-          <View className="flex-1">
-            <Text variant="rowTitle">{t("common.appName")}</Text>
-            <Text variant="caption" tone="muted" numberOfLines={2}>
-              {company.name}
-            </Text>
-          </View>
+          <Text variant="rowTitle" className="flex-1">
+            {t("common.appName")}
+          </Text>
           <NotificationBell />
         </View>
+        <Text variant="label" tone="muted" numberOfLines={2} className="mx-3 mb-2">
+          {company.name}
+        </Text>
         {tabs.slice(0, -1).map(renderLink)}
         <View className="py-2">
           <Divider />

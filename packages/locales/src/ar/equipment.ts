@@ -34,6 +34,8 @@ export const equipment: ArabicCatalog<typeof english> = {
     status: "الحالة",
     condition: "الحالة الفنية",
     holder: "المستلم",
+    requester: "مقدّم الطلب",
+    decision: "القرار",
     dueBack: "موعد الإرجاع",
     expectedReturn: "موعد الإرجاع المتوقع",
   },

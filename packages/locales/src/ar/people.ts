@@ -195,6 +195,7 @@ export const people: ArabicCatalog<typeof english> = {
   audit: {
     title: "سجل التغييرات",
     filter: "نوع التغيير",
+    change: "التغيير",
     categories: {
       all: "الكل",
       people: "الموظفون",

@@ -31,6 +31,8 @@ export const equipment = {
     status: "Status",
     condition: "Condition",
     holder: "Holder",
+    requester: "Requested by",
+    decision: "Decision",
     dueBack: "Due back",
     expectedReturn: "Expected return date",
   },

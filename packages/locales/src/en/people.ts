@@ -190,6 +190,7 @@ export const people = {
   audit: {
     title: "Audit log",
     filter: "Kind of change",
+    change: "Change",
     categories: {
       all: "All",
       people: "People",

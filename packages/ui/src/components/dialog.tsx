@@ -72,7 +72,7 @@ export function Dialog({
               {children}
             </ScrollView>
             {footer ? (
-              <View className="px-4 pb-4 pt-2">
+              <View className="border-t border-border px-4 py-3">
                 <ButtonRow>{footer}</ButtonRow>
               </View>
             ) : null}

@@ -84,7 +84,7 @@ export function ListRow({
         {onPress && !actions && !value && <Icon name="chevron-right" tone="muted" />}
       </OptionalPressable>
       {actions ? (
-        <View className="max-w-full flex-row flex-wrap content-center items-center justify-end gap-1 py-3 pe-3">
+        <View className="max-w-full flex-row flex-wrap content-center items-center justify-end gap-1 py-2 pe-2">
           {actions}
         </View>
       ) : null}

@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { Platform, View } from "react-native";
 
 import type { Tone } from "../theme/colors";
-import { useHasLargeText, useIsWide } from "../theme/layout";
+import { useHasLargeText, useIsRtl, useIsWide } from "../theme/layout";
 import { Card } from "./card";
 import type { IconName } from "./icon";
 import { IconTile } from "./icon-tile";
@@ -35,9 +35,12 @@ export function StatTile({
   testID,
 }: StatTileProps): ReactElement {
   const isWide = useIsWide();
+  const isRtl = useIsRtl();
   const hasLargeText = useHasLargeText();
   const figureLength = useFigureLength();
   const isNarrow = isCompact && !isWide && !hasLargeText;
+  // Arabic labels are wider, and would wrap beside the icon on a phone.
+  const hasSmallCaption = isNarrow || (isRtl && !isWide);
   const columnBasis = isCompact ? "basis-[28%]" : "basis-[40%]";
   const phoneBasis = hasLargeText ? "basis-full" : columnBasis;
 
@@ -53,7 +56,11 @@ export function StatTile({
     </Text>
   );
   const caption = (
-    <Text variant={isNarrow ? "badge" : "label"} tone="muted">
+    <Text
+      variant={hasSmallCaption ? "badge" : "label"}
+      tone="muted"
+      className={isNarrow ? "-me-1.5" : undefined}
+    >
       {label}
     </Text>
   );
@@ -63,9 +70,9 @@ export function StatTile({
       role="group"
       aria-label={label}
       testID={testID}
-      className={`grow web:min-w-fit ${isWide ? "basis-[8rem]" : phoneBasis}`}
+      className={`grow web:min-w-min ${isWide ? "basis-[8rem]" : phoneBasis}`}
     >
-      <Card onPress={onPress} className={isWide ? "grow gap-0" : "grow gap-0.5 px-3 py-2.5"}>
+      <Card onPress={onPress} className={`grow gap-0.5 ${isWide ? "" : "p-2.5"}`}>
         <View className="flex-row items-center justify-between gap-1">
           {isNarrow ? figure : caption}
           <IconTile icon={icon} tone={tone} size="small" />

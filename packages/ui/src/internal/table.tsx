@@ -66,7 +66,7 @@ export function TableRow<Item>({ columns, item, onPress }: TableRowProps<Item>):
           <View
             key={column.key}
             role="cell"
-            className={column.align === "end" ? "items-end px-3 py-1" : "px-3 py-1"}
+            className={column.align === "end" ? "items-end px-3 py-1.5" : "px-3 py-1.5"}
             style={getColumnSize(column)}
           >
             {typeof content === "string" ? (

@@ -1,5 +1,11 @@
-import { AUDIT_CATEGORIES, auditRoutes } from "@ridgeboard/domain/people/audit-routes";
-import { AuditEntryCard } from "./components/audit-entry-card";
+import {
+  AUDIT_CATEGORIES,
+  type AuditEntry,
+  auditRoutes,
+} from "@ridgeboard/domain/people/audit-routes";
+import { useFormat } from "../../i18n/use-format";
+import { AuditEntryCard, AuditEntryDescription } from "./components/audit-entry-card";
+import type { Column } from "@ridgeboard/ui/components/data-list";
 import { EmptyState } from "@ridgeboard/ui/components/empty-state";
 import { FilterChips } from "@ridgeboard/ui/components/filter-chips";
 import { PagedList } from "../../components/paged-list";
@@ -15,6 +21,21 @@ export function AuditLogScreen(): ReactElement {
   const { t } = useTranslation();
   const { filters, setFilters } = useUrlFilters(auditRoutes.listAuditEntries.query);
   const list = useApiList(auditRoutes.listAuditEntries, { query: filters });
+  const { formatDateTime } = useFormat();
+
+  const columns: Column<AuditEntry>[] = [
+    {
+      key: "change",
+      title: t("people.audit.change"),
+      render: (entry) => <AuditEntryDescription entry={entry} />,
+    },
+    {
+      key: "at",
+      title: t("movements.log.when"),
+      width: 220,
+      render: ({ at }) => formatDateTime(at),
+    },
+  ];
 
   return (
     <>
@@ -32,6 +53,7 @@ export function AuditLogScreen(): ReactElement {
             onChange={(value) => setFilters({ category: value === "all" ? undefined : value })}
           />
         }
+        columns={columns}
         renderCard={(entry) => <AuditEntryCard entry={entry} />}
         empty={
           <EmptyState

@@ -7,15 +7,18 @@ import { useApiList } from "../../api/use-api-list";
 import { PagedList } from "../../components/paged-list";
 import { ScreenHeader } from "../../navigation/screen-header";
 import { RequestCard } from "./components/request-card";
+import { useRequestColumns } from "./components/use-request-columns";
 
 export function RequestQueueScreen(): ReactElement {
   const { t } = useTranslation();
   const list = useApiList(equipmentRoutes.listCheckoutRequests, { query: {} });
+  const columns = useRequestColumns();
   return (
     <>
       <ScreenHeader title={t("equipment.requests.title")} />
       <PagedList
         list={list}
+        columns={columns}
         renderCard={(request) => <RequestCard request={request} />}
         empty={
           <EmptyState

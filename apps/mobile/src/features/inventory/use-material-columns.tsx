@@ -15,14 +15,14 @@ export function useMaterialColumns(warehouseId: string | undefined): Column<Mate
     {
       key: "name",
       title: t("inventory.name"),
-      flex: 2.5,
+      flex: 3,
       isSortable: true,
       render: ({ name }) => name,
     },
     {
       key: "sku",
       title: t("inventory.sku"),
-      flex: 1.2,
+      flex: 1,
       isSortable: true,
       render: ({ sku }) => sku,
     },

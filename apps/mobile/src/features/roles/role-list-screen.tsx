@@ -1,15 +1,17 @@
 import { AddButton } from "../../components/add-button";
 import { AddRoleDialog } from "./components/role-dialogs";
 import { Badge } from "@ridgeboard/ui/components/badge";
+import type { Column } from "@ridgeboard/ui/components/data-list";
 import { IconTile } from "@ridgeboard/ui/components/icon-tile";
 import { ListRow } from "@ridgeboard/ui/components/list-row";
 import { PagedList } from "../../components/paged-list";
 import { describeRole, ROLE_ICONS } from "./role-presentation";
+import { Text } from "@ridgeboard/ui/components/text";
 import { type ReactElement, useState } from "react";
 import type { Role } from "@ridgeboard/domain/accounts/profile-routes";
 import { ScreenHeader } from "../../navigation/screen-header";
 import { getRoleName } from "../../i18n/role-name";
-import { roleRoutes } from "@ridgeboard/domain/people/role-routes";
+import { type RoleDetail, roleRoutes } from "@ridgeboard/domain/people/role-routes";
 import { router } from "expo-router";
 import { useCanCall } from "../../state/use-session";
 import { useRoles } from "./use-roles";
@@ -20,6 +22,28 @@ export function RoleListScreen(): ReactElement {
   const list = useRoles();
   const canAdd = useCanCall(roleRoutes.createRole);
   const [isAdding, setIsAdding] = useState(false);
+
+  const columns: Column<RoleDetail>[] = [
+    {
+      key: "name",
+      title: t("people.members.role"),
+      render: (role) => (
+        <>
+          <Text variant="strong">{getRoleName(t, role)}</Text>
+          <Text variant="caption" tone="muted">
+            {describeRole(t, role)}
+          </Text>
+        </>
+      ),
+    },
+    {
+      key: "memberCount",
+      title: t("common.navigation.people"),
+      width: 200,
+      align: "end",
+      render: (role) => t("people.roles.memberCount", { count: role.memberCount }),
+    },
+  ];
 
   return (
     <>
@@ -32,6 +56,8 @@ export function RoleListScreen(): ReactElement {
       <PagedList
         list={list}
         empty={null}
+        columns={columns}
+        onRowPress={openRole}
         renderCard={(role) => (
           <ListRow
             title={getRoleName(t, role)}

@@ -14,36 +14,49 @@ import { useFormat } from "../../../i18n/use-format";
 import { usePreferences } from "../../../state/use-preferences";
 import { useTranslation } from "react-i18next";
 
-export function AuditEntryCard({ entry }: { readonly entry: AuditEntry }): ReactElement {
-  const { t } = useTranslation();
-  const { locale } = usePreferences();
-  const { currency } = useCompany();
+interface AuditEntryProps {
+  readonly entry: AuditEntry;
+}
+
+export function AuditEntryCard({ entry }: AuditEntryProps): ReactElement {
   const { formatDateTime } = useFormat();
 
   return (
     <Card className="flex-row items-start gap-3">
       <Avatar name={entry.actorName} size="small" />
       <View className="flex-1 gap-1">
-        <Text>{describeAuditEntry({ t, locale, currency }, entry)}</Text>
-        {"granted" in entry.payload && (
-          <>
-            <PermissionBadges
-              label={t("people.audit.granted")}
-              tone="success"
-              permissions={entry.payload.granted}
-            />
-            <PermissionBadges
-              label={t("people.audit.revoked")}
-              tone="danger"
-              permissions={entry.payload.revoked}
-            />
-          </>
-        )}
+        <AuditEntryDescription entry={entry} />
         <Text variant="caption" tone="muted">
           {formatDateTime(entry.at)}
         </Text>
       </View>
     </Card>
+  );
+}
+
+export function AuditEntryDescription({ entry }: AuditEntryProps): ReactElement {
+  const { t } = useTranslation();
+  const { locale } = usePreferences();
+  const { currency } = useCompany();
+
+  return (
+    <View className="gap-1">
+      <Text>{describeAuditEntry({ t, locale, currency }, entry)}</Text>
+      {"granted" in entry.payload && (
+        <>
+          <PermissionBadges
+            label={t("people.audit.granted")}
+            tone="success"
+            permissions={entry.payload.granted}
+          />
+          <PermissionBadges
+            label={t("people.audit.revoked")}
+            tone="danger"
+            permissions={entry.payload.revoked}
+          />
+        </>
+      )}
+    </View>
   );
 }
 

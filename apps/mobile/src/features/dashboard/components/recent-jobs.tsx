@@ -50,8 +50,11 @@ function RecentJobCard({ job, nextStepButton }: RecentJobCardProps): ReactElemen
   const { locale } = usePreferences();
 
   return (
-    <Card role="group" aria-label={job.title} className="gap-0 p-0">
-      <Pressable className="gap-0.5 rounded-t-2xl px-4 pb-1 pt-3" onPress={() => openJob(job.id)}>
+    <Card role="group" aria-label={job.title} className="flex-row flex-wrap gap-0 py-1 px-0">
+      <Pressable
+        className="shrink grow basis-[16rem] gap-0.5 rounded-2xl px-4 py-2"
+        onPress={() => openJob(job.id)}
+      >
         <Text variant="rowTitle" numberOfLines={2}>
           {job.title}
         </Text>
@@ -59,7 +62,7 @@ function RecentJobCard({ job, nextStepButton }: RecentJobCardProps): ReactElemen
           {describeJobSite(t, job, locale)}
         </Text>
       </Pressable>
-      <View className="flex-row flex-wrap items-center gap-1 pb-2 pe-2 ps-4">
+      <View className="shrink grow basis-[19.5rem] flex-row flex-wrap content-center items-center gap-1 py-1 pe-2 ps-4">
         <JobBadges job={job} />
         <View className="grow flex-row flex-wrap justify-end gap-1">
           <Button

@@ -23,7 +23,7 @@ interface EquipmentFormProps {
 export function EquipmentForm({ form, warehouses }: EquipmentFormProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <Screen width="narrow" footer={<SubmitButton form={form} label={t("common.actions.save")} />}>
+    <Screen footer={<SubmitButton form={form} label={t("common.actions.save")} />}>
       <View className="gap-4">
         <FormErrorBanner form={form} />
         <StaleDataBanner query={warehouses} />
@@ -46,6 +46,7 @@ export function EquipmentForm({ form, warehouses }: EquipmentFormProps): ReactEl
           form={form}
           name="warehouseId"
           label={t("equipment.fields.warehouse")}
+          placeholder={t("stock.chooseWarehouse")}
           options={warehouses.options}
         />
         <ConditionField form={form} name="condition" />

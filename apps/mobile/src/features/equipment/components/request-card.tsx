@@ -12,37 +12,54 @@ import { useFormat } from "../../../i18n/use-format";
 import { RequestActions } from "./request-actions";
 import { RequesterLine } from "./requester-line";
 
-export function RequestCard({ request }: { readonly request: CheckoutRequest }): ReactElement {
+interface RequestProps {
+  readonly request: CheckoutRequest;
+}
+
+export function RequestCard({ request }: RequestProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const otherRequestCount = request.openRequestCount - 1;
   return (
     <Card role="group" aria-label={request.equipmentName} className="gap-3">
-      <View className="flex-row items-center gap-2">
-        <View className="flex-1">
-          <Text variant="rowTitle">{request.equipmentName}</Text>
-          <Text variant="caption" tone="muted">
-            {t("equipment.serialValue", { serial: request.equipmentSerial })}
-          </Text>
-        </View>
-        <IconButton
-          icon="chevron-right"
-          tone="muted"
-          label={t("equipment.requests.open", { name: request.equipmentName })}
-          onPress={() => router.push(`/equipment/${request.equipmentId}`)}
-        />
-      </View>
+      <RequestedEquipment request={request} />
       <RequesterLine usage={request} />
       <DetailRow
         label={t("equipment.fields.dueBack")}
         value={format.formatCalendarDate(request.expectedReturn)}
       />
-      {otherRequestCount > 0 && (
-        <Text variant="caption" tone="warning">
-          {t("equipment.requests.declinesOthers", { count: otherRequestCount })}
-        </Text>
-      )}
+      <OtherRequestsWarning request={request} />
       <RequestActions request={request} />
     </Card>
+  );
+}
+
+export function RequestedEquipment({ request }: RequestProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View className="flex-row items-center gap-2">
+      <View className="flex-1">
+        <Text variant="rowTitle">{request.equipmentName}</Text>
+        <Text variant="caption" tone="muted">
+          {t("equipment.serialValue", { serial: request.equipmentSerial })}
+        </Text>
+      </View>
+      <IconButton
+        icon="chevron-right"
+        tone="muted"
+        label={t("equipment.requests.open", { name: request.equipmentName })}
+        onPress={() => router.push(`/equipment/${request.equipmentId}`)}
+      />
+    </View>
+  );
+}
+
+export function OtherRequestsWarning({ request }: RequestProps): ReactElement | null {
+  const { t } = useTranslation();
+  const otherRequestCount = request.openRequestCount - 1;
+  if (otherRequestCount <= 0) return null;
+  return (
+    <Text variant="caption" tone="warning">
+      {t("equipment.requests.declinesOthers", { count: otherRequestCount })}
+    </Text>
   );
 }

@@ -1,6 +1,7 @@
 import { Card } from "@ridgeboard/ui/components/card";
 import { IconButton } from "@ridgeboard/ui/components/icon-button";
 import { Text } from "@ridgeboard/ui/components/text";
+import { useIsWide } from "@ridgeboard/ui/theme";
 import type { ReactElement, ReactNode } from "react";
 import type { FieldValues } from "react-hook-form";
 import { useTranslation } from "react-i18next";
@@ -34,9 +35,24 @@ export function MaterialLine<Values extends FieldValues>({
   ...fieldProps
 }: MaterialLineProps<Values>): ReactElement {
   const { t } = useTranslation();
+  const isSingleRow = useIsWide() && !children;
+  const removeButton = onRemove && (
+    <View className="-m-2">
+      <IconButton
+        icon="x"
+        tone="muted"
+        label={t("inventory.removeNamed", { name: material.name })}
+        isDisabled={fieldProps.form.isSubmitting}
+        onPress={onRemove}
+      />
+    </View>
+  );
+
   return (
-    <Card role="group" aria-label={material.name} className="gap-3">
-      <View className="flex-row items-start gap-2">
+    <Card role="group" aria-label={material.name} className="flex-row flex-wrap items-center gap-3">
+      <View
+        className={`shrink grow flex-row items-start gap-2 ${isSingleRow ? "basis-40" : "basis-full"}`}
+      >
         <View className="flex-1 gap-0.5">
           <Text variant="rowTitle">{material.name}</Text>
           <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
@@ -48,31 +64,20 @@ export function MaterialLine<Values extends FieldValues>({
             {badge}
           </View>
         </View>
-        {onRemove && (
-          <View className="-m-2">
-            <IconButton
-              icon="x"
-              tone="muted"
-              label={t("inventory.removeNamed", { name: material.name })}
-              isDisabled={fieldProps.form.isSubmitting}
-              onPress={onRemove}
-            />
-          </View>
-        )}
+        {!isSingleRow && removeButton}
       </View>
-      <View className="flex-row flex-wrap gap-3">
-        <View className="shrink grow basis-64">
-          {/* Enter must not submit the form while other lines are still to be typed. */}
-          <FormNumberField
-            {...fieldProps}
-            label={label ?? t("inventory.quantity")}
-            unit={material.unit}
-            hasStepper
-            onSubmitEditing={undefined}
-          />
-        </View>
-        {children ? <View className="shrink grow basis-64">{children}</View> : null}
+      <View className={isSingleRow ? "w-68" : "shrink grow basis-64"}>
+        {/* Enter must not submit the form while other lines are still to be typed. */}
+        <FormNumberField
+          {...fieldProps}
+          label={label ?? t("inventory.quantity")}
+          unit={material.unit}
+          hasStepper
+          onSubmitEditing={undefined}
+        />
       </View>
+      {children ? <View className="shrink grow basis-64">{children}</View> : null}
+      {isSingleRow && removeButton}
     </Card>
   );
 }

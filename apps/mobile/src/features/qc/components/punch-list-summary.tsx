@@ -21,7 +21,7 @@ export function PunchListSummary({ job }: { readonly job: Job }): ReactElement |
   return (
     <ListRow
       title={t("qc.punchList.title")}
-      subtitle={openTitles.join(" · ")}
+      subtitle={openTitles.join("\n")}
       leading={<IconTile icon="tool" tone={openTitles.length > 0 ? "warning" : "success"} />}
       onPress={() => router.navigate(`/jobs/${job.id}/punch-list`)}
     >

@@ -1,0 +1,45 @@
+import type { CheckoutRequest } from "@ridgeboard/domain/equipment/equipment-schemas";
+import type { Column } from "@ridgeboard/ui/components/data-list";
+import { useTranslation } from "react-i18next";
+
+import { useFormat } from "../../../i18n/use-format";
+import { RequestActions } from "./request-actions";
+import { OtherRequestsWarning, RequestedEquipment } from "./request-card";
+import { RequesterLine } from "./requester-line";
+
+export function useRequestColumns(): Column<CheckoutRequest>[] {
+  const { t } = useTranslation();
+  const { formatCalendarDate } = useFormat();
+
+  return [
+    {
+      key: "equipment",
+      title: t("common.navigation.equipment"),
+      flex: 3,
+      render: (request) => (
+        <>
+          <RequestedEquipment request={request} />
+          <OtherRequestsWarning request={request} />
+        </>
+      ),
+    },
+    {
+      key: "requester",
+      title: t("equipment.fields.requester"),
+      flex: 2,
+      render: (request) => <RequesterLine usage={request} />,
+    },
+    {
+      key: "expectedReturn",
+      title: t("equipment.fields.dueBack"),
+      render: ({ expectedReturn }) => formatCalendarDate(expectedReturn),
+    },
+    {
+      key: "decision",
+      title: t("equipment.fields.decision"),
+      flex: 2.2,
+      align: "end",
+      render: (request) => <RequestActions request={request} />,
+    },
+  ];
+}

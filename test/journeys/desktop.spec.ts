@@ -1,0 +1,73 @@
+import { createStaffedJob } from "../support/job-fixtures";
+import { expect, test } from "./support/fixtures";
+import { getButton, getJobHeading } from "./support/job-page";
+
+test.use({ viewport: { width: 1280, height: 800 } });
+
+test("a column header sorts its table in both directions", async ({ page, company, signIn }) => {
+  for (const title of ["Barn roof", "Attic vent", "Clinic overlay"]) {
+    await createStaffedJob(company, { title });
+  }
+  const rows = page.getByRole("rowgroup").getByRole("row");
+  await signIn(company.admin, "/jobs");
+
+  await getButton(page, "Title").click();
+  await expect(rows).toContainText(["Attic vent", "Barn roof", "Clinic overlay"]);
+
+  await getButton(page, "Title").click();
+  await expect(rows).toContainText(["Clinic overlay", "Barn roof", "Attic vent"]);
+});
+
+test("search, filter and sort survive Back and a reload", async ({ page, company, signIn }) => {
+  await createStaffedJob(company, { title: "Barn roof" });
+  const statusFilter = page.getByRole("radio", { name: "Created" });
+  async function expectListState() {
+    await expect(page.getByRole("searchbox")).toHaveValue("barn");
+    await expect(statusFilter).toBeChecked();
+    await expect(page.getByRole("columnheader", { name: "Title" })).toHaveAttribute(
+      "aria-sort",
+      "ascending",
+    );
+  }
+  await signIn(company.admin, "/jobs");
+  await statusFilter.click();
+  await getButton(page, "Title").click();
+  await page.getByRole("searchbox").fill("barn");
+  await expect(page).toHaveURL(/q=barn/);
+
+  await page.getByRole("row", { name: "Barn roof" }).press("Enter");
+  await expect(getJobHeading(page)).toContainText("Barn roof");
+  await page.goBack();
+  await expectListState();
+
+  await page.reload();
+  await expectListState();
+});
+
+test("Enter submits a dialog", async ({ page, company, signIn }) => {
+  await signIn(company.admin, "/settings/warehouses");
+  await getButton(page, "Add warehouse").click();
+  await page.getByRole("textbox", { name: "Name" }).fill("East Yard");
+  await page.getByRole("textbox", { name: "Location" }).fill("4 Dock Road");
+
+  await page.keyboard.press("Enter");
+
+  await expect(page.getByRole("row", { name: "East Yard" })).toBeVisible();
+});
+
+test("Escape closes a dialog and shows the focus on its button", async ({
+  page,
+  company,
+  signIn,
+}) => {
+  const addButton = getButton(page, "Add warehouse");
+  await signIn(company.admin, "/settings/warehouses");
+  await addButton.press("Enter");
+  await expect(page.getByRole("dialog")).toBeVisible();
+
+  await page.keyboard.press("Escape");
+
+  await expect(page.getByRole("dialog")).toBeHidden();
+  await expect(addButton).toBeFocused();
+  await expect(addButton).toHaveCSS("outline", /solid 2px/);
+});
