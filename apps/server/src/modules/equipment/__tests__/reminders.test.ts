@@ -63,6 +63,7 @@ test("an extended date gets its own reminder", async () => {
 
   expect(await listNotificationEvents(server, crew.worker)).toEqual([
     "equipment_overdue",
+    "equipment_return_date_changed",
     "equipment_overdue",
   ]);
 });
