@@ -1,4 +1,7 @@
 import { createStaffedJob } from "../support/job-fixtures";
+import { createStockedJob, pullMaterial } from "../support/movement-fixtures";
+import { sendInvitation } from "../support/people-fixtures";
+import { createWarehouse } from "../support/warehouse-fixtures";
 import { expect, test } from "./support/fixtures";
 import { getButton, getJobHeading } from "./support/job-page";
 
@@ -70,4 +73,41 @@ test("Escape closes a dialog and shows the focus on its button", async ({
   await expect(page.getByRole("dialog")).toBeHidden();
   await expect(addButton).toBeFocused();
   await expect(addButton).toHaveCSS("outline", /solid 2px/);
+});
+
+async function sortAndReload(page, columnTitle) {
+  await page.getByRole("columnheader", { name: columnTitle }).getByRole("button").click();
+  await expect(page).toHaveURL(/order=asc/);
+  await page.reload();
+  return page.getByRole("rowgroup").getByRole("row");
+}
+
+test("warehouses stay sorted by location after a reload", async ({ page, company, signIn }) => {
+  await createWarehouse(company.admin, { name: "Annex", location: "Cedar Lane" });
+  await createWarehouse(company.admin, { name: "Yard", location: "Bay Road" });
+  await signIn(company.admin, "/settings/warehouses");
+
+  await expect(await sortAndReload(page, "Location")).toContainText(["Yard", "Annex"]);
+});
+
+test("invitations stay sorted by email after a reload", async ({
+  page,
+  server,
+  company,
+  signIn,
+}) => {
+  const roleId = await company.getRoleId("worker");
+  const emails = ["abe@roofing.test", "zoe@roofing.test"];
+  for (const email of emails) await sendInvitation(server, company.admin, { email, roleId });
+  await signIn(company.admin, "/settings/people?view=invited");
+
+  await expect(await sortAndReload(page, "Email")).toContainText(emails);
+});
+
+test("a job's movements stay sorted by cost after a reload", async ({ page, company, signIn }) => {
+  const target = await createStockedJob(company);
+  for (const quantity of ["4", "2", "10"]) await pullMaterial(company.admin, target, quantity);
+  await signIn(company.admin, `/jobs/${target.job.id}/movements`);
+
+  await expect(await sortAndReload(page, "Cost")).toContainText(["$25.00", "$50.00", "$125.00"]);
 });

@@ -12,7 +12,8 @@ export const warehouseHandlers = [
     const matches = selectWarehouses(database, actor).filter(({ name, location }) =>
       matchesSearch(`${name} ${location}`, query.q),
     );
-    return paginateRows(matches, query);
+    matches.sort((first, second) => first[query.sort].localeCompare(second[query.sort]));
+    return paginateRows(query.order === "asc" ? matches : matches.reverse(), query);
   }),
 
   defineHandler(warehouseRoutes.listWarehouseOptions, ({ database, actor }) => ({

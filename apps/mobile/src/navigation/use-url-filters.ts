@@ -17,7 +17,7 @@ export interface UrlFilters<Values> {
   readonly setSearchText: (text: string) => void;
 }
 
-/** Keeps a list's search, filters and sort in the URL. `querySchema` is the route's `query`. */
+/** Keeps a list's search and filters in the URL. `querySchema` is the route's `query`. */
 export function useUrlFilters<Schema extends z.ZodObject>(
   querySchema: Schema,
 ): UrlFilters<Filters<Schema>> {

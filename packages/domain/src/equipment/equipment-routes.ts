@@ -10,6 +10,7 @@ import {
   idParams,
 } from "../api/request-fields";
 import { defineRoute } from "../api/route";
+import { createSortFields } from "../api/sorting";
 import { equipmentNameField, serialField } from "./equipment-fields";
 import { createIssue } from "../errors/field-errors";
 import {
@@ -22,7 +23,7 @@ import {
   usageSchema,
 } from "./equipment-schemas";
 
-const sortKeySchema = z.enum([
+const EQUIPMENT_SORT_KEYS = [
   "name",
   "serial",
   "warehouse",
@@ -30,9 +31,9 @@ const sortKeySchema = z.enum([
   "condition",
   "holder",
   "expectedReturn",
-]);
+] as const;
 
-export type EquipmentSortKey = z.infer<typeof sortKeySchema>;
+export type EquipmentSortKey = (typeof EQUIPMENT_SORT_KEYS)[number];
 
 /** Every role passes, because the handlers decide per record. */
 const VIEWER_OR_HOLDER_ACCESS = requireRole("equipment.view, or the holder", () => true);
@@ -65,8 +66,7 @@ export const equipmentRoutes = {
       status: z.enum(EQUIPMENT_STATUSES).optional(),
       holderId: idField.optional(),
       overdue: booleanQueryField.default(false),
-      sort: sortKeySchema.default("name"),
-      direction: z.enum(["asc", "desc"]).default("asc"),
+      ...createSortFields(EQUIPMENT_SORT_KEYS, "name", "asc"),
     }),
     response: createPageSchema(equipmentSchema),
   }),

@@ -17,6 +17,7 @@ import {
   quantityValue,
 } from "../api/response-fields";
 import { defineRoute } from "../api/route";
+import { createSortFields } from "../api/sorting";
 import { createIssue } from "../errors/field-errors";
 import { LEDGER_ENTRY_TYPES } from "./ledger";
 import {
@@ -67,7 +68,6 @@ const historyEntrySchema = z.object({
   at: instantValue,
 });
 
-export type MaterialSortKey = (typeof MATERIAL_SORT_KEYS)[number];
 export type StockLevel = z.infer<typeof stockLevelSchema>;
 export type Material = z.infer<typeof materialSchema>;
 export type MaterialDetail = z.infer<typeof materialDetailSchema>;
@@ -103,8 +103,7 @@ export const materialRoutes = {
     query: searchPageQuery.extend({
       warehouseId: idField.optional(),
       lowStock: booleanQueryField.default(false),
-      sort: z.enum(MATERIAL_SORT_KEYS).default("name"),
-      order: z.enum(["asc", "desc"]).default("asc"),
+      ...createSortFields(MATERIAL_SORT_KEYS, "name", "asc"),
     }),
     response: createPageSchema(materialSchema),
   }),

@@ -11,6 +11,7 @@ import {
   moneyValue,
 } from "../api/response-fields";
 import { defineRoute } from "../api/route";
+import { createSortFields } from "../api/sorting";
 import { hasPermission, roleKindSchema, type RoleRights } from "../permissions/permissions";
 import { jobActivitySchema } from "./job-activity";
 import { jobFieldsSchema } from "./job-fields";
@@ -79,8 +80,7 @@ export const jobRoutes = {
     query: searchPageQuery.extend({
       status: z.enum([...JOB_STATUSES, "active"]).optional(),
       memberId: idField.optional(),
-      sort: z.enum(JOB_SORT_KEYS).default("number"),
-      order: z.enum(["asc", "desc"]).default("desc"),
+      ...createSortFields(JOB_SORT_KEYS, "number", "desc"),
     }),
     response: createPageSchema(listedJobSchema),
   }),

@@ -10,6 +10,7 @@ import {
   versionField,
 } from "../api/request-fields";
 import { defineRoute } from "../api/route";
+import { createSortFields } from "../api/sorting";
 import { createIssue } from "../errors/field-errors";
 import { serializeStockKey, type StockKey } from "../inventory/ledger";
 import { MAX_STOCK_LINES } from "../inventory/material-fields";
@@ -43,15 +44,28 @@ const leftoverLineFields = checkedLineFields.extend({
 
 const movementsSchema = z.object({ movements: z.array(movementSchema) });
 
+const MOVEMENT_SORT_KEYS = [
+  "at",
+  "material",
+  "type",
+  "warehouse",
+  "performer",
+  "quantity",
+  "unitPrice",
+  "cost",
+] as const;
+
+export type MovementSortKey = (typeof MOVEMENT_SORT_KEYS)[number];
+
 export const movementRoutes = {
   listMovements: defineRoute({
     method: "GET",
     path: "/jobs/:id/movements",
-    summary: "List a job's pulls and returns, newest first",
+    summary: "List a job's pulls and returns, by default newest first",
     access: VIEW_ACCESS,
     topics: ["jobs"],
     params: idParams,
-    query: searchPageQuery,
+    query: searchPageQuery.extend({ ...createSortFields(MOVEMENT_SORT_KEYS, "at", "desc") }),
     response: createPageSchema(movementSchema),
   }),
   getJobMaterials: defineRoute({

@@ -9,6 +9,7 @@ import { createPageSchema, searchPageQuery } from "../api/pagination";
 import { createStringField, emailField, idField, idParams } from "../api/request-fields";
 import { emptyResponse, idValue, instantValue } from "../api/response-fields";
 import { defineRoute } from "../api/route";
+import { createSortFields } from "../api/sorting";
 
 const invitationSchema = z.object({
   id: idValue,
@@ -37,14 +38,20 @@ export type InvitationAcceptance = z.infer<typeof acceptanceSchema>;
 
 const tokenField = createStringField(500).min(1);
 
+const INVITATION_SORT_KEYS = ["email", "role", "expiresAt"] as const;
+
+export type InvitationSortKey = (typeof INVITATION_SORT_KEYS)[number];
+
 export const invitationRoutes = {
   listInvitations: defineRoute({
     method: "GET",
     path: "/invitations",
-    summary: "List the invitations that were neither accepted nor revoked, last sent first",
+    summary: "List the invitations that were neither accepted nor revoked",
     access: requirePermission("users", "view"),
     topics: ["people"],
-    query: searchPageQuery,
+    query: searchPageQuery.extend({
+      ...createSortFields(INVITATION_SORT_KEYS, "expiresAt", "desc"),
+    }),
     response: createPageSchema(invitationSchema),
   }),
   createInvitation: defineRoute({

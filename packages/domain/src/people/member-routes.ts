@@ -6,6 +6,7 @@ import { createPageSchema, searchPageQuery } from "../api/pagination";
 import { idField, idParams } from "../api/request-fields";
 import { idValue, instantValue } from "../api/response-fields";
 import { defineRoute } from "../api/route";
+import { createSortFields } from "../api/sorting";
 
 /** A user as one company sees them: it names that membership and no other company. */
 const memberSchema = userSchema.extend({
@@ -28,8 +29,7 @@ export const memberRoutes = {
     topics: ["people"],
     query: searchPageQuery.extend({
       status: z.enum(["active", "deactivated"]).optional(),
-      sort: z.enum(MEMBER_SORT_KEYS).default("name"),
-      order: z.enum(["asc", "desc"]).default("asc"),
+      ...createSortFields(MEMBER_SORT_KEYS, "name", "asc"),
     }),
     response: createPageSchema(memberSchema),
   }),

@@ -5,6 +5,7 @@ import { createPageSchema, pageQuery } from "../api/pagination";
 import { idField } from "../api/request-fields";
 import { calendarDateValue, idValue, moneyValue, quantityValue } from "../api/response-fields";
 import { defineRoute } from "../api/route";
+import { createSortFields } from "../api/sorting";
 import { JOB_STATUSES } from "../jobs/job-rules";
 import { movementSchema } from "../movements/movement-schemas";
 import { dateRangeQuery } from "./date-range";
@@ -14,8 +15,7 @@ export const RANKING_SIZE = 5;
 
 const jobStatusSchema = z.enum(JOB_STATUSES);
 const firstReviewSchema = z.enum(["approved", "rejected"]);
-const jobSortKeySchema = z.enum(["number", "title", "cost"]);
-const orderField = z.enum(["asc", "desc"]).default("desc");
+const JOB_SORT_KEYS = ["number", "title", "cost"] as const;
 
 const reportJobSchema = z.object({
   id: idValue,
@@ -72,7 +72,7 @@ const overviewSchema = z.object({
 export type Overview = z.infer<typeof overviewSchema>;
 export type MonthCost = z.infer<typeof monthCostSchema>;
 export type ReportJob = z.infer<typeof reportJobSchema>;
-export type ReportJobSortKey = z.infer<typeof jobSortKeySchema>;
+export type ReportJobSortKey = (typeof JOB_SORT_KEYS)[number];
 export type ReportMovement = z.infer<typeof reportMovementSchema>;
 
 export const reportRoutes = {
@@ -95,8 +95,7 @@ export const reportRoutes = {
       ...pageQuery.shape,
       status: z.enum([...JOB_STATUSES, "active"]).optional(),
       firstReview: firstReviewSchema.optional(),
-      sort: jobSortKeySchema.default("cost"),
-      order: orderField,
+      ...createSortFields(JOB_SORT_KEYS, "cost", "desc"),
     }),
     response: createPageSchema(reportJobSchema),
   }),
@@ -109,7 +108,7 @@ export const reportRoutes = {
     query: dateRangeQuery.safeExtend({
       ...pageQuery.shape,
       materialId: idField.optional(),
-      order: orderField,
+      ...createSortFields(["at"], "at", "desc"),
     }),
     response: createPageSchema(reportMovementSchema),
   }),

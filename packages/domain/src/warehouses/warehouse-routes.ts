@@ -5,6 +5,7 @@ import { createPageSchema, searchPageQuery } from "../api/pagination";
 import { createOptionalTextField, createTextField, idParams } from "../api/request-fields";
 import { idValue } from "../api/response-fields";
 import { defineRoute } from "../api/route";
+import { createSortFields } from "../api/sorting";
 import { hasPermission, type RoleRights } from "../permissions/permissions";
 
 const warehouseOptionSchema = z.object({ id: idValue, name: z.string() });
@@ -21,6 +22,10 @@ export type WarehouseOption = z.infer<typeof warehouseOptionSchema>;
 const nameField = createTextField(100);
 const locationField = createOptionalTextField(300);
 
+const WAREHOUSE_SORT_KEYS = ["name", "location"] as const;
+
+export type WarehouseSortKey = (typeof WAREHOUSE_SORT_KEYS)[number];
+
 export const warehouseRoutes = {
   listWarehouses: defineRoute({
     method: "GET",
@@ -28,7 +33,7 @@ export const warehouseRoutes = {
     summary: "List the warehouses that are not archived",
     access: requirePermission("warehouses", "view"),
     topics: ["warehouses"],
-    query: searchPageQuery,
+    query: searchPageQuery.extend({ ...createSortFields(WAREHOUSE_SORT_KEYS, "name", "asc") }),
     response: createPageSchema(warehouseSchema),
   }),
   listWarehouseOptions: defineRoute({

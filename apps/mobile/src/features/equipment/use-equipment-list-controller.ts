@@ -1,8 +1,5 @@
 import { booleanQueryField } from "@ridgeboard/domain/api/request-fields";
-import {
-  equipmentRoutes,
-  type EquipmentSortKey,
-} from "@ridgeboard/domain/equipment/equipment-routes";
+import { equipmentRoutes } from "@ridgeboard/domain/equipment/equipment-routes";
 import {
   type Equipment,
   EQUIPMENT_STATUSES,
@@ -13,6 +10,7 @@ import type { Sort } from "@ridgeboard/ui/components/data-list";
 
 import { type ApiList, useApiList } from "../../api/use-api-list";
 import { useUrlFilters } from "../../navigation/use-url-filters";
+import { useUrlSort } from "../../navigation/use-url-sort";
 import { useCanCall, useViewer } from "../../state/use-session";
 
 const urlFiltersSchema = equipmentRoutes.listEquipment.query.extend({ mine: booleanQueryField });
@@ -44,6 +42,7 @@ export function useEquipmentListController(): EquipmentListController {
   const { filters, setFilters, searchText, setSearchText } = useUrlFilters(urlFiltersSchema);
   const { mine, ...listFilters } = filters;
   const query = mine || !canViewAll ? { ...listFilters, holderId: userId } : listFilters;
+  const { sort, setSort } = useUrlSort(equipmentRoutes.listEquipment.query);
   const list = useApiList(equipmentRoutes.listEquipment, { query });
   const requests = useApiList(
     equipmentRoutes.listCheckoutRequests,
@@ -73,8 +72,8 @@ export function useEquipmentListController(): EquipmentListController {
     isFiltered: Boolean(filters.q) || (filter !== "all" && filter !== "mine"),
     searchText,
     setSearchText,
-    sort: { key: filters.sort ?? "name", direction: filters.direction ?? "asc" },
-    setSort: ({ key, direction }) => setFilters({ sort: key as EquipmentSortKey, direction }),
+    sort,
+    setSort,
     hasOpenRequests: canApprove && Boolean(requests.data?.length),
     canViewAll,
     canAdd,

@@ -1,13 +1,10 @@
-import {
-  type Material,
-  materialRoutes,
-  type MaterialSortKey,
-} from "@ridgeboard/domain/inventory/material-routes";
+import { type Material, materialRoutes } from "@ridgeboard/domain/inventory/material-routes";
 import type { Sort } from "@ridgeboard/ui/components/data-list";
 import { router } from "expo-router";
 
 import { type ApiList, useApiList } from "../../api/use-api-list";
 import { useUrlFilters } from "../../navigation/use-url-filters";
+import { useUrlSort } from "../../navigation/use-url-sort";
 import { useCanCall } from "../../state/use-session";
 
 export interface MaterialListFilters {
@@ -35,9 +32,10 @@ export function useMaterialListController(): MaterialListController {
   const { filters, setFilters, searchText, setSearchText } = useUrlFilters(
     materialRoutes.listMaterials.query,
   );
+  const { sort, setSort } = useUrlSort(materialRoutes.listMaterials.query);
   const list = useApiList(materialRoutes.listMaterials, { query: filters });
   const canAdd = useCanCall(materialRoutes.createMaterial);
-  const { q, warehouseId, lowStock = false, sort = "name", order = "asc" } = filters;
+  const { q, warehouseId, lowStock = false } = filters;
 
   return {
     list,
@@ -50,8 +48,8 @@ export function useMaterialListController(): MaterialListController {
       setIsLowStockOnly: (isOn) => setFilters({ lowStock: isOn || undefined }),
     },
     isFiltered: Boolean(q) || (warehouseId !== undefined && !lowStock),
-    sort: { key: sort, direction: order },
-    setSort: ({ key, direction }) => setFilters({ sort: key as MaterialSortKey, order: direction }),
+    sort,
+    setSort,
     canAdd,
     openAddForm: () => router.push("/inventory/new"),
     openMaterial: ({ id }) => router.push({ pathname: "/inventory/[id]", params: { id } }),

@@ -7,12 +7,17 @@ import { useApiList } from "../../api/use-api-list";
 import { JobUnavailable } from "../../components/job-unavailable";
 import { PagedList } from "../../components/paged-list";
 import { ScreenHeader } from "../../navigation/screen-header";
+import { useUrlSort } from "../../navigation/use-url-sort";
 import { MovementCard, useMovementColumns } from "./components/movement-rows";
 
 export function MovementLogScreen({ jobId }: { readonly jobId: string }): ReactElement {
   const { t } = useTranslation();
-  const columns = useMovementColumns();
-  const list = useApiList(movementRoutes.listMovements, { params: { id: jobId }, query: {} });
+  const columns = useMovementColumns().map((column) => ({ ...column, isSortable: true }));
+  const { sort, setSort, sortQuery } = useUrlSort(movementRoutes.listMovements.query);
+  const list = useApiList(movementRoutes.listMovements, {
+    params: { id: jobId },
+    query: sortQuery,
+  });
 
   return (
     <>
@@ -21,6 +26,8 @@ export function MovementLogScreen({ jobId }: { readonly jobId: string }): ReactE
         list={list}
         unavailable={<JobUnavailable jobId={jobId} />}
         columns={columns}
+        sort={sort}
+        onSortChange={setSort}
         renderCard={(movement) => <MovementCard movement={movement} />}
         empty={
           <EmptyState

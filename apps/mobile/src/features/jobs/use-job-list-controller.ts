@@ -1,8 +1,9 @@
-import { jobRoutes, type JobSortKey, type JobSummary } from "@ridgeboard/domain/jobs/job-routes";
+import { jobRoutes, type JobSummary } from "@ridgeboard/domain/jobs/job-routes";
 import type { Sort } from "@ridgeboard/ui/components/data-list";
 
 import { type ApiList, useApiList } from "../../api/use-api-list";
 import { useUrlFilters } from "../../navigation/use-url-filters";
+import { useUrlSort } from "../../navigation/use-url-sort";
 import { useCanCall, useViewer } from "../../state/use-session";
 import { getChipFilters, getSelectedChip, type JobChip, listJobChips } from "./job-filters";
 
@@ -24,6 +25,7 @@ export function useJobListController(): JobListController {
   const { filters, setFilters, searchText, setSearchText } = useUrlFilters(
     jobRoutes.listJobs.query,
   );
+  const { sort, setSort } = useUrlSort(jobRoutes.listJobs.query);
   const list = useApiList(jobRoutes.listJobs, { query: filters });
   const canCreate = useCanCall(jobRoutes.createJob);
   const selectedChip = getSelectedChip(filters);
@@ -36,8 +38,8 @@ export function useJobListController(): JobListController {
     chips: listJobChips(viewer),
     selectedChip,
     selectChip: (chip) => setFilters(getChipFilters(chip, viewer)),
-    sort: { key: filters.sort ?? "number", direction: filters.order ?? "desc" },
-    setSort: ({ key, direction }) => setFilters({ sort: key as JobSortKey, order: direction }),
+    sort,
+    setSort,
     canCreate,
   };
 }

@@ -78,6 +78,8 @@ export function PeopleScreen({ isInviteRequested }: PeopleScreenProps): ReactEle
       {view === "invited" ? (
         <InvitationList
           list={controller.invitations}
+          sort={controller.sort}
+          onSortChange={controller.setSort}
           header={header}
           isFiltered={isFiltered}
           inviteAction={inviteAction}

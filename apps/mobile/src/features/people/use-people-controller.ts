@@ -1,15 +1,12 @@
 import { type ApiList, useApiList } from "../../api/use-api-list";
 import { type Invitation, invitationRoutes } from "@ridgeboard/domain/people/invitation-routes";
-import {
-  type Member,
-  memberRoutes,
-  type MemberSortKey,
-} from "@ridgeboard/domain/people/member-routes";
+import { type Member, memberRoutes } from "@ridgeboard/domain/people/member-routes";
 import type { Sort } from "@ridgeboard/ui/components/data-list";
 import { router } from "expo-router";
 import { useCanCall } from "../../state/use-session";
 import { useState } from "react";
 import { useUrlFilters } from "../../navigation/use-url-filters";
+import { useUrlSort } from "../../navigation/use-url-sort";
 import { z } from "zod";
 
 export const PEOPLE_VIEWS = ["active", "invited", "deactivated"] as const;
@@ -37,10 +34,17 @@ interface PeopleController {
 
 export function usePeopleController(isInviteRequested: boolean): PeopleController {
   const { filters, setFilters, searchText, setSearchText } = useUrlFilters(filtersSchema);
-  const { q, view = "active", sort = "name", order = "asc" } = filters;
+  const { q, view = "active" } = filters;
   const status = view === "deactivated" ? "deactivated" : "active";
-  const members = useApiList(memberRoutes.listMembers, { query: { q, status, sort, order } });
-  const invitations = useApiList(invitationRoutes.listInvitations, { query: { q } });
+  const memberSort = useUrlSort(memberRoutes.listMembers.query);
+  const invitationSort = useUrlSort(invitationRoutes.listInvitations.query);
+  const { sort, setSort } = view === "invited" ? invitationSort : memberSort;
+  const members = useApiList(memberRoutes.listMembers, {
+    query: { q, status, ...memberSort.sortQuery },
+  });
+  const invitations = useApiList(invitationRoutes.listInvitations, {
+    query: { q, ...invitationSort.sortQuery },
+  });
   const canInvite = useCanCall(invitationRoutes.createInvitation);
   const [isInviting, setIsInviting] = useState(false);
 
@@ -51,12 +55,13 @@ export function usePeopleController(isInviteRequested: boolean): PeopleControlle
 
   return {
     view,
-    setView: (nextView) => setFilters({ view: nextView }),
+    // Members and invitations have different sort keys.
+    setView: (nextView) => setFilters({ view: nextView, sort: undefined, order: undefined }),
     searchText,
     setSearchText,
     isFiltered: Boolean(q),
-    sort: { key: sort, direction: order },
-    setSort: ({ key, direction }) => setFilters({ sort: key as MemberSortKey, order: direction }),
+    sort,
+    setSort,
     members,
     invitations,
     isOnlyMember:

@@ -1,8 +1,4 @@
-import {
-  type ReportJob,
-  type ReportJobSortKey,
-  reportRoutes,
-} from "@ridgeboard/domain/reports/report-routes";
+import { type ReportJob, reportRoutes } from "@ridgeboard/domain/reports/report-routes";
 import { Badge } from "@ridgeboard/ui/components/badge";
 import type { Column } from "@ridgeboard/ui/components/data-list";
 import { EmptyState } from "@ridgeboard/ui/components/empty-state";
@@ -15,6 +11,7 @@ import { PagedList } from "../../components/paged-list";
 import { useFormat } from "../../i18n/use-format";
 import { ScreenHeader } from "../../navigation/screen-header";
 import { useUrlFilters } from "../../navigation/use-url-filters";
+import { useUrlSort } from "../../navigation/use-url-sort";
 import { usePreferences } from "../../state/use-preferences";
 import { formatJobNumber, JOB_STATUS_TONES, openJob } from "../jobs";
 import { ExportButton } from "./components/export-button";
@@ -25,6 +22,7 @@ export function ReportJobsScreen(): ReactElement {
   const { locale } = usePreferences();
   const { formatMoney } = useFormat();
   const { filters, setFilters } = useUrlFilters(reportRoutes.listJobs.query);
+  const { sort, setSort } = useUrlSort(reportRoutes.listJobs.query);
   const list = useApiList(reportRoutes.listJobs, { query: filters });
   const range = { from: filters.from, to: filters.to };
 
@@ -87,10 +85,8 @@ export function ReportJobsScreen(): ReactElement {
           />
         }
         columns={columns}
-        sort={{ key: filters.sort ?? "cost", direction: filters.order ?? "desc" }}
-        onSortChange={({ key, direction }) =>
-          setFilters({ sort: key as ReportJobSortKey, order: direction })
-        }
+        sort={sort}
+        onSortChange={setSort}
         onRowPress={(job) => openJob(job.id)}
         renderCard={(job) => (
           <ListRow

@@ -8,6 +8,7 @@ import { useApiList } from "../../api/use-api-list";
 import { PagedList } from "../../components/paged-list";
 import { ScreenHeader } from "../../navigation/screen-header";
 import { useUrlFilters } from "../../navigation/use-url-filters";
+import { useUrlSort } from "../../navigation/use-url-sort";
 import { MovementCard, useMovementColumns } from "../job-materials";
 import { openJob } from "../jobs";
 import { ExportButton } from "./components/export-button";
@@ -16,6 +17,7 @@ import { RowFilters } from "./components/row-filters";
 export function ReportMovementsScreen(): ReactElement {
   const { t } = useTranslation();
   const { filters, setFilters } = useUrlFilters(reportRoutes.listMovements.query);
+  const { sort, setSort } = useUrlSort(reportRoutes.listMovements.query);
   const list = useApiList(reportRoutes.listMovements, { query: filters });
   const movementColumns = useMovementColumns();
   const range = { from: filters.from, to: filters.to };
@@ -25,7 +27,7 @@ export function ReportMovementsScreen(): ReactElement {
     { key: "job", title: t("reports.columns.job"), flex: 2, render: (row) => row.jobTitle },
     // The job's own movement log has room for the other columns.
     ...movementColumns
-      .filter(({ key }) => key !== "warehouse" && key !== "who")
+      .filter(({ key }) => key !== "warehouse" && key !== "performer")
       .map((column) => ({ ...column, isSortable: column.key === "at" })),
   ];
 
@@ -48,8 +50,8 @@ export function ReportMovementsScreen(): ReactElement {
           />
         }
         columns={columns}
-        sort={{ key: "at", direction: filters.order ?? "desc" }}
-        onSortChange={({ direction }) => setFilters({ order: direction })}
+        sort={sort}
+        onSortChange={setSort}
         onRowPress={(movement) => openJob(movement.jobId)}
         renderCard={(movement) => (
           <MovementCard

@@ -1,9 +1,11 @@
 import { type Warehouse, warehouseRoutes } from "@ridgeboard/domain/warehouses/warehouse-routes";
+import type { Sort } from "@ridgeboard/ui/components/data-list";
 import { router } from "expo-router";
 import { useState } from "react";
 
 import { type ApiList, useApiList } from "../../api/use-api-list";
 import { useUrlFilters } from "../../navigation/use-url-filters";
+import { useUrlSort } from "../../navigation/use-url-sort";
 import { useCanCall } from "../../state/use-session";
 
 export type WarehouseDialog =
@@ -14,6 +16,8 @@ interface WarehouseListController {
   readonly isFiltered: boolean;
   readonly searchText: string;
   readonly setSearchText: (text: string) => void;
+  readonly sort: Sort;
+  readonly setSort: (sort: Sort) => void;
   readonly canAdd: boolean;
   readonly canEdit: boolean;
   readonly canArchive: boolean;
@@ -26,6 +30,7 @@ export function useWarehouseListController(isAddRequested: boolean): WarehouseLi
   const { filters, searchText, setSearchText } = useUrlFilters(
     warehouseRoutes.listWarehouses.query,
   );
+  const { sort, setSort } = useUrlSort(warehouseRoutes.listWarehouses.query);
   const list = useApiList(warehouseRoutes.listWarehouses, { query: filters });
   const canAdd = useCanCall(warehouseRoutes.createWarehouse);
   const canEdit = useCanCall(warehouseRoutes.updateWarehouse);
@@ -42,6 +47,8 @@ export function useWarehouseListController(isAddRequested: boolean): WarehouseLi
     isFiltered: Boolean(filters.q),
     searchText,
     setSearchText,
+    sort,
+    setSort,
     canAdd,
     canEdit,
     canArchive,

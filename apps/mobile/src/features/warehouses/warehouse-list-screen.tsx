@@ -38,8 +38,13 @@ export function WarehouseListScreen({ isAddRequested }: WarehouseListScreenProps
   }
 
   const columns: Column<Warehouse>[] = [
-    { key: "name", title: t("common.fields.name"), render: ({ name }) => name },
-    { key: "location", title: t("warehouses.location"), render: ({ location }) => location },
+    { key: "name", title: t("common.fields.name"), isSortable: true, render: ({ name }) => name },
+    {
+      key: "location",
+      title: t("warehouses.location"),
+      isSortable: true,
+      render: ({ location }) => location,
+    },
     {
       key: "actions",
       title: t("common.fields.actions"),
@@ -67,6 +72,8 @@ export function WarehouseListScreen({ isAddRequested }: WarehouseListScreenProps
           />
         }
         columns={columns}
+        sort={controller.sort}
+        onSortChange={controller.setSort}
         renderCard={(warehouse) => (
           <ListRow
             title={warehouse.name}

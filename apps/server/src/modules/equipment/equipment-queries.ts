@@ -118,7 +118,7 @@ function buildFilter({ actor, query }: ListContext): RawBuilder<unknown> {
 
 function buildOrder(query: ListContext["query"]): RawBuilder<unknown> {
   const { column, join } = SORT_COLUMNS[query.sort];
-  const direction = query.direction === "asc" ? sql`asc` : sql`desc`;
+  const direction = query.order === "asc" ? sql`asc` : sql`desc`;
   // Only a joined column can be null. On the others, NULLS LAST would rule out a backward scan.
   const nullOrder = join ? sql`nulls last` : sql``;
   return sql`${column} ${direction} ${nullOrder}, equipment.search_text ${direction}, equipment.id ${direction}`;

@@ -1,11 +1,22 @@
 import type { Page } from "@ridgeboard/domain/api/pagination";
-import type { movementRoutes } from "@ridgeboard/domain/movements/movement-routes";
+import type { movementRoutes, MovementSortKey } from "@ridgeboard/domain/movements/movement-routes";
 import type { Movement, MovementType } from "@ridgeboard/domain/movements/movement-schemas";
-import { sql } from "kysely";
+import { type Expression, sql } from "kysely";
 
 import { fetchMatchingPage } from "../../platform/database/fetch-page";
 import type { RequestContext } from "../../platform/http/endpoint";
 import { getVisibleJob } from "../jobs/job-access";
+
+const SORT_EXPRESSIONS: Readonly<Record<MovementSortKey, Expression<unknown>>> = {
+  at: sql`entry.id`,
+  material: sql`materials.search_text`,
+  type: sql`entry.type`,
+  warehouse: sql`warehouses.search_text`,
+  performer: sql`users.search_text`,
+  quantity: sql`abs(entry.quantity_change)`,
+  unitPrice: sql`entry.unit_price`,
+  cost: sql`-entry.quantity_change * entry.unit_price`,
+};
 
 export async function listMovements({
   database,
@@ -29,7 +40,8 @@ export async function listMovements({
       "users.displayName as performerName",
     ])
     .where("entry.jobId", "=", job.id)
-    .orderBy("entry.id", "desc")
+    .orderBy(SORT_EXPRESSIONS[query.sort], query.order)
+    .orderBy("entry.id", query.order)
     .$narrowType<{ jobId: string; type: MovementType }>();
   return fetchMatchingPage(movements, query, (row) => [
     row.materialName,

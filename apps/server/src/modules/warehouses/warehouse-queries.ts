@@ -3,8 +3,9 @@ import type {
   Warehouse,
   WarehouseOption,
   warehouseRoutes,
+  WarehouseSortKey,
 } from "@ridgeboard/domain/warehouses/warehouse-routes";
-import { type SelectQueryBuilder, sql } from "kysely";
+import { type Expression, type SelectQueryBuilder, sql } from "kysely";
 
 import { matchesSearchWords } from "../../platform/database/conditions";
 import type { Database } from "../../platform/database/create-database";
@@ -12,13 +13,21 @@ import { fetchPage } from "../../platform/database/fetch-page";
 import type { RequestContext } from "../../platform/http/endpoint";
 import type { DatabaseSchema } from "../database-schema";
 
+const SORT_EXPRESSIONS: Readonly<Record<WarehouseSortKey, Expression<unknown>>> = {
+  name: sql`search_text`,
+  location: sql`(lower(location), search_text)`,
+};
+
 export function listWarehouses({
   database,
   actor,
   query,
 }: RequestContext<typeof warehouseRoutes.listWarehouses>): Promise<Page<Warehouse>> {
-  const warehouses = selectWarehouses(database, actor.companyId);
-  return fetchPage(warehouses.where(matchesSearchWords("searchText", query.q)), query);
+  const warehouses = selectWarehouses(database, actor.companyId)
+    .where(matchesSearchWords("searchText", query.q))
+    .orderBy(SORT_EXPRESSIONS[query.sort], query.order)
+    .orderBy("id", query.order);
+  return fetchPage(warehouses, query);
 }
 
 export async function listWarehouseOptions({
@@ -27,7 +36,8 @@ export async function listWarehouseOptions({
 }: RequestContext<typeof warehouseRoutes.listWarehouseOptions>): Promise<{
   items: WarehouseOption[];
 }> {
-  return { items: await selectWarehouses(database, actor.companyId).execute() };
+  const warehouses = selectWarehouses(database, actor.companyId);
+  return { items: await warehouses.orderBy("searchText").orderBy("id").execute() };
 }
 
 function selectWarehouses(
@@ -38,7 +48,5 @@ function selectWarehouses(
     .selectFrom("warehouses")
     .select(["id", "companyId", "name", "location", "archived"])
     .where("companyId", "=", companyId)
-    .where("archived", "=", sql.lit(false))
-    .orderBy("searchText")
-    .orderBy("id");
+    .where("archived", "=", sql.lit(false));
 }

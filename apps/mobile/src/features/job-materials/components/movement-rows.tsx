@@ -62,7 +62,12 @@ export function useMovementColumns(): Column<Movement>[] {
       render: (row) => <MovementTypeBadge movement={row} />,
     },
     { key: "warehouse", title: t("common.fields.warehouse"), render: (row) => row.warehouseName },
-    { key: "who", title: t("movements.log.who"), flex: 1.4, render: (row) => row.performerName },
+    {
+      key: "performer",
+      title: t("movements.log.who"),
+      flex: 1.4,
+      render: (row) => row.performerName,
+    },
     {
       key: "at",
       title: t("movements.log.when"),

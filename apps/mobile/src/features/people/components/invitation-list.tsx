@@ -1,7 +1,7 @@
 import type { ApiList } from "../../../api/use-api-list";
 import { Badge } from "@ridgeboard/ui/components/badge";
 import type { ButtonProps } from "@ridgeboard/ui/components/button";
-import type { Column } from "@ridgeboard/ui/components/data-list";
+import type { Column, Sort } from "@ridgeboard/ui/components/data-list";
 import { EmptyState } from "@ridgeboard/ui/components/empty-state";
 import { type Invitation, invitationRoutes } from "@ridgeboard/domain/people/invitation-routes";
 import { ListRow } from "@ridgeboard/ui/components/list-row";
@@ -22,6 +22,8 @@ interface InvitationListProps {
   readonly list: ApiList<Invitation>;
   readonly header: ReactNode;
   readonly isFiltered: boolean;
+  readonly sort: Sort;
+  readonly onSortChange: (sort: Sort) => void;
   readonly inviteAction?: ButtonProps;
 }
 
@@ -76,9 +78,20 @@ export function InvitationList({ inviteAction, ...props }: InvitationListProps):
   }
 
   const columns: Column<Invitation>[] = [
-    { key: "email", title: t("people.members.email"), flex: 1.5, render: ({ email }) => email },
-    { key: "role", title: t("people.members.role"), render: renderRoleBadge },
-    { key: "status", title: t("people.invitations.status"), render: renderExpiryBadge },
+    {
+      key: "email",
+      title: t("people.members.email"),
+      flex: 1.5,
+      isSortable: true,
+      render: ({ email }) => email,
+    },
+    { key: "role", title: t("people.members.role"), isSortable: true, render: renderRoleBadge },
+    {
+      key: "expiresAt",
+      title: t("people.invitations.status"),
+      isSortable: true,
+      render: renderExpiryBadge,
+    },
     {
       key: "actions",
       title: t("people.invitations.actions"),

@@ -51,12 +51,12 @@ describe("the list", () => {
 
   test.each([
     [{}, ["Coil nailer", "Hot-air welder", "Ladder hoist"]],
-    [{ direction: "desc" }, ["Ladder hoist", "Hot-air welder", "Coil nailer"]],
+    [{ order: "desc" }, ["Ladder hoist", "Hot-air welder", "Coil nailer"]],
     [{ sort: "serial" }, ["Ladder hoist", "Hot-air welder", "Coil nailer"]],
     [{ sort: "status" }, ["Ladder hoist", "Coil nailer", "Hot-air welder"]],
     [{ sort: "condition" }, ["Ladder hoist", "Hot-air welder", "Coil nailer"]],
     [{ sort: "warehouse" }, ["Ladder hoist", "Coil nailer", "Hot-air welder"]],
-    [{ sort: "holder", direction: "desc" }, ["Hot-air welder", "Coil nailer", "Ladder hoist"]],
+    [{ sort: "holder", order: "desc" }, ["Hot-air welder", "Coil nailer", "Ladder hoist"]],
     [{ sort: "expectedReturn" }, ["Hot-air welder", "Coil nailer", "Ladder hoist"]],
     [{ status: "available" }, ["Ladder hoist"]],
     [{ q: "004410 LADDER" }, ["Ladder hoist"]],

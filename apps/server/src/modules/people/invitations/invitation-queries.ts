@@ -5,8 +5,9 @@ import type {
   Invitation,
   InvitationPreview,
   invitationRoutes,
+  InvitationSortKey,
 } from "@ridgeboard/domain/people/invitation-routes";
-import { type SelectQueryBuilder, sql } from "kysely";
+import { type Expression, type SelectQueryBuilder, sql } from "kysely";
 
 import { computeHash } from "../../../platform/cryptography";
 import { matchesSearchWords } from "../../../platform/database/conditions";
@@ -16,6 +17,12 @@ import type { RequestContext } from "../../../platform/http/endpoint";
 import { findAccountByEmail } from "../../accounts/account-queries";
 import type { DatabaseSchema } from "../../database-schema";
 import { ROLE_COLUMN } from "../roles/role-queries";
+
+const SORT_EXPRESSIONS: Readonly<Record<InvitationSortKey, Expression<unknown>>> = {
+  email: sql`invitations.email`,
+  role: sql`(lower(roles.name), invitations.email)`,
+  expiresAt: sql`invitations.expires_at`,
+};
 
 export interface InvitationRow extends Invitation {
   readonly companyId: string;
@@ -32,8 +39,8 @@ export function listInvitations({
   const invitations = selectInvitations(database)
     .where("invitations.companyId", "=", actor.companyId)
     .where(matchesSearchWords("invitations.email", query.q))
-    .orderBy("invitations.expiresAt", "desc")
-    .orderBy("invitations.id");
+    .orderBy(SORT_EXPRESSIONS[query.sort], query.order)
+    .orderBy("invitations.id", query.order);
   return fetchPage(invitations, query);
 }
 
