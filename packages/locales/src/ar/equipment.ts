@@ -28,10 +28,7 @@ export const equipment: ArabicCatalog<typeof english> = {
     withdrawn: "مسحوب",
   },
   fields: {
-    name: "الاسم",
     serial: "الرقم التسلسلي",
-    warehouse: "المستودع",
-    status: "الحالة",
     condition: "الحالة الفنية",
     holder: "المستلم",
     requester: "مقدّم الطلب",
@@ -62,9 +59,7 @@ export const equipment: ArabicCatalog<typeof english> = {
     add: "إضافة معدّة",
     edit: "تعديل المعدّة",
     added: "أُضيفت المعدّة",
-    saved: "حُفظت التعديلات",
     serialHint: "من لوحة الشركة المصنّعة، أو رقم الأصل في شركتك.",
-    noWarehouseTitle: "لا مستودع بعد",
     noWarehouseMessage: "كل معدّة تتبع مستودعًا، فلا بد من إضافة مستودع أولًا.",
   },
   signature: {
@@ -149,8 +144,6 @@ export const equipment: ArabicCatalog<typeof english> = {
     },
   },
   archive: {
-    action: "أرشفة",
-    title: "هل تريد أرشفة {{name, isolate}}؟",
     message: "ستختفي من قائمة المعدات وتُرفض طلباتها المفتوحة. لا يمكن التراجع عن ذلك.",
     done: "أُرشفت المعدّة",
   },

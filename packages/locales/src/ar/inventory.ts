@@ -2,7 +2,6 @@ import type { ArabicCatalog } from "../catalog-types";
 import type { inventory as english } from "../en/inventory";
 
 export const inventory: ArabicCatalog<typeof english> = {
-  name: "الاسم",
   sku: "رمز الصنف",
   unit: "الوحدة",
   unitPrice: "سعر الوحدة",
@@ -17,7 +16,6 @@ export const inventory: ArabicCatalog<typeof english> = {
   allWarehouses: "كل المستودعات",
   stockByWarehouse: "الرصيد في كل مستودع",
   search: "ابحث بالاسم أو رمز الصنف",
-  removeNamed: "إزالة {{name, isolate}}",
   add: "إضافة صنف",
   edit: "تعديل الصنف",
   picker: {
@@ -28,7 +26,6 @@ export const inventory: ArabicCatalog<typeof english> = {
     emptyWarehouse: "لا توجد أصناف في هذا المستودع",
   },
   list: {
-    status: "الحالة",
     emptyTitle: "لا توجد أصناف بعد",
     emptyMessage: "لفائف العزل والقرميد والمسامير: كل ما يُصرف للمشاريع تجده هنا.",
     addFirst: "أضف أول صنف",

@@ -10,7 +10,6 @@ export const people: ArabicCatalog<typeof english> = {
       invited: "المدعوون",
       deactivated: "الموقوفون",
     },
-    name: "الاسم",
     email: "البريد الإلكتروني",
     role: "الدور",
     joined: "تاريخ الانضمام",
@@ -74,7 +73,6 @@ export const people: ArabicCatalog<typeof english> = {
     submit: "قبول الدعوة",
     joinedSignIn: "انضممت إلى {{companyName, isolate}}. سجّل الدخول للمتابعة.",
     otherAccount: "دخولك الحالي بحساب {{email, isolate}}. سجّل الخروج لقبول هذه الدعوة.",
-    invalidTitle: "هذا الرابط لم يعد صالحًا",
     invalidMessage:
       "انتهت صلاحيته، أو استُبدل أو سُحب، أو سبق استخدامه. إن لم يكتمل انضمامك فاطلب دعوة جديدة.",
     openApp: "المتابعة إلى التطبيق",
@@ -101,7 +99,6 @@ export const people: ArabicCatalog<typeof english> = {
     rename: "تغيير اسم الدور",
     renamed: "تغيّر اسم الدور",
     delete: "حذف الدور",
-    deleteTitle: "حذف {{name, isolate}}؟",
     deleteMessage: "سيُحذف الدور وصلاحياته نهائيًا.",
     deleted: "حُذف الدور",
     save: "حفظ الصلاحيات",

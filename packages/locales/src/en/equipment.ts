@@ -25,10 +25,7 @@ export const equipment = {
     withdrawn: "Withdrawn",
   },
   fields: {
-    name: "Name",
     serial: "Serial number",
-    warehouse: "Warehouse",
-    status: "Status",
     condition: "Condition",
     holder: "Holder",
     requester: "Requested by",
@@ -59,9 +56,7 @@ export const equipment = {
     add: "Add equipment",
     edit: "Edit equipment",
     added: "Equipment added",
-    saved: "Changes saved",
     serialHint: "From the manufacturer's plate, or your own asset number.",
-    noWarehouseTitle: "No warehouse yet",
     noWarehouseMessage: "Every tool is kept in a warehouse, so your company needs one first.",
   },
   signature: {
@@ -138,8 +133,6 @@ export const equipment = {
     },
   },
   archive: {
-    action: "Archive",
-    title: "Archive {{name, isolate}}?",
     message:
       "It leaves the equipment list and its open requests are declined. This can't be undone.",
     done: "Equipment archived",

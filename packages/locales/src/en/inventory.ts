@@ -1,5 +1,4 @@
 export const inventory = {
-  name: "Name",
   sku: "SKU",
   unit: "Unit",
   unitPrice: "Unit price",
@@ -14,7 +13,6 @@ export const inventory = {
   allWarehouses: "All warehouses",
   stockByWarehouse: "Stock by warehouse",
   search: "Search name or SKU",
-  removeNamed: "Remove {{name, isolate}}",
   add: "Add item",
   edit: "Edit item",
   picker: {
@@ -25,7 +23,6 @@ export const inventory = {
     emptyWarehouse: "Nothing is stocked in this warehouse",
   },
   list: {
-    status: "Status",
     emptyTitle: "No items yet",
     emptyMessage: "Shingles, membrane, nails: everything that jobs pull from stock is listed here.",
     addFirst: "Add your first item",

@@ -7,7 +7,6 @@ export const people = {
       invited: "Invited",
       deactivated: "Deactivated",
     },
-    name: "Name",
     email: "Email",
     role: "Role",
     joined: "Joined",
@@ -74,7 +73,6 @@ export const people = {
     submit: "Accept invitation",
     joinedSignIn: "You joined {{companyName, isolate}}. Sign in to continue.",
     otherAccount: "You are signed in as {{email, isolate}}. Sign out to accept this invitation.",
-    invalidTitle: "This link no longer works",
     invalidMessage:
       "It has expired, was replaced or revoked, or was already used. If you haven't joined yet, ask for a new invitation.",
     openApp: "Continue to Ridgeboard",
@@ -97,7 +95,6 @@ export const people = {
     rename: "Rename role",
     renamed: "Role renamed",
     delete: "Delete role",
-    deleteTitle: "Delete {{name, isolate}}?",
     deleteMessage: "The role and its permissions are removed for good.",
     deleted: "Role deleted",
     save: "Save permissions",

@@ -67,7 +67,7 @@ function WarehousePrompt(): ReactElement {
     <>
       <EmptyState
         icon="map-pin"
-        title={t("equipment.form.noWarehouseTitle")}
+        title={t("warehouses.emptyTitle")}
         message={t("equipment.form.noWarehouseMessage")}
         action={hasPermission(role, "warehouses", "create") ? addAction : undefined}
       />

@@ -38,7 +38,7 @@ function EditForm({ equipment, warehouses }: EditFormProps): ReactElement {
   const { t } = useTranslation();
   const { id, name, serial, warehouseId, condition } = equipment;
   const [defaultValues] = useState<EquipmentValues>({ name, serial, warehouseId, condition });
-  const closeWithToast = useCloseWithToast(t("equipment.form.saved"), () =>
+  const closeWithToast = useCloseWithToast(t("common.forms.changesSaved"), () =>
     router.dismissTo(`/equipment/${id}`),
   );
   const form = useApiForm(equipmentRoutes.updateEquipment, {

@@ -81,7 +81,7 @@ export function buildMenuActions(
       onPress: () => router.push(`/equipment/${equipment.id}/edit`),
     },
     {
-      label: t("equipment.archive.action"),
+      label: t("common.actions.archive"),
       icon: "archive",
       isVisible: allowed.archive,
       isDestructive: true,

@@ -14,7 +14,7 @@ export function useMaterialColumns(warehouseId: string | undefined): Column<Mate
   return [
     {
       key: "name",
-      title: t("inventory.name"),
+      title: t("common.fields.name"),
       flex: 3,
       isSortable: true,
       render: ({ name }) => name,
@@ -29,7 +29,7 @@ export function useMaterialColumns(warehouseId: string | undefined): Column<Mate
     {
       key: "status",
       flex: 1.5,
-      title: t("inventory.list.status"),
+      title: t("common.fields.status"),
       render: (material) => {
         const alert = getStockAlert(t, material, warehouseId);
         return alert && <Badge {...alert} />;

@@ -27,7 +27,7 @@ export function AcceptInvitationScreen({ token }: { readonly token: string }): R
         <EmptyState
           icon="link"
           tone="neutral"
-          title={t("people.accept.invalidTitle")}
+          title={t("common.states.linkExpiredTitle")}
           message={t("people.accept.invalidMessage")}
           action={{ label: t("people.accept.openApp"), onPress: () => router.replace("/") }}
         />

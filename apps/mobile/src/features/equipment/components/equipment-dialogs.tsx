@@ -152,9 +152,9 @@ export function ArchiveDialog({ equipment, onClose }: EquipmentDialogProps): Rea
   return (
     <WriteConfirmDialog
       mutation={mutation}
-      title={t("equipment.archive.title", { name: equipment.name })}
+      title={t("common.forms.archiveTitle", { name: equipment.name })}
       message={t("equipment.archive.message")}
-      confirmLabel={t("equipment.archive.action")}
+      confirmLabel={t("common.actions.archive")}
       isDestructive
       onConfirm={() => void mutation.send({ params: { id: equipment.id } })}
       onClose={onClose}

@@ -27,12 +27,7 @@ export function EquipmentForm({ form, warehouses }: EquipmentFormProps): ReactEl
       <View className="gap-4">
         <FormErrorBanner form={form} />
         <StaleDataBanner query={warehouses} />
-        <FormTextField
-          form={form}
-          name="name"
-          nextField="serial"
-          label={t("equipment.fields.name")}
-        />
+        <FormTextField form={form} name="name" nextField="serial" label={t("common.fields.name")} />
         <FormTextField
           form={form}
           name="serial"
@@ -45,7 +40,7 @@ export function EquipmentForm({ form, warehouses }: EquipmentFormProps): ReactEl
         <FormSelectField
           form={form}
           name="warehouseId"
-          label={t("equipment.fields.warehouse")}
+          label={t("common.fields.warehouse")}
           placeholder={t("stock.chooseWarehouse")}
           options={warehouses.options}
         />

@@ -39,7 +39,7 @@ export function EquipmentOverview({ equipment }: { readonly equipment: Equipment
           label={t("equipment.fields.condition")}
           value={<ConditionBadge condition={equipment.condition} />}
         />
-        <DetailRow label={t("equipment.fields.warehouse")} value={equipment.warehouseName} />
+        <DetailRow label={t("common.fields.warehouse")} value={equipment.warehouseName} />
       </Card>
       {equipment.ownRequestId !== null && (
         <Banner

@@ -16,7 +16,7 @@ export function useEquipmentColumns(): Column<Equipment>[] {
   const format = useFormat();
   const showsAllColumns = useWindowDimensions().width >= ALL_COLUMNS_MIN_WIDTH;
   const columns: (Column<Equipment> & { key: EquipmentSortKey })[] = [
-    { key: "name", title: t("equipment.fields.name"), flex: 1.5, render: ({ name }) => name },
+    { key: "name", title: t("common.fields.name"), flex: 1.5, render: ({ name }) => name },
     {
       key: "serial",
       title: t("equipment.fields.serial"),
@@ -25,13 +25,13 @@ export function useEquipmentColumns(): Column<Equipment>[] {
     },
     {
       key: "warehouse",
-      title: t("equipment.fields.warehouse"),
+      title: t("common.fields.warehouse"),
 
       render: ({ warehouseName }) => warehouseName,
     },
     {
       key: "status",
-      title: t("equipment.fields.status"),
+      title: t("common.fields.status"),
       width: 156,
       render: (equipment) => (
         <View className="flex-row flex-wrap gap-1">

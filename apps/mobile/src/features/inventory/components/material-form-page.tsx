@@ -38,7 +38,7 @@ export function MaterialFormPage({
           form={form}
           name="name"
           nextField="sku"
-          label={t("inventory.name")}
+          label={t("common.fields.name")}
           autoFocus={!material}
         />
         <FormTextField

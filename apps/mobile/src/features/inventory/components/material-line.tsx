@@ -41,7 +41,7 @@ export function MaterialLine<Values extends FieldValues>({
       <IconButton
         icon="x"
         tone="muted"
-        label={t("inventory.removeNamed", { name: material.name })}
+        label={t("common.forms.removeNamed", { name: material.name })}
         isDisabled={fieldProps.form.isSubmitting}
         onPress={onRemove}
       />

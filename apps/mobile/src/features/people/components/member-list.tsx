@@ -26,7 +26,7 @@ export function MemberList(props: MemberListProps): ReactElement {
   const { formatDate } = useFormat();
 
   const columns: Column<Member>[] = [
-    { key: "name", title: t("people.members.name"), isSortable: true, render: renderNameCell },
+    { key: "name", title: t("common.fields.name"), isSortable: true, render: renderNameCell },
     {
       key: "email",
       title: t("people.members.email"),

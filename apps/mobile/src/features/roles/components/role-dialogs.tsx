@@ -97,7 +97,7 @@ export function DeleteRoleDialog({
   return (
     <WriteConfirmDialog
       mutation={mutation}
-      title={t("people.roles.deleteTitle", { name: role.name })}
+      title={t("common.forms.deleteTitle", { name: role.name })}
       message={t("people.roles.deleteMessage")}
       confirmLabel={t("common.actions.delete")}
       isDestructive
