@@ -18,7 +18,7 @@ export const MATERIALS_BY_ROOF_TYPE = {
   gutter: { "GT-9010": 46, "GT-9020": 6, "GT-9030": 2, "AD-8020": 3 },
 } as const;
 
-export type SampleJobStage = "created" | "in_progress" | "qc" | "rejected" | "completed";
+type SampleJobStage = "created" | "in_progress" | "qc" | "rejected" | "completed";
 
 export type SampleJob = readonly [
   title: string,

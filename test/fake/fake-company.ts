@@ -40,7 +40,7 @@ export function createFakeCompany(server, companyFields = {}) {
 }
 
 /** A signed-in user who belongs to no company. */
-export function createFakeUser(server, userFields = {}) {
+function createFakeUser(server, userFields = {}) {
   const user = server.database.insert("users", {
     email: `user-${randomUUID().slice(0, 8)}@roofing.test`,
     displayName: "Sam Carter",

@@ -21,6 +21,6 @@ export const codeField = createStringField(100)
   .refine((code) => /^(\d{6}|\d{8})$/.test(code), createIssue("incomplete_code"));
 
 /** Accepts Arabic-Indic and Persian digits, and the separators of a pasted code. */
-export function normalizeCode(text: string): string {
+function normalizeCode(text: string): string {
   return normalizeDigits(removeFormatCharacters(text)).replace(/[\s-]/g, "");
 }

@@ -1,4 +1,4 @@
-export interface ErrorDefinition {
+interface ErrorDefinition {
   readonly status: number;
   /** For API clients and logs. The app shows the translation of the code instead. */
   readonly message: string;

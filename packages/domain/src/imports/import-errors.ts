@@ -1,7 +1,7 @@
 import type { ErrorDefinitions } from "../errors/error-definition";
 
 /** Errors that a query parameter resolves. A report holds each at most once per field. */
-export const importQuestions = {
+const importQuestions = {
   encoding_required: {
     status: 422,
     message:

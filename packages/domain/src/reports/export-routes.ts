@@ -12,7 +12,7 @@ export const MAX_XLSX_ROW_COUNT = 50_000;
 export type ExportDataset = (typeof EXPORT_DATASETS)[number];
 export type ExportFormat = (typeof EXPORT_FORMATS)[number];
 
-export const SPREADSHEET_CONTENT_TYPES: Readonly<Record<ExportFormat, string>> = {
+const SPREADSHEET_CONTENT_TYPES: Readonly<Record<ExportFormat, string>> = {
   csv: "text/csv",
   xlsx: "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet",
 };

@@ -7,7 +7,7 @@ import { Pressable, type PressStateProps } from "./pressable";
 import { Spinner } from "./spinner";
 import { Text, type TextTone } from "./text";
 
-export type ButtonVariant = "primary" | "tonal" | "secondary" | "danger" | "ghost" | "dangerGhost";
+type ButtonVariant = "primary" | "tonal" | "secondary" | "danger" | "ghost" | "dangerGhost";
 
 const CONTENT_TONES: Readonly<Record<ButtonVariant, TextTone>> = {
   primary: "onFill",

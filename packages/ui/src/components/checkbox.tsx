@@ -6,8 +6,6 @@ import { Pressable, type PressStateProps } from "./pressable";
 
 interface CheckboxProps extends PressStateProps {
   readonly label: string;
-  /** Keeps the label for screen readers only, for a cell of a grid. */
-  readonly isLabelHidden?: boolean;
   readonly description?: string;
   readonly isChecked: boolean;
   readonly onChange: (isChecked: boolean) => void;
@@ -15,7 +13,6 @@ interface CheckboxProps extends PressStateProps {
 
 export function Checkbox({
   label,
-  isLabelHidden = false,
   description,
   isChecked,
   onChange,
@@ -32,7 +29,7 @@ export function Checkbox({
       className="flex-row items-center justify-center gap-3 rounded-lg p-1"
     >
       <ChoiceIndicator kind="checkbox" isSelected={isChecked} />
-      {!isLabelHidden && <RowLabel label={label} description={description} />}
+      <RowLabel label={label} description={description} />
     </Pressable>
   );
 }

@@ -22,7 +22,6 @@ interface ListRowProps {
   readonly onPress?: () => void;
   /** Further lines under the subtitle. Controls belong in `actions`. */
   readonly children?: ReactNode;
-  readonly testID?: string;
 }
 
 /** A record in a list. It is a group named by its title, which gives its actions their context. */
@@ -37,17 +36,11 @@ export function ListRow({
   actions,
   onPress,
   children,
-  testID,
 }: ListRowProps): ReactElement {
   const hasLargeText = useHasLargeText();
 
   return (
-    <Card
-      role="group"
-      aria-label={title}
-      testID={testID}
-      className="flex-row flex-wrap justify-end gap-0 p-0"
-    >
+    <Card role="group" aria-label={title} className="flex-row flex-wrap justify-end gap-0 p-0">
       <OptionalPressable
         onPress={onPress}
         className={`min-h-16 shrink grow flex-row items-center gap-3 rounded-2xl px-4 py-3 ${hasLargeText ? "basis-full" : "basis-[13rem]"}`}

@@ -14,7 +14,7 @@ const MAX_OPTIONS_WITHOUT_SEARCH = 8;
 /** Mounting hundreds of rows at once would delay the sheet. */
 const OPTIONS_PER_PAGE = 50;
 
-export type SelectOption<Value extends string = string> = RadioOption<Value>;
+type SelectOption<Value extends string = string> = RadioOption<Value>;
 
 export interface SelectFieldProps<Value extends string> extends FieldTextProps {
   /** Options are searched in memory, so use a searchable DataList for thousands of records. */

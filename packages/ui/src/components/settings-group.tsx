@@ -7,7 +7,7 @@ import { Text } from "./text";
 
 interface SettingsGroupProps {
   readonly title?: string;
-  /** SettingsRows or SwitchRows. A divider separates each direct child from the next. */
+  /** SettingsRows. A divider separates each direct child from the next. */
   readonly children: ReactNode;
 }
 

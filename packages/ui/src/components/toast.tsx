@@ -1,1 +1,1 @@
-export { useToast, type ToastApi } from "../internal/toast-host";
+export { useToast } from "../internal/toast-host";

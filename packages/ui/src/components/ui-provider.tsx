@@ -9,8 +9,6 @@ import { PortalHost } from "../internal/portal";
 import { ToastProvider, ToastViewport } from "../internal/toast-host";
 import { DirectionContext, type Direction } from "../theme/layout";
 
-export type { UiLabels };
-
 interface UiProviderProps {
   readonly theme: "system" | "light" | "dark";
   readonly direction: Direction;

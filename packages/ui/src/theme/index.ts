@@ -1,3 +1,3 @@
-export { useThemeColors, useIsDark, type ThemeColors, type Tone } from "./colors";
-export { useAppFonts, useFontNames, type FontNames } from "./fonts";
-export { useIsRtl, useIsWide, type Direction } from "./layout";
+export { useThemeColors, useIsDark, type Tone } from "./colors";
+export { useAppFonts, useFontNames } from "./fonts";
+export { useIsRtl, useIsWide } from "./layout";

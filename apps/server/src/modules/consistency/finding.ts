@@ -1,4 +1,4 @@
-export type FindingKind =
+type FindingKind =
   | "stock"
   | "balance"
   | "material_usage"

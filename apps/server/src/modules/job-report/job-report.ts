@@ -42,7 +42,7 @@ export interface OfficeLine extends CustomerLine {
   readonly cost: string;
 }
 
-export interface CustomerMaterials {
+interface CustomerMaterials {
   readonly items: readonly CustomerLine[];
 }
 

@@ -21,7 +21,7 @@ const LABEL_PADDING = 8;
 const QR_SIZES: Readonly<Record<PaperSize, number>> = { a4: 64, letter: 56 };
 const MAX_NAME_LINES: Readonly<Record<PaperSize, number>> = { a4: 4, letter: 2 };
 
-export interface Label {
+interface Label {
   readonly name: string;
   /** The SKU or the serial. */
   readonly identifier: string;

@@ -22,7 +22,7 @@ export const MOVEMENT_NAME_JOINS = sql`
 export const STOCK_LEVEL_VALUE = sql`round(stock_levels.quantity * materials.unit_price, 2)`;
 
 /** A condition on the timestamp `column`: it is in the date range, in the company's time zone. */
-export function isInRange(column: string, { actor, query }: ReportScope): Expression<SqlBool> {
+function isInRange(column: string, { actor, query }: ReportScope): Expression<SqlBool> {
   const conditions = [sql`true`];
   if (query.from) conditions.push(sql`${sql.ref(column)} >= ${getDayStart(query.from, actor)}`);
   if (query.to) {

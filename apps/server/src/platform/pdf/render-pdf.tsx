@@ -12,18 +12,19 @@ const PRODUCT_NAME = "Ridgeboard";
 const UNBREAKABLE_WORD = /^(.{0,11}|\p{P}?\p{Lu}?[\p{Ll}\p{Lo}]{1,19}\p{P}*)$/u;
 const WORD_PART = /[^-]{1,11}-?|-/gu;
 
-const FONT_FILES = {
-  body: "source-sans-3/400Regular/SourceSans3_400Regular.ttf",
-  strong: "source-sans-3/600SemiBold/SourceSans3_600SemiBold.ttf",
-  title: "montserrat/700Bold/Montserrat_700Bold.ttf",
-  "arabic-body": "cairo/400Regular/Cairo_400Regular.ttf",
-  "arabic-strong": "cairo/600SemiBold/Cairo_600SemiBold.ttf",
-  "arabic-title": "cairo/700Bold/Cairo_700Bold.ttf",
+const require = createRequire(import.meta.url);
+const FONT_PATHS = {
+  body: require.resolve("@expo-google-fonts/source-sans-3/400Regular/SourceSans3_400Regular.ttf"),
+  strong:
+    require.resolve("@expo-google-fonts/source-sans-3/600SemiBold/SourceSans3_600SemiBold.ttf"),
+  title: require.resolve("@expo-google-fonts/montserrat/700Bold/Montserrat_700Bold.ttf"),
+  "arabic-body": require.resolve("@expo-google-fonts/cairo/400Regular/Cairo_400Regular.ttf"),
+  "arabic-strong": require.resolve("@expo-google-fonts/cairo/600SemiBold/Cairo_600SemiBold.ttf"),
+  "arabic-title": require.resolve("@expo-google-fonts/cairo/700Bold/Cairo_700Bold.ttf"),
 };
 
-const require = createRequire(import.meta.url);
-for (const [family, fileName] of Object.entries(FONT_FILES)) {
-  Font.register({ family, src: require.resolve(`@expo-google-fonts/${fileName}`) });
+for (const [family, fontPath] of Object.entries(FONT_PATHS)) {
+  Font.register({ family, src: fontPath });
 }
 Font.registerHyphenationCallback(splitLongWord);
 

@@ -19,7 +19,7 @@ export interface UploadRecord extends UploadTarget, LocalFile {
 }
 
 /** A "failed" upload can be retried. A "refused" file can never be accepted, and is not kept. */
-export type UploadStatus = "preparing" | "draft" | "waiting" | "uploading" | "failed" | "refused";
+type UploadStatus = "preparing" | "draft" | "waiting" | "uploading" | "failed" | "refused";
 
 export interface PendingUpload extends UploadRecord {
   readonly status: UploadStatus;

@@ -11,19 +11,17 @@ import type { Form } from "../../../forms/use-schema-form";
 type WarehouseValues = Pick<Warehouse, "name" | "location">;
 
 interface AddWarehouseDialogProps {
-  readonly onAdded?: (warehouse: Warehouse) => void;
   readonly onClose: () => void;
 }
 
-export function AddWarehouseDialog({ onAdded, onClose }: AddWarehouseDialogProps): ReactElement {
+export function AddWarehouseDialog({ onClose }: AddWarehouseDialogProps): ReactElement {
   const { t } = useTranslation();
   const toast = useToast();
   const form = useApiForm(warehouseRoutes.createWarehouse, {
     defaultValues: { name: "", location: "" },
     toInput: (body) => ({ body }),
-    onSuccess: (warehouse) => {
+    onSuccess: () => {
       toast.show({ tone: "success", message: t("warehouses.added") });
-      onAdded?.(warehouse);
       onClose();
     },
   });
