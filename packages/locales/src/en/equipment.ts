@@ -121,7 +121,7 @@ export const equipment = {
   extend: { action: "Extend date", done: "Return date changed" },
   maintenance: {
     start: "Set Under Maintenance",
-    startNotes: "What needs to be done?",
+    startNotes: "What needs doing?",
     declinesRequests: "Open requests for this tool will be declined.",
     finish: "Back in service",
     finishNotes: "What was done?",

@@ -7,7 +7,6 @@ export const people = {
       invited: "Invited",
       deactivated: "Deactivated",
     },
-    email: "Email",
     role: "Role",
     joined: "Joined",
     joinedOn: "Joined {{date}}",
@@ -50,8 +49,6 @@ export const people = {
     sent: "Invitation sent to {{email, isolate}}",
     noRoles:
       "Every role has a permission that yours lacks, so an admin has to send this invitation.",
-    status: "Status",
-    actions: "Actions",
     expires: "Expires {{date}}",
     expired: "Expired",
     resend: "Resend",

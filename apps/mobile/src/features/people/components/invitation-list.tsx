@@ -80,7 +80,7 @@ export function InvitationList({ inviteAction, ...props }: InvitationListProps):
   const columns: Column<Invitation>[] = [
     {
       key: "email",
-      title: t("people.members.email"),
+      title: t("accounts.email"),
       flex: 1.5,
       isSortable: true,
       render: ({ email }) => email,
@@ -88,13 +88,13 @@ export function InvitationList({ inviteAction, ...props }: InvitationListProps):
     { key: "role", title: t("people.members.role"), isSortable: true, render: renderRoleBadge },
     {
       key: "expiresAt",
-      title: t("people.invitations.status"),
+      title: t("common.fields.status"),
       isSortable: true,
       render: renderExpiryBadge,
     },
     {
       key: "actions",
-      title: t("people.invitations.actions"),
+      title: t("common.fields.actions"),
       width: 260,
       align: "end",
       render: renderActions,

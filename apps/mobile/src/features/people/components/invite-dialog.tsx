@@ -40,7 +40,7 @@ export function InviteDialog({ onSent, onClose }: InviteDialogProps): ReactEleme
       <FormTextField
         form={form}
         name="email"
-        label={t("people.members.email")}
+        label={t("accounts.email")}
         inputMode="email"
         autoCapitalize="none"
         autoComplete="off"

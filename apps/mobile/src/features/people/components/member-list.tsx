@@ -29,7 +29,7 @@ export function MemberList(props: MemberListProps): ReactElement {
     { key: "name", title: t("common.fields.name"), isSortable: true, render: renderNameCell },
     {
       key: "email",
-      title: t("people.members.email"),
+      title: t("accounts.email"),
       isSortable: true,
       render: ({ email }) => email,
     },
