@@ -14,6 +14,8 @@ const NAMES_BY_KEY = {
   "1E+5": 'Pancake screw 3/4", zinc; 5\u00a0kg',
   "ع-١٢": "ألواح عزل",
   "-3": "Total",
+  "A;-1": "a;=1+1;",
+  "A;'-1": "a;'=1+1;",
 };
 const ROW_COUNT = Object.keys(NAMES_BY_KEY).length;
 const EXPORTED_FIELDS = {

@@ -48,7 +48,7 @@ test("in CSV a name is never a formula, and a return stays a number", async () =
   });
 });
 
-test.each(['Screw 3/4"', "Nails, coil", "Tape;=1+1", "ألواح عزل"])(
+test.each(['Screw 3/4"', "Nails, coil", "Tape; 50 mm", "ألواح عزل"])(
   "CSV keeps the name %s",
   async (name) => {
     await createEquipment(admin, { name });
@@ -56,6 +56,22 @@ test.each(['Screw 3/4"', "Nails, coil", "Tape;=1+1", "ألواح عزل"])(
     expect(await readCsvExport(admin, "equipment")).toMatchObject([{ Name: name }]);
   },
 );
+
+test.each([
+  ["a;=1+1;", "a;'=1+1;"],
+  ['a;"=1+1', `a;'"=1+1`],
+  ["a;+1; @2", "a;'+1;' @2"],
+])("CSV escapes the formula after a semicolon in %s", async (name, expectedName) => {
+  await createEquipment(admin, { name });
+
+  expect(await readCsvExport(admin, "equipment")).toMatchObject([{ Name: expectedName }]);
+});
+
+test("a CSV header escapes the formula after a semicolon in a warehouse name", async () => {
+  await createWarehouse(admin, { name: "a;=1+1;" });
+
+  expect(await (await fetchExport(admin, "materials.csv")).text()).toContain("a;'=1+1;");
+});
 
 test("CSV is compressed, and a small JSON response is not", async () => {
   const csvResponse = await fetchExport(admin, "movements.csv");
@@ -162,17 +178,27 @@ describe("any text, passed to COPY as a parameter", () => {
   const textArbitrary = fc.string({ unit: fc.constantFrom(..."'=+-@＝ \t\r\n1aب\\\",;$.") });
   const texts = fc.sample(textArbitrary, { numRuns: 1000, seed: 1 });
 
-  async function exportTexts() {
+  function exportCsv() {
     const source = {
       columns: [{ key: "name", type: "text" }],
       rowQuery: sql`select unnest(array[${sql.join(texts)}]) as name`,
     };
-    const csv = await copyToStream(server.services.exportPool, buildCopyStatement(source), text);
+    return copyToStream(server.services.exportPool, buildCopyStatement(source), text);
+  }
+
+  async function exportTexts() {
+    const csv = await exportCsv();
     return Papa.parse<string[]>(csv.trimEnd(), { delimiter: ",", newline: "\n" }).data.flat();
   }
 
   test("never starts a formula", async () => {
     expect((await exportTexts()).filter((cell) => /^\s*[=+\-@＝]/.test(cell))).toEqual([]);
+  });
+
+  test("never starts a formula when the file is split at semicolons", async () => {
+    const cells = (await exportCsv()).replaceAll('"', "").split(";");
+
+    expect(cells.filter((cell) => /^ *[=+\-@＝]/.test(cell))).toEqual([]);
   });
 
   test("is restored by unescaping", async () => {

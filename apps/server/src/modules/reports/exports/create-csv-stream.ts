@@ -3,6 +3,7 @@ import { Readable } from "node:stream";
 import Papa from "papaparse";
 
 import type { ExportColumn } from "./export-columns";
+import { escapeEmbeddedFormulas } from "./formula-escaping";
 
 /** Puts the header before `csvRows`, and fails when no chunk passes for `stallTimeoutMs`. */
 export function createCsvStream(
@@ -28,7 +29,7 @@ export function createCsvStream(
 
 /** Without the byte-order mark Excel does not read the file as UTF-8. */
 function formatHeader(columns: readonly ExportColumn[]): string {
-  const line = Papa.unparse([columns.map(({ header }) => header)], {
+  const line = Papa.unparse([columns.map(({ header }) => escapeEmbeddedFormulas(header))], {
     quotes: (header: string) => header.includes(";"),
     escapeFormulae: true,
   });
