@@ -23,6 +23,7 @@ export const jobReport: ArabicCatalog<typeof english> = {
     roundingNote: "يُقرَّب الإجمالي مرة واحدة، لذا يختلف قليلًا عن مجموع البنود.",
     noReviews: "لم يُفحص هذا المشروع بعد.",
     notes: "الملاحظات",
+    omittedNotes: "عدد الملاحظات الأقدم غير المعروضة في هذا التقرير: {{noteCount, integer}}",
     photos: {
       before: "صور قبل التنفيذ",
       during: "صور أثناء التنفيذ",

@@ -20,6 +20,7 @@ export const jobReport = {
     roundingNote: "The total is rounded once, so it differs slightly from the sum of the lines.",
     noReviews: "This job has not been inspected yet.",
     notes: "Notes",
+    omittedNotes: "Older notes not shown in this report: {{noteCount, integer}}",
     photos: {
       before: "Photos before the work",
       during: "Photos during the work",

@@ -23,11 +23,13 @@ export async function getJobReport({
   const visibleJob = await getVisibleJob(database, actor, params.id);
   services.workerPool.assertCapacity();
 
-  const [job, lines, allReviews, notes] = await Promise.all([
+  const [job, lines, allReviews, { notes, omittedNoteCount }] = await Promise.all([
     readReportJob(database, visibleJob.id),
     readJobLines(database, visibleJob.id),
     readQcReviews(database, services.settings, visibleJob.id),
-    copy === "office" ? readReportNotes(database, visibleJob.id) : [],
+    copy === "office"
+      ? readReportNotes(database, visibleJob.id)
+      : { notes: [], omittedNoteCount: 0 },
   ]);
   const gallery = await readReportPhotos(services, visibleJob.id, allReviews, copy);
   const reviews = copy === "office" ? allReviews : allReviews.map(redactReview);
@@ -46,6 +48,7 @@ export async function getJobReport({
     materials,
     reviews: reviews.toReversed(),
     notes,
+    omittedNoteCount,
     ...gallery,
   });
   return sendPdf(reply, `job-${job.number}-${copy}.pdf`, content);

@@ -15,6 +15,7 @@ export interface JobReport {
   readonly materials: CustomerMaterials | OfficeMaterials;
   readonly reviews: readonly QcReview[];
   readonly notes: readonly ReportNote[];
+  readonly omittedNoteCount: number;
   readonly photos: readonly ReportPhoto[];
   readonly omittedPhotoCount: number;
 }

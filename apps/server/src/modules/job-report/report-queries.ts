@@ -2,7 +2,9 @@ import { ApiError } from "@ridgeboard/domain/errors/api-error";
 import { sql } from "kysely";
 
 import type { Database } from "../../platform/database/create-database";
-import type { ReportJob, ReportNote } from "./job-report";
+import type { JobReport, ReportJob, ReportNote } from "./job-report";
+
+export const MAX_REPORT_NOTES = 100;
 
 export async function readReportJob(database: Database, jobId: string): Promise<ReportJob> {
   const { rows } = await sql<ReportJob>`
@@ -21,12 +23,19 @@ export async function readReportJob(database: Database, jobId: string): Promise<
   return job;
 }
 
-export async function readReportNotes(database: Database, jobId: string): Promise<ReportNote[]> {
-  const { rows } = await sql<ReportNote>`
-    select users.display_name as author_name, payload ->> 'text' as text, at
+/** Reads the newest MAX_REPORT_NOTES notes, oldest first. */
+export async function readReportNotes(
+  database: Database,
+  jobId: string,
+): Promise<Pick<JobReport, "notes" | "omittedNoteCount">> {
+  const { rows } = await sql<ReportNote & { noteCount: number }>`
+    select users.display_name as author_name, payload ->> 'text' as text, at,
+      (count(*) over ())::integer as note_count
     from job_activity join users on users.id = actor_id
     where job_id = ${jobId} and kind = 'note_added'
-    order by at
+    order by at desc
+    limit ${MAX_REPORT_NOTES}
   `.execute(database);
-  return rows;
+  const noteCount = rows[0]?.noteCount ?? 0;
+  return { notes: rows.toReversed(), omittedNoteCount: noteCount - rows.length };
 }

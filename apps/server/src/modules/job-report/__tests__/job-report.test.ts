@@ -1,3 +1,4 @@
+import { documentRoutes } from "@ridgeboard/domain/documents/document-routes";
 import {
   createPdf,
   createPortraitPhoto,
@@ -19,6 +20,7 @@ import { setUpTestServer } from "@ridgeboard/test/support/test-server";
 import { beforeEach, describe, expect, test } from "vitest";
 
 import { MAX_PHOTOS_PER_GROUP } from "../read-report-photos";
+import { MAX_REPORT_NOTES } from "../report-queries";
 import { fetchReport, readReportPages, readReportText } from "./download-report";
 
 const server = setUpTestServer();
@@ -174,4 +176,19 @@ describe("photos", () => {
       /Old ridge.*Photos not shown in this report: 1/s,
     );
   });
+});
+
+test("the oldest notes past the limit are counted instead of printed", async () => {
+  const job = await createJob(company.admin);
+  for (let index = 0; index <= MAX_REPORT_NOTES; index += 1) {
+    const body = { text: `Visit ${index} done` };
+    await company.admin.call(documentRoutes.addNote, { params: { id: job.id }, body });
+  }
+
+  const reportText = await readReportText(company.admin, job);
+
+  expect(reportText).not.toContain("Visit 0 done");
+  expect(reportText).toMatch(
+    /Visit 1 done.*Visit 100 done.*Older notes not shown in this report: 1/s,
+  );
 });

@@ -1,9 +1,12 @@
 import { Fragment, type ReactNode } from "react";
 
+import { COLORS } from "../../../platform/pdf/pdf-theme";
+import { Text } from "../../../platform/pdf/text";
 import { EntryHeader, Paragraphs, SectionTitle } from "./report-components";
 import type { ReportProps } from "./report-format";
 
-export function NotesSection({ report: { notes }, format }: ReportProps): ReactNode {
+export function NotesSection({ report, format }: ReportProps): ReactNode {
+  const { notes, omittedNoteCount } = report;
   if (notes.length === 0) return null;
   return (
     <>
@@ -14,6 +17,11 @@ export function NotesSection({ report: { notes }, format }: ReportProps): ReactN
           <Paragraphs text={note.text} />
         </Fragment>
       ))}
+      {omittedNoteCount > 0 && (
+        <Text color={COLORS.muted}>
+          {format.t("jobReport.pdf.omittedNotes", { noteCount: omittedNoteCount })}
+        </Text>
+      )}
     </>
   );
 }
