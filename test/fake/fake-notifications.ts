@@ -1,9 +1,20 @@
-import { encodeChangeEvent } from "@ridgeboard/domain/notifications/event-routes";
+import {
+  encodeChangeEvent,
+  encodeImportProgressEvent,
+} from "@ridgeboard/domain/notifications/event-routes";
 
 /** The fake's writes publish nothing, so a test decides when the app learns of a change. */
-export function publishChange({ database }, member, topics) {
+export function publishChange(server, member, topics) {
+  sendEvent(server, member, encodeChangeEvent({ topics }));
+}
+
+export function publishImportProgress(server, member, progress) {
+  sendEvent(server, member, encodeImportProgressEvent(progress));
+}
+
+function sendEvent({ database }, member, eventText) {
   for (const { controller } of database.select("eventStreams", { userId: member.id })) {
-    controller.enqueue(new TextEncoder().encode(encodeChangeEvent({ topics })));
+    controller.enqueue(new TextEncoder().encode(eventText));
   }
 }
 

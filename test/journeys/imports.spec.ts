@@ -1,3 +1,5 @@
+import { sql } from "kysely";
+
 import { getStock } from "../support/inventory-fixtures";
 import { createStockedJob, pullMaterial } from "../support/movement-fixtures";
 import { createWarehouse } from "../support/warehouse-fixtures";
@@ -81,4 +83,29 @@ test("a tool list is imported after a fix and a column choice", async ({
   await page.getByRole("button", { name: "View equipment" }).click();
 
   await expect(page.getByRole("group", { name: "Nail gun" })).toContainText(/NG-1.*Available/);
+});
+
+test("a long import counts the rows as they are saved", async ({
+  page,
+  server,
+  company,
+  signIn,
+}) => {
+  const rows = Array.from({ length: 2001 }, (_, index) => `Item ${index},S-${index},roll,5,1`);
+  await createWarehouse(company.admin);
+  await signIn(company.admin, "/inventory/import");
+  await chooseFile(page, ["Name,SKU,Unit,Price,Quantity", ...rows].join("\n"));
+  const importButton = page.getByRole("button", { name: "Import 2,001 items" });
+  await expect(importButton).toBeEnabled();
+
+  // The lock holds the import at its last statement, before the commit.
+  await server.database.transaction().execute(async (transaction) => {
+    await sql`lock table idempotency_keys in exclusive mode`.execute(transaction);
+    await importButton.click();
+    await expect(
+      page.getByRole("progressbar", { name: "Saving rows: 2,001 of 2,001" }),
+    ).toBeVisible();
+  });
+
+  await expect(page.getByText("Import finished")).toBeVisible();
 });

@@ -1,4 +1,4 @@
-import { eventRoutes } from "@ridgeboard/domain/notifications/event-routes";
+import { eventRoutes, IMPORT_PROGRESS_EVENT } from "@ridgeboard/domain/notifications/event-routes";
 import { notificationRoutes } from "@ridgeboard/domain/notifications/notification-routes";
 import { EventSourceParserStream } from "eventsource-parser/stream";
 
@@ -26,11 +26,20 @@ export async function openEventStream(member, options = {}) {
     .values();
   const initialTopics = JSON.parse((await events.next()).value.data).topics;
   const topics = [];
+  const progressEvents = [];
 
-  async function collectTopics() {
-    for await (const { data } of events) topics.push(...JSON.parse(data).topics);
+  async function collectEvents() {
+    for await (const { event, data } of events) {
+      if (event === IMPORT_PROGRESS_EVENT) progressEvents.push(JSON.parse(data));
+      else topics.push(...JSON.parse(data).topics);
+    }
     return "ended";
   }
 
-  return { initialTopics, topics, completion: collectTopics().catch(() => "failed") };
+  return {
+    initialTopics,
+    topics,
+    progressEvents,
+    completion: collectEvents().catch(() => "failed"),
+  };
 }

@@ -3,6 +3,8 @@ import {
   type ChangeEvent,
   eventRoutes,
   HEARTBEAT_INTERVAL_MS,
+  IMPORT_PROGRESS_EVENT,
+  type ImportProgress,
 } from "@ridgeboard/domain/notifications/event-routes";
 import { createParser } from "eventsource-parser";
 
@@ -14,8 +16,15 @@ const MAX_RECONNECT_DELAY_MS = 30_000;
 
 export type ChangeHandler = (topics: readonly Topic[]) => void;
 
+export type ImportProgressHandler = (progress: ImportProgress) => void;
+
+interface StreamHandlers {
+  readonly onChange: ChangeHandler;
+  readonly onImportProgress: ImportProgressHandler;
+}
+
 /** Listens to the active company's events, and reconnects until the returned function is called. */
-export function openChangeStream(api: ApiClient, onChange: ChangeHandler): () => void {
+export function openChangeStream(api: ApiClient, handlers: StreamHandlers): () => void {
   let controller = new AbortController();
   let reconnectTimer: ReturnType<typeof setTimeout> | undefined;
   let reconnectDelayMs = MIN_RECONNECT_DELAY_MS;
@@ -25,7 +34,7 @@ export function openChangeStream(api: ApiClient, onChange: ChangeHandler): () =>
     const startTime = Date.now();
     controller = new AbortController();
     // The API client has already acted on a refusal or an unreachable server.
-    await readEvents(api, controller, onChange).catch(() => undefined);
+    await readEvents(api, controller, handlers).catch(() => undefined);
     if (isClosed) return;
 
     if (Date.now() - startTime > HEARTBEAT_INTERVAL_MS) reconnectDelayMs = MIN_RECONNECT_DELAY_MS;
@@ -46,12 +55,15 @@ export function openChangeStream(api: ApiClient, onChange: ChangeHandler): () =>
 async function readEvents(
   api: ApiClient,
   controller: AbortController,
-  onChange: ChangeHandler,
+  { onChange, onImportProgress }: StreamHandlers,
 ): Promise<void> {
   const { signal } = controller;
   const decoder = new TextDecoder();
   const parser = createParser({
-    onEvent: ({ data }) => onChange((JSON.parse(data) as ChangeEvent).topics),
+    onEvent({ event, data }) {
+      if (event === undefined) onChange((JSON.parse(data) as ChangeEvent).topics);
+      if (event === IMPORT_PROGRESS_EVENT) onImportProgress(JSON.parse(data) as ImportProgress);
+    },
   });
   // A connection that dies on a weak signal raises no error; only the heartbeats stop.
   let idleTimer = setTimeout(() => controller.abort(), IDLE_TIMEOUT_MS);

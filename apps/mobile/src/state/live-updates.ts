@@ -2,7 +2,11 @@ import type { Topic } from "@ridgeboard/domain/api/topics";
 import { AppState } from "react-native";
 
 import type { ApiClient } from "../api/api-client";
-import { type ChangeHandler, openChangeStream } from "../api/change-stream";
+import {
+  type ChangeHandler,
+  type ImportProgressHandler,
+  openChangeStream,
+} from "../api/change-stream";
 import type { ConnectionMonitor } from "../api/connection-monitor";
 import { createRefetchScheduler } from "../api/refetch-scheduler";
 import type { DataScope } from "./data-scope";
@@ -11,6 +15,7 @@ import type { Session } from "./session";
 /** The app's one event stream. It is open while a company is active, online and on screen. */
 export interface LiveUpdates {
   readonly subscribe: (handler: ChangeHandler) => () => void;
+  readonly subscribeToImportProgress: (handler: ImportProgressHandler) => () => void;
   /** Returns the function that stops the updates. */
   readonly start: () => () => void;
 }
@@ -25,6 +30,7 @@ interface LiveUpdateDependencies {
 export function createLiveUpdates(dependencies: LiveUpdateDependencies): LiveUpdates {
   const { api, session, connection, invalidateTopics } = dependencies;
   const handlers = new Set<ChangeHandler>();
+  const progressHandlers = new Set<ImportProgressHandler>();
   let stream: { readonly scope: DataScope; readonly close: () => void } | undefined;
 
   function synchronizeStream(): void {
@@ -38,9 +44,14 @@ export function createLiveUpdates(dependencies: LiveUpdateDependencies): LiveUpd
 
   function openStream(): () => void {
     const { scheduleRefetch, cancelRefetches } = createRefetchScheduler(invalidateTopics);
-    const closeChangeStream = openChangeStream(api, (topics) => {
-      scheduleRefetch(topics);
-      for (const handler of handlers) handler(topics);
+    const closeChangeStream = openChangeStream(api, {
+      onChange(topics) {
+        scheduleRefetch(topics);
+        for (const handler of handlers) handler(topics);
+      },
+      onImportProgress(progress) {
+        for (const handler of progressHandlers) handler(progress);
+      },
     });
     return () => {
       closeChangeStream();
@@ -57,6 +68,10 @@ export function createLiveUpdates(dependencies: LiveUpdateDependencies): LiveUpd
     subscribe(handler) {
       handlers.add(handler);
       return () => void handlers.delete(handler);
+    },
+    subscribeToImportProgress(handler) {
+      progressHandlers.add(handler);
+      return () => void progressHandlers.delete(handler);
     },
     start() {
       const appStateSubscription = AppState.addEventListener("change", synchronizeStream);

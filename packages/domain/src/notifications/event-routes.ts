@@ -9,6 +9,16 @@ export interface ChangeEvent {
   readonly topics: readonly Topic[];
 }
 
+export const IMPORT_PROGRESS_EVENT = "import-progress";
+
+/** The JSON data of an `import-progress` event. The counted rows are not committed yet. */
+export interface ImportProgress {
+  /** The Idempotency-Key of the import request. */
+  readonly idempotencyKey: string;
+  readonly writtenRowCount: number;
+  readonly totalRowCount: number;
+}
+
 export const eventRoutes = {
   streamEvents: defineRoute({
     method: "GET",
@@ -22,4 +32,8 @@ export const eventRoutes = {
 
 export function encodeChangeEvent(event: ChangeEvent): string {
   return `data: ${JSON.stringify(event)}\n\n`;
+}
+
+export function encodeImportProgressEvent(progress: ImportProgress): string {
+  return `event: ${IMPORT_PROGRESS_EVENT}\ndata: ${JSON.stringify(progress)}\n\n`;
 }

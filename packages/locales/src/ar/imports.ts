@@ -111,7 +111,7 @@ export const imports: ArabicCatalog<typeof english> = {
   progress: {
     sending: "جارٍ إرسال الملف… {{percent}}",
     checking: "جارٍ فحص الصفوف…",
-    saving: "جارٍ حفظ الصفوف…",
+    saving: "جارٍ حفظ الصفوف: {{writtenRowCount, integer}} من {{totalRowCount, integer}}",
   },
   submit: "استيراد",
   doneTitle: "اكتمل الاستيراد",

@@ -97,7 +97,7 @@ export const imports = {
   progress: {
     sending: "Sending the file… {{percent}}",
     checking: "Checking every row…",
-    saving: "Saving every row…",
+    saving: "Saving rows: {{writtenRowCount, integer}} of {{totalRowCount, integer}}",
   },
   submit: "Import",
   doneTitle: "Import finished",

@@ -2,6 +2,7 @@ import { ApiError } from "@ridgeboard/domain/errors/api-error";
 import { IMPORT_ROUTE_BY_KIND } from "@ridgeboard/domain/imports/import-routes";
 import type { ImportKind } from "@ridgeboard/domain/imports/import-rules";
 import type { ImportOptions, ImportReport } from "@ridgeboard/domain/imports/import-schemas";
+import type { ImportProgress } from "@ridgeboard/domain/notifications/event-routes";
 import { useEffect, useRef, useState } from "react";
 
 import { generateIdempotencyKey } from "../../api/idempotency-keys";
@@ -33,6 +34,7 @@ export interface ImportController {
   readonly report: ImportReport | null;
   readonly error: Error | null;
   readonly sentRatio: number;
+  readonly writeProgress: ImportProgress | null;
   readonly chooseFile: () => void;
   readonly changeOptions: (changes: ImportOptions, delayMs?: number) => void;
   readonly applyImport: () => void;
@@ -45,7 +47,7 @@ export function useImportController(
 ): ImportController {
   const { invalidateTopics } = useServices();
   const { checkOnline } = useWriteGuard();
-  const { sendFile, sentRatio } = useImportUpload(kind);
+  const { sendFile, sentRatio, writeProgress } = useImportUpload(kind);
   const [selection, setSelection] = useState<Selection | null>(null);
   const [status, setStatus] = useState<ImportStatus>("previewing");
   const [report, setReport] = useState<ImportReport | null>(null);
@@ -120,6 +122,7 @@ export function useImportController(
     report,
     error,
     sentRatio,
+    writeProgress,
     chooseFile: () => void chooseFile().catch(setError),
     changeOptions,
     applyImport: () => void applyImport(),

@@ -10,6 +10,7 @@ import { receiveUpload } from "../../platform/files/receive-upload";
 import type { CompanyActor } from "../../platform/http/authenticate";
 import { type CompanyTransactionContext, executeCommand } from "../../platform/http/command";
 import type { RequestContext } from "../../platform/http/endpoint";
+import { type BatchReporter, startImportProgress } from "./import-progress";
 import type { ParsedFile } from "./parsed-file";
 import { createExcerpt } from "./parsing/table";
 
@@ -20,6 +21,7 @@ export interface ImportRequest {
   readonly options: ImportOptions;
   readonly file: ParsedFile;
   readonly fileName: string;
+  readonly startProgress: (totalRowCount: number) => BatchReporter;
 }
 
 export interface Importer {
@@ -40,7 +42,14 @@ export function runImport(
   return receiveUpload(context.request, MAX_IMPORT_BYTES, async (upload) => {
     const bytes = await readFile(upload.path);
     const file = await services.workerPool.runTask("parseImportFile", { bytes, kind, options });
-    const request = { database, actor, options, file, fileName: createExcerpt(upload.name) };
+    const request: ImportRequest = {
+      database,
+      actor,
+      options,
+      file,
+      fileName: createExcerpt(upload.name),
+      startProgress: (totalRowCount) => startImportProgress(context, totalRowCount),
+    };
     if (options.preview) return previewImport(request);
 
     return executeCommand(

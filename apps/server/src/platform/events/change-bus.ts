@@ -1,6 +1,7 @@
 import { EventEmitter } from "node:events";
 
 import type { Topic } from "@ridgeboard/domain/api/topics";
+import type { ImportProgress } from "@ridgeboard/domain/notifications/event-routes";
 import { sql } from "kysely";
 import pg from "pg";
 import type { Logger } from "pino";
@@ -22,8 +23,18 @@ export interface Change {
   readonly jobId?: string;
 }
 
+/** For the session that sent the import, whose event stream may be on another server. */
+export interface ImportProgressMessage {
+  readonly userId: string;
+  readonly sessionId: string;
+  readonly progress: ImportProgress;
+}
+
+type BusMessage = Change | ImportProgressMessage;
+
 interface ChangeBusEvents {
   change: [Change];
+  importProgress: [ImportProgressMessage];
   /** Changes published before this event may have been missed. */
   connect: [];
 }
@@ -51,7 +62,7 @@ export class ChangeBus extends EventEmitter<ChangeBusEvents> {
     const client = new pg.Client(this.listenConfig);
     this.listenClient = client;
     client.on("error", (err) => this.logger.warn({ err }, "The LISTEN connection was lost"));
-    client.on("notification", ({ payload = "" }) => this.emit("change", JSON.parse(payload)));
+    client.on("notification", ({ payload = "" }) => this.emitMessage(JSON.parse(payload)));
     client.once("end", () => {
       if (this.isClosed) return;
       this.reconnectTimer = setTimeout(() => void this.connect(), RECONNECT_DELAY_MS);
@@ -66,8 +77,8 @@ export class ChangeBus extends EventEmitter<ChangeBusEvents> {
     }
   }
 
-  publish(change: Change): void {
-    this.pendingPayloads.add(JSON.stringify(change));
+  publish(message: BusMessage): void {
+    this.pendingPayloads.add(JSON.stringify(message));
     this.flushTimer ??= setTimeout(() => void this.flush(), FLUSH_INTERVAL_MS);
   }
 
@@ -76,6 +87,11 @@ export class ChangeBus extends EventEmitter<ChangeBusEvents> {
     clearTimeout(this.reconnectTimer);
     await this.flush();
     await this.listenClient?.end();
+  }
+
+  private emitMessage(message: BusMessage): void {
+    if ("progress" in message) this.emit("importProgress", message);
+    else this.emit("change", message);
   }
 
   private async flush(): Promise<void> {

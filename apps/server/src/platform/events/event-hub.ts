@@ -4,12 +4,13 @@ import { setImmediate } from "node:timers/promises";
 import type { Topic } from "@ridgeboard/domain/api/topics";
 import {
   encodeChangeEvent,
+  encodeImportProgressEvent,
   HEARTBEAT_INTERVAL_MS,
 } from "@ridgeboard/domain/notifications/event-routes";
 import type { Logger } from "pino";
 
 import type { Database } from "../database/create-database";
-import type { Change, ChangeBus } from "./change-bus";
+import type { Change, ChangeBus, ImportProgressMessage } from "./change-bus";
 import { getReadableTopics, getVisibleTopics } from "./change-visibility";
 import { readCurrentRoles, readJobsById } from "./event-queries";
 import { type Listener, ListenerRegistry } from "./listener-registry";
@@ -34,6 +35,7 @@ export class EventHub {
     private readonly logger: Logger,
   ) {
     changeBus.on("change", (change) => this.enqueueChange(change));
+    changeBus.on("importProgress", (message) => this.sendImportProgress(message));
     changeBus.on("connect", () => this.endAllStreams());
     this.heartbeatTimer = setInterval(
       () => this.enqueueTask(() => this.sendHeartbeats()),
@@ -53,8 +55,7 @@ export class EventHub {
   }
 
   countSessionStreams({ userId, sessionId }: Pick<Listener, "userId" | "sessionId">): number {
-    const listeners = this.registry.getRecipients({ topics: [], userId });
-    return listeners.filter((listener) => listener.sessionId === sessionId).length;
+    return this.registry.getSessionListeners(userId, sessionId).length;
   }
 
   async close(): Promise<void> {
@@ -62,6 +63,12 @@ export class EventHub {
     clearInterval(this.heartbeatTimer);
     this.endAllStreams();
     await this.taskQueue;
+  }
+
+  private sendImportProgress({ userId, sessionId, progress }: ImportProgressMessage): void {
+    for (const listener of this.registry.getSessionListeners(userId, sessionId)) {
+      writeToStream(listener, encodeImportProgressEvent(progress));
+    }
   }
 
   private enqueueChange(change: Change): void {

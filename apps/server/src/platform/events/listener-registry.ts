@@ -33,6 +33,11 @@ export class ListenerRegistry {
     return [...this.listenersByCompany.values()].flatMap((listeners) => [...listeners]);
   }
 
+  getSessionListeners(userId: string, sessionId: string): Listener[] {
+    const listeners = [...(this.listenersByUser.get(userId) ?? [])];
+    return listeners.filter((listener) => listener.sessionId === sessionId);
+  }
+
   getRecipients({ userId, companyId }: Change): Listener[] {
     if (userId) return [...(this.listenersByUser.get(userId) ?? [])];
     return companyId ? [...(this.listenersByCompany.get(companyId) ?? [])] : [];

@@ -26,6 +26,7 @@ async function applyImport(
   const { database, actor } = request;
   const { report, created, updated } = await planAllEquipment(request);
   assertNoErrors(report);
+  const reportBatch = request.startProgress(created.length + updated.length);
   for (const plans of splitIntoBatches(created)) {
     await sql`
       insert into equipment (company_id, id, serial, name, condition, warehouse_id, search_text)
@@ -33,6 +34,7 @@ async function applyImport(
     `
       .execute(database)
       .catch(mapConstraintViolation("equipment_serial_unique", "file", "import_conflict"));
+    reportBatch(plans.length);
   }
   for (const plans of splitIntoBatches(updated)) {
     const { rows } = await sql<{ holderId: string | null }>`
@@ -44,6 +46,7 @@ async function applyImport(
       returning equipment.holder_id
     `.execute(database);
     for (const { holderId } of rows) publishHolderChange(context, holderId);
+    reportBatch(plans.length);
   }
   return report;
 }

@@ -35,7 +35,8 @@ async function applyImport(
     plan = await planMaterials(request, resolveWarehouse);
     assertApplicable(request, plan.report);
   }
-  await writeMaterials(context, plan, request.fileName);
+  const reportBatch = request.startProgress(plan.created.length + plan.updated.length);
+  await writeMaterials(context, plan, request.fileName, reportBatch);
   return plan.report;
 }
 
