@@ -1,12 +1,17 @@
+import { availableParallelism } from "node:os";
+
 import { defineConfig } from "@playwright/test";
 import { getChromiumLaunchOptions } from "@ridgeboard/dev/chromium";
+
+/** Each worker has its own server, and all share PostgreSQL's default max_connections of 100. */
+const MAX_WORKER_COUNT = 6;
 
 export default defineConfig({
   testDir: "test",
   testMatch: "**/*.spec.ts",
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
-  workers: 2,
+  workers: Math.min(availableParallelism(), MAX_WORKER_COUNT),
   reporter: "list",
   timeout: 120_000,
   expect: { timeout: 15_000 },

@@ -1,3 +1,7 @@
+const { availableParallelism } = require("node:os");
+
+const MAX_WORKER_COUNT = 6;
+
 /** Dependencies that ship TypeScript, JSX or ES modules, by name prefix. */
 const TRANSFORMED_PACKAGES = [
   "@expo",
@@ -14,6 +18,24 @@ const TRANSFORMED_PACKAGES = [
   "uniwind",
 ];
 
+/** Files of those packages that are already CommonJS, and slow to transform. */
+const COMPILED_FILE_PATTERNS = [
+  "/node_modules/expo-router/build/(?!testing-library|import-mode)",
+  "/node_modules/expo/virtual/streams",
+  "/node_modules/react-native/Libraries/Renderer/implementations/",
+];
+
+function createTransformer(platform, presetOptions) {
+  return [
+    "babel-jest",
+    {
+      presets: [[require.resolve("babel-preset-expo"), presetOptions]],
+      caller: { name: "metro", bundler: "jest", engine: "hermes", platform },
+      inputSourceMap: false,
+    },
+  ];
+}
+
 function createProject(platform) {
   return {
     displayName: platform,
@@ -27,15 +49,16 @@ function createProject(platform) {
     ],
     resolver: "react-native-worklets/jest/resolver.js",
     transform: {
-      "\\.(mjs|[jt]sx?)$": [
-        "babel-jest",
-        {
-          presets: [require.resolve("babel-preset-expo")],
-          caller: { name: "metro", bundler: "jest", platform },
-        },
-      ],
+      // Testing libraries register hooks on import, so tests import eagerly.
+      "(\\.test|/render-app)\\.tsx?$": createTransformer(platform, { lazyImports: false }),
+      // Each test file has its own module registry, and should load only the modules that it uses.
+      "\\.(mjs|[jt]sx?)$": createTransformer(platform, { lazyImports: true }),
     },
-    transformIgnorePatterns: [`/node_modules/(?!(${TRANSFORMED_PACKAGES.join("|")}))`],
+    transformIgnorePatterns: [
+      `/node_modules/(?!(${TRANSFORMED_PACKAGES.join("|")}))`,
+      ...COMPILED_FILE_PATTERNS,
+    ],
+    setupFiles: ["<rootDir>/../../test/app/define-expo-os.ts"],
     setupFilesAfterEnv: [
       "<rootDir>/../../test/app/restrict-to-hermes.ts",
       "<rootDir>/../../test/app/mock-native-modules.tsx",
@@ -43,4 +66,9 @@ function createProject(platform) {
   };
 }
 
-module.exports = { projects: ["ios", "android"].map(createProject), testTimeout: 120_000 };
+module.exports = {
+  projects: ["ios", "android"].map(createProject),
+  maxWorkers: Math.min(availableParallelism(), MAX_WORKER_COUNT),
+  workerIdleMemoryLimit: "1500MB",
+  testTimeout: 120_000,
+};

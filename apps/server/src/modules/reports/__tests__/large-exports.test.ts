@@ -17,16 +17,13 @@ import { createCsvStream } from "../exports/create-csv-stream";
 const ROW_COUNT = MAX_XLSX_ROW_COUNT + 1;
 
 const server = setUpTestServer({ DATABASE_POOL_SIZE: "2" });
-let admin;
+let admin, largeFileAdmin;
 
-// The names make the file larger than the socket buffers, so an unread response stays unfinished.
 beforeAll(async () => {
-  ({ admin } = await createTestCompany(server));
-  await sql`
-    insert into materials (company_id, name, sku, unit, unit_price, search_text)
-    select ${admin.companyId}, repeat('ع', 200), index, 'box', 1, ''
-    from generate_series(1, ${ROW_COUNT}::integer) index
-  `.execute(server.database);
+  admin = await createAdminWithMaterials({ rowCount: ROW_COUNT, nameLength: 20 });
+  // At 100 MB the file exceeds the socket buffers between PostgreSQL and the client, which Linux
+  // grows to 72 MB in all, so an unread response stays unfinished.
+  largeFileAdmin = await createAdminWithMaterials({ rowCount: 1000, nameLength: 50_000 });
 });
 
 test("XLSX is refused past its row limit", async () => {
@@ -47,7 +44,7 @@ test("other requests are served while exports wait for their clients", async () 
   const responses = [await openUnreadExport(), await openUnreadExport()];
   const otherCompany = await createTestCompany(server);
 
-  expect(await getOverview(admin)).toMatchObject({ totalJobs: 0 });
+  expect(await getOverview(largeFileAdmin)).toMatchObject({ totalJobs: 0 });
   expect(await readCsvExport(otherCompany.admin, "materials")).toEqual([]);
   await Promise.all(responses.map((response) => response.body.cancel()));
 });
@@ -70,7 +67,7 @@ test("a lost database connection fails the download instead of ending it early",
 
   await sql`select pg_terminate_backend(${processId})`.execute(server.database);
 
-  await expect(response.arrayBuffer()).rejects.toThrow();
+  await expect(response.body.pipeTo(new WritableStream())).rejects.toThrow();
 });
 
 test("a reader that stalls frees its connection", async () => {
@@ -84,11 +81,22 @@ test("a reader that stalls frees its connection", async () => {
   });
 
   await expect(stalledExport).rejects.toThrow("made no progress");
-  expect(await listExportProcessIds()).toEqual([]);
+  await expect.poll(listExportProcessIds).toEqual([]);
 });
 
+async function createAdminWithMaterials({ rowCount, nameLength }) {
+  const company = await createTestCompany(server);
+  await sql`
+    insert into materials (company_id, name, sku, unit, unit_price, search_text)
+    select ${company.id}, repeat('ع', ${nameLength}::integer), index, 'box', 1, ''
+    from generate_series(1, ${rowCount}::integer) index
+  `.execute(server.database);
+  return company.admin;
+}
+
 function openUnreadExport(encoding = "identity") {
-  return fetchExport(admin, "materials.csv", {}, { headers: { "Accept-Encoding": encoding } });
+  const headers = { "Accept-Encoding": encoding };
+  return fetchExport(largeFileAdmin, "materials.csv", {}, { headers });
 }
 
 async function listExportProcessIds() {

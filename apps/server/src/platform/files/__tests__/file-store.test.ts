@@ -12,7 +12,7 @@ import {
 import { createJob } from "@ridgeboard/test/support/job-fixtures";
 import { createTestCompany } from "@ridgeboard/test/support/test-company";
 import { setUpTestServer } from "@ridgeboard/test/support/test-server";
-import { beforeAll, beforeEach, describe, expect, test } from "vitest";
+import { beforeAll, beforeEach, describe, expect, onTestFinished, test, vi } from "vitest";
 
 import { createFileStore } from "../create-file-store";
 import { createS3Client, createS3FileStore } from "../s3-file-store";
@@ -56,6 +56,9 @@ describe.skipIf(!s3Options.endpoint)("S3 store at TEST_S3_ENDPOINT", () => {
 test("an S3 store that is down gives 503", async () => {
   const endpoint = `http://127.0.0.1:${await findFreePort()}`;
   const fileStore = createS3FileStore({ ...s3Options, endpoint });
+  // The AWS SDK warns on the console when a streamed upload fails.
+  const warningSpy = vi.spyOn(console, "warn").mockImplementation(() => {});
+  onTestFinished(() => warningSpy.mockRestore());
 
   await expect(fileStore.writeFile("key", SOURCE_PATH)).rejects.toMatchObject({ status: 503 });
 });
