@@ -1,6 +1,7 @@
 import type { LedgerEntryType, StockKey } from "@ridgeboard/domain/inventory/ledger";
 import { type RawBuilder, sql } from "kysely";
 
+import type { CompanyActor } from "../../platform/http/authenticate";
 import type { CompanyTransactionContext } from "../../platform/http/command";
 import type { LockedStockLevel } from "./lock-stock-levels";
 import { notifyLowStock } from "./notify-low-stock";
@@ -14,12 +15,15 @@ export interface NewLedgerEntry {
   readonly unitPrice?: string;
   readonly jobId?: string;
   readonly note?: string;
+  /** Defaults to the actor of the context. */
+  readonly actor?: CompanyActor;
 }
 
 export interface AppendedLedgerEntry extends StockKey {
   readonly id: string;
   readonly quantityChange: string;
   readonly balanceAfter: string;
+  readonly performedBy: string;
   readonly at: string;
 }
 
@@ -42,8 +46,9 @@ export async function appendLedgerEntries(
       company_id, performed_by,
       type, material_id, warehouse_id, job_id, quantity_change, unit_price, note
     )
-    select ${actor.companyId}, ${actor.userId}, entry.*
+    select ${actor.companyId}, entry.*
     from unnest(
+      ${entries.map((entry) => (entry.actor ?? actor).userId)}::uuid[],
       ${entries.map((entry) => entry.type)}::text[],
       ${entries.map((entry) => entry.level.materialId)}::uuid[],
       ${entries.map((entry) => entry.level.warehouseId)}::uuid[],
@@ -52,7 +57,7 @@ export async function appendLedgerEntries(
       ${entries.map((entry) => entry.unitPrice ?? entry.level.unitPrice)}::numeric[],
       ${entries.map((entry) => entry.note ?? "")}::text[]
     ) as entry
-    returning id, material_id, warehouse_id, quantity_change, balance_after, at
+    returning id, material_id, warehouse_id, quantity_change, balance_after, performed_by, at
   `.execute(transaction);
   await notifyLowStock(
     context,

@@ -8,6 +8,7 @@ import type { LockedStockLevel } from "./lock-stock-levels";
 
 interface StockBalance extends StockKey {
   readonly balanceAfter: string;
+  readonly performedBy: string;
 }
 
 /**
@@ -21,20 +22,25 @@ export async function notifyLowStock(
 ): Promise<void> {
   const finalBalances = indexByStockKey(balances);
   for (const [key, level] of indexByStockKey(lockedLevels)) {
-    const quantity = finalBalances.get(key)?.balanceAfter ?? level.quantity;
+    const finalBalance = finalBalances.get(key);
+    const quantity = finalBalance?.balanceAfter ?? level.quantity;
     const { minimumQuantity } = level;
     if (!isBelowMinimum({ quantity, minimumQuantity }) || isBelowMinimum(level)) continue;
-    await createNotifications(context, {
-      event: "stock_low",
-      targetId: level.materialId,
-      payload: {
-        targetName: level.materialName,
-        warehouseName: level.warehouseName,
-        quantity: normalizeQuantity(quantity),
-        unit: level.unit,
+    const actor = { companyId: context.actor.companyId, userId: finalBalance?.performedBy };
+    await createNotifications(
+      { ...context, actor },
+      {
+        event: "stock_low",
+        targetId: level.materialId,
+        payload: {
+          targetName: level.materialName,
+          warehouseName: level.warehouseName,
+          quantity: normalizeQuantity(quantity),
+          unit: level.unit,
+        },
+        recipients: { editors: true },
       },
-      recipients: { editors: true },
-    });
+    );
   }
 }
 

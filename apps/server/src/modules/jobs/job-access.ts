@@ -7,6 +7,7 @@ import {
 import { type Expression, type RawBuilder, sql, type SqlBool } from "kysely";
 
 import type { Database } from "../../platform/database/create-database";
+import { bindIdArray } from "../../platform/database/prepared-statements";
 import type { CompanyActor } from "../../platform/http/authenticate";
 import type { CompanyTransactionContext } from "../../platform/http/command";
 
@@ -51,38 +52,51 @@ export function isJobAssignedTo(member: MemberKey): Expression<SqlBool> {
 }
 
 /** Throws the same `not_found` for a missing, foreign, deleted or hidden job. */
-export function getVisibleJob(
+export function assertJobVisible(actor: CompanyActor, job: VisibleJob | undefined): asserts job {
+  if (!job || !canViewJob(actor, job)) throw new ApiError("not_found");
+}
+
+export async function getVisibleJob(
   database: Database,
   actor: CompanyActor,
   jobId: string,
 ): Promise<VisibleJob> {
-  return readVisibleJob(database, actor, jobId, sql``);
+  const { rows } = await selectJobs(actor.companyId, [jobId]).execute(database);
+  const [job] = rows;
+  assertJobVisible(actor, job);
+  return job;
 }
 
 /** Every write to a job or its children takes this lock first, and checks its rules afterwards. */
-export function lockVisibleJob(
-  { transaction, actor }: CompanyTransactionContext,
+export async function lockVisibleJob(
+  context: CompanyTransactionContext,
   jobId: string,
 ): Promise<VisibleJob> {
-  return readVisibleJob(transaction, actor, jobId, sql`for no key update`);
+  const job = (await lockJobs(context, [jobId])).get(jobId);
+  assertJobVisible(context.actor, job);
+  return job;
+}
+
+/** Returns the company's jobs among `jobIds`, by id. The caller checks each with `assertJobVisible`. */
+export async function lockJobs(
+  { transaction, actor }: CompanyTransactionContext,
+  jobIds: readonly string[],
+): Promise<ReadonlyMap<string, VisibleJob>> {
+  const { rows } = await sql<VisibleJob>`
+    ${selectJobs(actor.companyId, jobIds)} order by id for no key update of jobs
+  `.execute(transaction);
+  return new Map(rows.map((job) => [job.id, job]));
 }
 
 function selectAssignedJobIds({ companyId, userId }: MemberKey): RawBuilder<unknown> {
   return sql`select job_id from job_members where company_id = ${companyId} and user_id = ${userId}`;
 }
 
-async function readVisibleJob(
-  database: Database,
-  actor: CompanyActor,
-  jobId: string,
-  lockClause: RawBuilder<unknown>,
-): Promise<VisibleJob> {
-  const { rows } = await sql<VisibleJob>`
-    select id, title, status, member_ids, warehouse_ids, created_by, version from jobs
-    where id = ${jobId} and company_id = ${actor.companyId} and not archived
-    ${lockClause}
-  `.execute(database);
-  const [job] = rows;
-  if (!job || !canViewJob(actor, job)) throw new ApiError("not_found");
-  return job;
+function selectJobs(companyId: string, jobIds: readonly string[]): RawBuilder<VisibleJob> {
+  return sql`
+    select id, title, status, member_ids, warehouse_ids, created_by, version
+    from unnest(${bindIdArray(jobIds)}) as requested (id)
+    join jobs using (id)
+    where company_id = ${companyId} and not archived
+  `;
 }

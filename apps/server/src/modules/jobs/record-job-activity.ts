@@ -1,27 +1,28 @@
 import type { JobEvent } from "@ridgeboard/domain/jobs/job-activity";
 import { type RawBuilder, sql } from "kysely";
 
-import type { CompanyActor } from "../../platform/http/authenticate";
 import type { CompanyTransactionContext } from "../../platform/http/command";
+
+type NewActivityEntry = JobEvent & { readonly jobId: string; readonly actorId: string };
 
 export async function recordJobActivity(
   { transaction, actor }: CompanyTransactionContext,
   jobId: string,
   events: readonly JobEvent[],
 ): Promise<void> {
-  await buildActivityInsert(actor, jobId, events).execute(transaction);
+  const entries = events.map((event) => ({ ...event, jobId, actorId: actor.userId }));
+  await buildActivityInsert(actor.companyId, entries).execute(transaction);
 }
 
-/** The statement that appends `events` to the job's activity log, in the order given. */
+/** The statement that appends `entries` to their jobs' activity logs, in the order given. */
 export function buildActivityInsert(
-  actor: CompanyActor,
-  jobId: string,
-  events: readonly JobEvent[],
+  companyId: string,
+  entries: readonly NewActivityEntry[],
 ): RawBuilder<unknown> {
   return sql`
     insert into job_activity (company_id, job_id, actor_id, kind, payload)
-    select ${actor.companyId}, ${jobId}, ${actor.userId}, value ->> 'kind', value -> 'payload'
-    from jsonb_array_elements(${JSON.stringify(events)}) with ordinality
-    order by ordinality
+    select ${companyId}, entry.*
+    from json_to_recordset(${JSON.stringify(entries)})
+      as entry ("jobId" uuid, "actorId" uuid, kind text, payload jsonb)
   `;
 }

@@ -17,5 +17,6 @@ export async function createLoad(
 
   const lines = addFieldPaths(body.lines);
   assertExpectedNets(lines, await readNetQuantities(transaction, job.id));
-  return { movements: await pullLines(context, job, lines) };
+  const pulls = lines.map((line) => ({ ...line, actor, job }));
+  return { movements: await pullLines(context, pulls) };
 }

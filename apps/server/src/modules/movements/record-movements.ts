@@ -3,24 +3,25 @@ import type { PricedQuantity } from "@ridgeboard/domain/movements/allocate-retur
 import type { Movement, MovementType } from "@ridgeboard/domain/movements/movement-schemas";
 import { negateDecimal } from "@ridgeboard/domain/numbers/decimal";
 
+import type { CompanyActor } from "../../platform/http/authenticate";
 import type { CompanyTransactionContext } from "../../platform/http/command";
 import { appendLedgerEntries } from "../inventory/append-ledger-entries";
 import type { LockedStockLevel } from "../inventory/lock-stock-levels";
 import { buildActivityInsert } from "../jobs/record-job-activity";
 
 interface NewMovement extends PricedQuantity {
+  readonly actor: CompanyActor;
+  readonly jobId: string;
   readonly level: LockedStockLevel;
 }
 
 /** Writes checked movements to the ledger, which changes stock and cost, and to the activity log. */
 export async function recordMovements(
   context: CompanyTransactionContext,
-  jobId: string,
   type: MovementType,
   newMovements: readonly NewMovement[],
 ): Promise<Movement[]> {
-  const { actor } = context;
-  const movements = newMovements.map(({ level, quantity, unitPrice }) => ({
+  const movements = newMovements.map(({ actor, jobId, level, quantity, unitPrice }) => ({
     jobId,
     type,
     materialId: level.materialId,
@@ -33,13 +34,18 @@ export async function recordMovements(
     performedBy: actor.userId,
     performerName: actor.displayName,
   }));
+  const activityEntries = movements.map((movement) => ({
+    ...buildMovementEvent(movement),
+    jobId: movement.jobId,
+    actorId: movement.performedBy,
+  }));
   const entries = await appendLedgerEntries(
     context,
-    newMovements.map(({ level, quantity, unitPrice }) => {
+    newMovements.map(({ actor, jobId, level, quantity, unitPrice }) => {
       const quantityChange = type === "pull" ? negateDecimal(quantity) : quantity;
-      return { type, level, quantityChange, unitPrice, jobId };
+      return { type, level, quantityChange, unitPrice, jobId, actor };
     }),
-    buildActivityInsert(actor, jobId, movements.map(buildMovementEvent)),
+    buildActivityInsert(context.actor.companyId, activityEntries),
   );
   return movements.map((movement, index) => {
     const entry = entries[index];

@@ -5,11 +5,10 @@ import type { Movement } from "@ridgeboard/domain/movements/movement-schemas";
 import { sql } from "kysely";
 
 import type { DatabaseTransaction } from "../../platform/database/create-database";
-import { bindIdArray } from "../../platform/database/prepared-statements";
 import type { CompanyTransactionContext } from "../../platform/http/command";
 import { getLockedLevel } from "../inventory/lock-stock-levels";
 import type { VisibleJob } from "../jobs/job-access";
-import { lockLineLevels } from "./lock-line-levels";
+import { lockLineLevels, lockReferencedRows } from "./lock-line-levels";
 import { recordMovements } from "./record-movements";
 
 interface LineHistory extends StockKey {
@@ -25,6 +24,7 @@ export async function returnLines(
   job: VisibleJob,
   lines: readonly RequestedLine[],
 ): Promise<Movement[]> {
+  // A return at several prices updates its level once per price.
   await lockReferencedRows(context, lines);
   const levels = await lockLineLevels(context, lines);
   const histories = await readLineHistories(context.transaction, job.id, lines);
@@ -33,31 +33,14 @@ export async function returnLines(
   const returns = lines.flatMap((line) => {
     const level = getLockedLevel(levels, line);
     const pastMovements = histories.get(serializeStockKey(line))?.movements ?? [];
-    return allocateReturn(pastMovements, line.quantity).map((part) => ({ ...part, level }));
+    return allocateReturn(pastMovements, line.quantity).map((part) => ({
+      ...part,
+      level,
+      actor: context.actor,
+      jobId: job.id,
+    }));
   });
-  return recordMovements(context, job.id, "return", returns);
-}
-
-/**
- * A return at several prices updates its stock level more than once. PostgreSQL then checks the
- * level's foreign keys again, which would take these locks after the level's, against the lock order.
- */
-async function lockReferencedRows(
-  { transaction, actor }: CompanyTransactionContext,
-  lines: readonly StockKey[],
-): Promise<void> {
-  await sql`
-    with locked_warehouses as (
-      select from unnest(${bindIdArray(lines.map((line) => line.warehouseId))}) as requested (id)
-      join warehouses using (id)
-      where company_id = ${actor.companyId} order by id for key share of warehouses
-    ), locked_materials as (
-      select from unnest(${bindIdArray(lines.map((line) => line.materialId))}) as requested (id)
-      join materials using (id)
-      where company_id = ${actor.companyId} order by id for key share of materials
-    )
-    select from locked_warehouses union all select from locked_materials
-  `.execute(transaction);
+  return recordMovements(context, "return", returns);
 }
 
 async function readLineHistories(

@@ -22,6 +22,10 @@ export function mapConstraintViolation(
   };
 }
 
+export function isConstraintViolation(error: unknown): boolean {
+  return error instanceof pg.DatabaseError && error.constraint !== undefined;
+}
+
 /** True when the same request can succeed once the database is reachable again. */
 export function isTransientDatabaseError(error: NodeJS.ErrnoException): boolean {
   const code = error.code ?? "";

@@ -5,7 +5,7 @@ import { runTransaction, type TransactionContext } from "../database/run-transac
 import type { Change } from "../events/change-bus";
 import type { AccountActor, CompanyActor } from "./authenticate";
 import { type Endpoint, implementRoute, type RequestContext } from "./endpoint";
-import { readIdempotentRequest, replayResponseOrThrow, storeResponse } from "./idempotency";
+import { readIdempotentRequest, replayResponseOrThrow, storeResponses } from "./idempotency";
 
 /** It has no `database`: a second connection taken inside a transaction can exhaust the pool. */
 export type CommandContext<Route extends RouteDefinition> = TransactionContext &
@@ -43,7 +43,9 @@ export async function executeCommand<Route extends RouteDefinition>(
   try {
     return await runTransaction(services, async ({ transaction, publishChange }) => {
       const response = await handle({ ...context, transaction, publishChange });
-      if (idempotentRequest) await storeResponse(transaction, idempotentRequest, response);
+      if (idempotentRequest) {
+        await storeResponses(transaction, [{ ...idempotentRequest, response }]);
+      }
       if (actor) publishChange(describeChange(route, actor, request.params, response));
       return response;
     });
@@ -55,7 +57,7 @@ export async function executeCommand<Route extends RouteDefinition>(
   }
 }
 
-function describeChange(
+export function describeChange(
   { path, topics }: RouteDefinition,
   actor: AccountActor | CompanyActor,
   params: unknown,

@@ -45,30 +45,37 @@ export function readIdempotentRequest(
     throw createFieldError("Idempotency-Key", "too_long", { max: MAX_KEY_LENGTH });
   }
   const { method, params, query, body } = request;
+  const fingerprint = JSON.stringify([method, route.path, params, query, body, fileHash]);
   return {
     userId: actor.userId,
     companyId: "companyId" in actor ? actor.companyId : NIL_UUID,
     key,
-    requestHash: computeHash(JSON.stringify([method, route.path, params, query, body, fileHash])),
+    requestHash: computeHash(fingerprint),
     isJobScoped: route.path.startsWith("/jobs/") && method !== "DELETE",
   };
 }
 
 /** A repeated key violates the primary key here, which rolls the repeated write back. */
-export async function storeResponse(
+export async function storeResponses(
   transaction: DatabaseTransaction,
-  { userId, companyId, key, requestHash }: IdempotentRequest,
-  response: unknown,
+  requests: readonly (IdempotentRequest & { readonly response: unknown })[],
 ): Promise<void> {
+  if (requests.length === 0) return;
   await sql`
     insert into idempotency_keys (user_id, company_id, key, request_hash, response)
-    values (${userId}, ${companyId}, ${key}, ${requestHash}, ${JSON.stringify(response)})
+    select * from unnest(
+      ${requests.map((request) => request.userId)}::uuid[],
+      ${requests.map((request) => request.companyId)}::uuid[],
+      ${requests.map((request) => request.key)}::text[],
+      ${requests.map((request) => request.requestHash)}::bytea[],
+      ${requests.map((request) => JSON.stringify(request.response))}::json[]
+    )
   `.execute(transaction);
 }
 
 /**
  * A key is looked up only after its command has failed, which spares first attempts a round trip.
- * A repeat always fails: on a business rule, or else in `storeResponse`.
+ * A repeat always fails: on a business rule, or else in `storeResponses`.
  */
 export async function replayResponseOrThrow(
   database: Database,

@@ -7,16 +7,14 @@ import {
 
 import type { CommandContext } from "../../platform/http/command";
 import { lockVisibleJob } from "../jobs/job-access";
-import { pullLines } from "./pull-lines";
 import { returnLines } from "./return-lines";
 
-export async function createMovement(
+export async function createReturn(
   context: CommandContext<typeof movementRoutes.createMovement>,
 ): Promise<MovementResult> {
   const { actor, params, body } = context;
   const job = await lockVisibleJob(context, params.id);
   assertCanMoveMaterials(actor, job);
 
-  const moveLines = body.type === "pull" ? pullLines : returnLines;
-  return buildMovementResult(await moveLines(context, job, [{ ...body, fieldPath: "quantity" }]));
+  return buildMovementResult(await returnLines(context, job, [{ ...body, fieldPath: "quantity" }]));
 }

@@ -1,0 +1,67 @@
+import type { CompanyAccess } from "@ridgeboard/domain/api/access";
+import type { RouteDefinition, RouteOutput } from "@ridgeboard/domain/api/route";
+import { ApiError } from "@ridgeboard/domain/errors/api-error";
+
+import { type Batch, createBatcher } from "../create-batcher";
+import { isConstraintViolation } from "../database/database-errors";
+import { runTransaction, type TransactionContext } from "../database/run-transaction";
+import { describeChange, executeCommand } from "./command";
+import type { RequestContext } from "./endpoint";
+import { readIdempotentRequest, storeResponses } from "./idempotency";
+
+type CompanyRoute = RouteDefinition & { readonly access: CompanyAccess };
+
+/** Resolves with one response per request, in order. All `requests` belong to one company. */
+type BatchHandler<Route extends CompanyRoute> = (
+  context: TransactionContext,
+  requests: Batch<RequestContext<Route>>,
+) => Promise<RouteOutput<Route>[]>;
+
+/**
+ * As `executeCommand`, but concurrent requests of one company share a transaction. If that
+ * transaction is refused, each request runs again alone, and so gets its own outcome.
+ */
+export function createBatchedCommand<Route extends CompanyRoute>(
+  handle: BatchHandler<Route>,
+): (request: RequestContext<Route>) => Promise<RouteOutput<Route>> {
+  const executeInBatch = createBatcher<RequestContext<Route>, RouteOutput<Route> | null>({
+    canShareBatch: (first, second) =>
+      first.services === second.services && first.actor.companyId === second.actor.companyId,
+    async executeBatch(requests) {
+      try {
+        return await commitBatch(requests, handle);
+      } catch (error) {
+        // After any other error, such as a lost connection, the batch may have been committed.
+        if (!(error instanceof ApiError || isConstraintViolation(error))) throw error;
+        return requests.map(() => null);
+      }
+    },
+  });
+
+  function executeAlone(request: RequestContext<Route>): Promise<RouteOutput<Route>> {
+    return executeCommand(request, async (context) => {
+      const [response] = await handle(context, [request]);
+      return response as RouteOutput<Route>;
+    });
+  }
+
+  return async (request) => (await executeInBatch(request)) ?? executeAlone(request);
+}
+
+function commitBatch<Route extends CompanyRoute>(
+  requests: Batch<RequestContext<Route>>,
+  handle: BatchHandler<Route>,
+): Promise<RouteOutput<Route>[]> {
+  return runTransaction(requests[0].services, async (context) => {
+    const responses = await handle(context, requests);
+    const storedResponses = requests.flatMap(({ route, request, actor }, index) => {
+      const idempotentRequest = readIdempotentRequest(route, request, actor);
+      return idempotentRequest ? [{ ...idempotentRequest, response: responses[index] }] : [];
+    });
+    await storeResponses(context.transaction, storedResponses);
+    for (const [index, { route, request, actor }] of requests.entries()) {
+      context.publishChange(describeChange(route, actor, request.params, responses[index]));
+    }
+    return responses;
+  });
+}
