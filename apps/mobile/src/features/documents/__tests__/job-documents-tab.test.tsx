@@ -1,5 +1,6 @@
 import { documentRoutes } from "@ridgeboard/domain/documents/document-routes";
 import { MAX_DOCUMENT_BYTES } from "@ridgeboard/domain/documents/document-rules";
+import { ApiError } from "@ridgeboard/domain/errors/api-error";
 import { routeUploadsTo, writePickedFile } from "@ridgeboard/test/app/fake-uploads";
 import { advanceTime, renderApp } from "@ridgeboard/test/app/render-app";
 import { createFakeCompany } from "@ridgeboard/test/fake/fake-company";
@@ -8,8 +9,10 @@ import { createStaffedJob } from "@ridgeboard/test/support/job-fixtures";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { getDocumentAsync } from "expo-document-picker";
 import { Directory, Paths } from "expo-file-system";
+import { Image } from "expo-image";
 import { ImageManipulator } from "expo-image-manipulator";
 import {
+  getPendingResultAsync,
   launchCameraAsync,
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
@@ -19,6 +22,7 @@ import { Linking } from "react-native";
 
 jest.mock("expo-document-picker", () => ({ getDocumentAsync: jest.fn() }));
 jest.mock("expo-image-picker", () => ({
+  getPendingResultAsync: jest.fn(),
   launchCameraAsync: jest.fn(),
   launchImageLibraryAsync: jest.fn(),
   requestCameraPermissionsAsync: jest.fn(),
@@ -90,6 +94,32 @@ describe("pickers", () => {
 
     expect(launchCameraAsync).not.toHaveBeenCalled();
     expect(openSettings).toHaveBeenCalled();
+  });
+
+  test("a JPEG that the phone fails to shrink uploads as it is", async () => {
+    const uri = writePickedFile("eaves.jpg", JPEG_BYTES);
+    launchCameraAsync.mockResolvedValue({
+      assets: [{ uri, fileName: "eaves.jpg", mimeType: "image/jpeg" }],
+    });
+    ImageManipulator.manipulate.mockReturnValue({
+      release() {},
+      renderAsync: () => Promise.reject(new Error("Out of memory")),
+    });
+
+    await pressButton("Take photo");
+
+    expect(await screen.findByRole("button", { name: "eaves.jpg" })).toBeOnTheScreen();
+  });
+
+  test("a photo that the server cannot read stays on the phone", async () => {
+    server.network.interceptNextRequest(documentRoutes.uploadDocument, () =>
+      Response.json(new ApiError("unreadable_image"), { status: 415 }),
+    );
+    await pressButton("Take photo");
+
+    await pressButton(/^Retry .*roof/);
+
+    expect(await screen.findByRole("button", { name: "roof.jpg" })).toBeOnTheScreen();
   });
 
   test("a cancelled picker adds nothing", async () => {
@@ -168,6 +198,53 @@ test("a stalled upload times out and offers Retry", async () => {
   await advanceTime(60_000);
 
   expect(await screen.findByRole("button", { name: /^Retry .*roof/ })).toBeOnTheScreen();
+});
+
+test("a photo uploads although Android destroyed the app while the camera was open", async () => {
+  launchCameraAsync.mockReturnValue(new Promise(() => {}));
+  getPendingResultAsync.mockResolvedValue({ assets: [createHeicAsset("roof.heic")] });
+  const app = await renderApp(server, { member: worker, url });
+  await pressButton("Take photo");
+
+  app.unmount();
+  await renderApp(server);
+
+  await waitFor(() =>
+    expect(server.database.select("documents")).toMatchObject([
+      { name: "roof.jpg", tag: "during" },
+    ]),
+  );
+});
+
+describe("a thumbnail that was on screen", () => {
+  let app;
+
+  beforeEach(async () => {
+    app = await renderApp(server, { member: worker, url });
+    await pressButton("Take photo");
+    await screen.findByRole("button", { name: "roof.jpg" });
+    await advanceTime(2_000);
+  });
+
+  test("shows after a cold start without a network", async () => {
+    const { cacheKey } = screen.UNSAFE_getByProps({ cachePolicy: "memory-disk" }).props.source;
+    jest.spyOn(Image, "getCachePathAsync").mockImplementation(async (key) => `/cache/${key}`);
+    app.unmount();
+    server.network.setOffline(true);
+
+    await renderApp(server, { url });
+    await screen.findByRole("button", { name: "roof.jpg" });
+
+    expect(screen.UNSAFE_getByType(Image).props.source.uri).toBe(`file:///cache/${cacheKey}`);
+  });
+
+  test("is wiped by a sign-out", async () => {
+    const clearDiskCache = jest.spyOn(Image, "clearDiskCache");
+
+    await act(() => app.services.session.signOut());
+
+    expect(clearDiskCache).toHaveBeenCalled();
+  });
 });
 
 function createHeicAsset(fileName) {

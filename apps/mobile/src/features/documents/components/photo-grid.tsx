@@ -10,7 +10,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { useSignedImage } from "../use-signed-image";
+import { useThumbnail } from "../use-thumbnail";
 
 export type GridPhoto = Pick<JobDocument, "id" | "name" | "caption" | "thumbnailUrl">;
 
@@ -48,7 +48,7 @@ export function PhotoGrid({ photos, onRemove }: PhotoGridProps): ReactElement | 
 }
 
 function Thumbnail({ photo }: { readonly photo: GridPhoto }): ReactElement {
-  const { uri, reportFailure } = useSignedImage(photo.thumbnailUrl ?? "");
+  const imageProps = useThumbnail(photo.id, photo.thumbnailUrl ?? "");
 
   return (
     <Pressable
@@ -58,14 +58,11 @@ function Thumbnail({ photo }: { readonly photo: GridPhoto }): ReactElement {
     >
       <View className="aspect-square items-center justify-center overflow-hidden rounded-xl bg-surface">
         <Icon name="image" tone="muted" />
-        {uri && (
-          // Crews share phones, so photos stay out of the disk cache.
+        {imageProps && (
           <Image
-            source={{ uri, cacheKey: `${photo.id}:thumbnail` }}
-            cachePolicy="memory"
+            {...imageProps}
             loading="eager"
             accessibilityLabel=""
-            onError={reportFailure}
             style={StyleSheet.absoluteFill}
           />
         )}

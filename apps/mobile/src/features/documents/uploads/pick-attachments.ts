@@ -1,5 +1,6 @@
 import { documentMimeSchema } from "@ridgeboard/domain/documents/document-schemas";
 import {
+  getPendingResultAsync,
   type ImagePickerResult,
   launchCameraAsync,
   launchImageLibraryAsync,
@@ -27,6 +28,12 @@ export async function pickAttachments(source: AttachmentSource): Promise<LocalFi
         allowsMultiple: true,
       });
   }
+}
+
+/** The result of a photo picker during which Android destroyed the app, if there is one. */
+export async function takeInterruptedPhotos(): Promise<LocalFile[]> {
+  const result = await getPendingResultAsync();
+  return result && "assets" in result ? convertPickerResult(result) : [];
 }
 
 function convertPickerResult({ assets }: ImagePickerResult): LocalFile[] {

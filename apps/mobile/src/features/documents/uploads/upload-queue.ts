@@ -9,6 +9,7 @@ import { NetworkError } from "../../../api/network-error";
 import { uploadFile } from "../../../api/upload-file";
 import type { LocalFile } from "../../../device/local-file";
 import type { Services } from "../../../state/services";
+import { recoverPick, runPick } from "./pending-pick";
 import type { PendingUpload, UploadTarget } from "./pending-upload";
 import type { AttachmentSource } from "./pick-attachments";
 import { prepareAttachment } from "./prepare-attachment";
@@ -62,17 +63,14 @@ export class UploadQueue {
       if (this.userId !== userId) await deleteStoredUpload(record);
       else this.appendUpload({ ...record, status: record.jobId ? "failed" : "draft" });
     }
+    const pick = await recoverPick(this.services.session.store.getState().scope);
+    if (pick) this.addFiles(pick.files, pick.source, pick.target);
   }
 
-  addFiles(files: readonly LocalFile[], source: AttachmentSource, target: UploadTarget): void {
-    const { company } = this.services.session.store.getState();
-    if (!this.userId || !company) return;
-    const owner = { userId: this.userId, companyId: company.id };
-    for (const file of files) {
-      const id = generateIdempotencyKey();
-      this.appendUpload({ ...file, ...target, ...owner, id, status: "preparing" });
-      this.lastPreparation = this.lastPreparation.then(() => this.prepareUpload(id, source));
-    }
+  /** Opens the picker of `source`, so call it from a press handler. */
+  async pickFiles(source: AttachmentSource, target: UploadTarget): Promise<void> {
+    const { scope } = this.services.session.store.getState();
+    this.addFiles(await runPick(scope, { source, target }), source, target);
   }
 
   /** Sends the files that were held under `groupKey` to the job that now exists. */
@@ -110,6 +108,21 @@ export class UploadQueue {
     const documentIds = entries.map(([documentId]) => documentId);
     for (const documentId of documentIds) this.completedUploads.delete(documentId);
     return documentIds;
+  }
+
+  private addFiles(
+    files: readonly LocalFile[],
+    source: AttachmentSource,
+    target: UploadTarget,
+  ): void {
+    const { company } = this.services.session.store.getState();
+    if (!this.userId || !company) return;
+    const owner = { userId: this.userId, companyId: company.id };
+    for (const file of files) {
+      const id = generateIdempotencyKey();
+      this.appendUpload({ ...file, ...target, ...owner, id, status: "preparing" });
+      this.lastPreparation = this.lastPreparation.then(() => this.prepareUpload(id, source));
+    }
   }
 
   private async prepareUpload(id: string, source: AttachmentSource): Promise<void> {

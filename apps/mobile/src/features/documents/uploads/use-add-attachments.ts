@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { Linking } from "react-native";
 
 import type { UploadTarget } from "./pending-upload";
-import { type AttachmentSource, pickAttachments } from "./pick-attachments";
+import type { AttachmentSource } from "./pick-attachments";
 import { useUploadQueue } from "./upload-queue-provider";
 
 /** Returns the press handler that opens a picker and queues its files. It never rejects. */
@@ -17,7 +17,7 @@ export function useAddAttachments(
 
   async function addAttachments(source: AttachmentSource): Promise<void> {
     const isAllowed = source !== "camera" || (await requestCameraPermissionsAsync()).granted;
-    if (isAllowed) return queue.addFiles(await pickAttachments(source), source, target);
+    if (isAllowed) return queue.pickFiles(source, target);
     toast.show({
       tone: "warning",
       icon: "camera-off",
