@@ -3,6 +3,7 @@ import { useFontNames, useThemeColors } from "@ridgeboard/ui/theme";
 import { NativeTabs } from "expo-router/unstable-native-tabs";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { I18nManager } from "react-native";
 
 import { useCompany } from "../state/use-session";
 import { canViewSection, TABS } from "./sections";
@@ -27,6 +28,8 @@ export function TabsLayout(): ReactElement {
       labelVisibilityMode="labeled"
       tintColor={colors.accentText}
       disableTransparentOnScrollEdge
+      // On iOS the tab bar would follow the phone's language and ignore forceRTL.
+      unstable_nativeProps={{ direction: I18nManager.isRTL ? "rtl" : "ltr" }}
     >
       {TABS.map((tab) => (
         <NativeTabs.Trigger

@@ -5,6 +5,10 @@ import { createFakeCompany } from "@ridgeboard/test/fake/fake-company";
 import { createFakeServer } from "@ridgeboard/test/fake/fake-server";
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { router } from "expo-router";
+import { I18nManager } from "react-native";
+import { Tabs } from "react-native-screens";
+
+import { openScreen } from "../open-screen";
 
 let server;
 let company;
@@ -127,6 +131,14 @@ test("the tabs follow a role change", async () => {
   expect(getTabNames(app)).toEqual(["dashboard", "jobs", "inventory", "equipment", "settings"]);
 });
 
+test("the native tab bar mirrors in a right-to-left layout", async () => {
+  I18nManager.isRTL = true;
+
+  await renderApp(server, { member: company.addMember("worker", { locale: "ar" }) });
+
+  expect(screen.UNSAFE_getByType(Tabs.Host).props.direction).toBe("rtl");
+});
+
 describe("a link into a hidden tab", () => {
   test("opens on a cold start", async () => {
     const app = await renderApp(server, { member: company.addMember("qc"), url: "/equipment" });
@@ -140,6 +152,15 @@ describe("a link into a hidden tab", () => {
     await runAction(() => app.services.session.signIn(company.addMember("qc")));
 
     expect(getOpenTabName(app)).toBe("equipment");
+  });
+
+  test("keeps its whole path while the app is running", async () => {
+    const app = await renderApp(server, { member: company.addMember("qc") });
+    const path = `/equipment/${randomUUID()}`;
+
+    await runAction(() => openScreen(path));
+
+    expect(app.getPathname()).toBe(path);
   });
 
   test("shows the tab only until the user leaves it", async () => {
