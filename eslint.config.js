@@ -25,14 +25,14 @@ const ALIGNMENT_CLASS = String.raw`/\btext-(left|right)\b/`;
 
 const PHYSICAL_LAYOUT_SYNTAX = {
   selector: [
-    selectString(PHYSICAL_CLASS),
+    buildStringSelector(PHYSICAL_CLASS),
     `ObjectExpression > Property[key.name=${PHYSICAL_STYLE}]`,
   ].join(),
   message: "Use start and end instead of left and right, so the layout mirrors.",
 };
 const PHYSICAL_ALIGNMENT_SYNTAX = {
   selector: [
-    selectString(ALIGNMENT_CLASS),
+    buildStringSelector(ALIGNMENT_CLASS),
     ":matches(Property[key.name=textAlign], JSXAttribute[name.name=textAlign]) Literal[value=/^(left|right)$/]",
   ].join(),
   message: "Use the align prop of Text instead of left and right, so the text mirrors.",
@@ -40,7 +40,7 @@ const PHYSICAL_ALIGNMENT_SYNTAX = {
 
 const TEXT_PROP =
   "/(^(subtitle|placeholder|error|hint|accessibilityHint)|[tT]itle|[mM]essage|[dD]escription|[lL]abel)$/";
-const TEXT_LITERAL = selectString(String.raw`/[A-Za-z\u0621-\u064A]/`);
+const TEXT_LITERAL = buildStringSelector(String.raw`/[A-Za-z\u0621-\u064A]/`);
 const TEXT_CONTAINER = `:matches(${[
   `JSXAttribute[name.name=${TEXT_PROP}]`,
   `JSXAttribute[name.name=${TEXT_PROP}] > JSXExpressionContainer`,
@@ -58,7 +58,7 @@ const LITERAL_TEXT_SYNTAX = {
 };
 
 /** Returns a selector for string literals and template literals that match `pattern`. */
-function selectString(pattern) {
+function buildStringSelector(pattern) {
   return `:matches(Literal[raw=/^["']/][value=${pattern}], TemplateLiteral:has(> TemplateElement[value.cooked=${pattern}]))`;
 }
 

@@ -9,7 +9,7 @@ import { Platform } from "react-native";
 
 const POLL_INTERVAL_MS = 5_000;
 
-/** Raises messages from the notification list. It needs no background task, which Expo Go lacks. */
+/** Polls the notification list. It needs no background task, which Expo Go lacks. */
 export function createLocalPushGateway(services: Services): PushGateway {
   // The browser preview stands in for an Android phone.
   const platform = Platform.OS === "ios" ? "ios" : "android";
@@ -36,7 +36,7 @@ function pollNotifications(
 ): () => void {
   let knownIds: Set<string> | undefined;
 
-  async function raiseNewNotifications(): Promise<void> {
+  async function deliverNewNotifications(): Promise<void> {
     const { items } = await api.send(notificationRoutes.listUnreadNotifications, { query: {} });
     knownIds ??= new Set(items.map(({ id }) => id));
     const canDisplay = (await notificationDisplay.getPermission()) === "granted";
@@ -48,7 +48,7 @@ function pollNotifications(
     }
   }
 
-  const runPoll = (): void => void raiseNewNotifications().catch(() => undefined);
+  const runPoll = (): void => void deliverNewNotifications().catch(() => undefined);
   runPoll();
   const timer = setInterval(runPoll, POLL_INTERVAL_MS);
   return () => clearInterval(timer);

@@ -3,7 +3,7 @@ import sharp from "sharp";
 const BASELINE_Y = 190;
 const NAME_WIDTH = 440;
 
-/** Draws `name` as a cursive scrawl with one loop or arch per letter, as a base64 PNG. */
+/** Draws `name` as a cursive path with one loop or arch per letter, as a base64 PNG. */
 export async function drawSignature(name: string): Promise<string> {
   const letterWidth = NAME_WIDTH / name.length;
   const letters = [...name].map((letter) => buildLetterPath(letter, letterWidth));

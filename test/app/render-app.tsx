@@ -6,7 +6,7 @@ import { createServices } from "@ridgeboard/mobile/src/state/services";
 import { ServicesContext } from "@ridgeboard/mobile/src/state/services-context";
 import { StartupGate } from "@ridgeboard/mobile/src/state/startup-gate";
 import { ServerPushGateway } from "@ridgeboard/push";
-import { act } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 import { renderRouter } from "expo-router/testing-library";
 
 const APP_DIRECTORY = path.resolve(__dirname, "../../apps/mobile/app");
@@ -56,4 +56,9 @@ export function createAppWrapper(services) {
 
 export function advanceTime(durationMs) {
   return act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+export async function pressButton(name) {
+  fireEvent.press(await screen.findByRole("button", { name }));
+  await advanceTime(0);
 }

@@ -5,6 +5,7 @@ import { expect, test } from "vitest";
 import {
   createJob,
   createStaffedJob,
+  deleteJob,
   getJob,
   listActivity,
   sendJobToQc,
@@ -13,10 +14,6 @@ import {
 } from "../support/job-fixtures";
 import { createStockedJob, pullMaterial } from "../support/movement-fixtures";
 import { describeContract, expectFieldError, expectRefusal } from "./describe-contract";
-
-function deleteJob(member, { id }) {
-  return member.call(jobRoutes.deleteJob, { params: { id } });
-}
 
 describeContract("jobs", () => {
   test("a new job is Created and costs nothing", async ({ admin }) => {

@@ -1,4 +1,4 @@
-import { serializeStockKey } from "@ridgeboard/domain/inventory/ledger";
+import { indexByStockKey } from "@ridgeboard/domain/inventory/ledger";
 import { allocateReturn } from "@ridgeboard/domain/movements/allocate-return";
 import { buildMovementEvent } from "@ridgeboard/domain/movements/build-movement-event";
 import {
@@ -106,8 +106,4 @@ function readNetQuantities(context, job) {
 
 function selectLineMovements({ database }, job, { materialId, warehouseId }) {
   return database.select("ledgerEntries", { jobId: job.id, materialId, warehouseId });
-}
-
-function indexByStockKey(rows) {
-  return new Map(rows.map((row) => [serializeStockKey(row), row]));
 }

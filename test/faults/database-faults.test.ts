@@ -23,7 +23,7 @@ test.concurrent(
 
     for (let cutCount = 0; cutCount < 15; cutCount++) {
       await cluster.databaseProxy.withholdReply(COMMIT_REPLY);
-      cluster.databaseProxy.cutConnections();
+      cluster.databaseProxy.destroyConnections();
     }
 
     await workload.waitForProgress();
@@ -45,7 +45,7 @@ test.concurrent(
     const withheldRow = cluster.databaseProxy.withholdReply(material.sku);
     const interruptedExport = downloadExport().catch(() => null);
     await withheldRow;
-    cluster.databaseProxy.cutConnections();
+    cluster.databaseProxy.destroyConnections();
 
     expect(await interruptedExport).toBeNull();
     expect(await waitUntil(downloadExport)).toContain(material.sku);
@@ -62,7 +62,7 @@ test.concurrent(
     const { admin, material } = await createStockedJob(await createTestCompany(cluster));
     const { databaseProxy } = cluster;
 
-    databaseProxy.withholdReply(material.name).then(databaseProxy.cutConnections);
+    databaseProxy.withholdReply(material.name).then(databaseProxy.destroyConnections);
     const response = importFile(admin, "materials", `SKU,Unit price\n${material.sku},14`);
 
     await expect(response).rejects.toMatchObject({ status: 503 });

@@ -1,18 +1,11 @@
-import { sql } from "kysely";
 import { expect } from "vitest";
 
+import { countBlockedStatements } from "../support/count-blocked-statements";
 import { createStockedJob, pullMaterial } from "../support/movement-fixtures";
 import { openEventStream } from "../support/notification-fixtures";
 import { createTestCompany } from "../support/test-company";
 import { COMMIT_REPLY, test } from "./support/test-cluster";
 import { startWorkload } from "./support/workload";
-
-async function countBlockedStatements({ database }) {
-  const { rows } = await sql`
-    select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'
-  `.execute(database);
-  return rows.length;
-}
 
 test("SIGKILL between a commit and its response loses and repeats no write", async ({
   cluster,

@@ -6,6 +6,7 @@ import { createWarehouse } from "../support/warehouse-fixtures";
 import { completeSignIn, submitCredentials } from "./support/account-steps";
 import { expect, test } from "./support/fixtures";
 import { blockLiveUpdates } from "./support/live-updates";
+import { readStorage } from "./support/read-storage";
 
 test("a changed name appears in Settings", async ({ page, company, signIn }) => {
   await signIn(company.admin, "/settings");
@@ -87,11 +88,10 @@ test("signing out leaves nothing of the person on screen or in storage", async (
   company,
 }) => {
   const { admin } = company;
-  const readStorage = () => page.evaluate(() => JSON.stringify([localStorage, sessionStorage]));
   await createWarehouse(admin, { name: "North Yard" });
   await page.goto("/settings/warehouses");
   await completeSignIn(page, server, admin);
-  await expect.poll(readStorage).toContain("North Yard");
+  await expect.poll(() => readStorage(page)).toContain("North Yard");
   await page.getByRole("button", { name: "Back" }).click();
 
   await page.getByRole("button", { name: "Sign out" }).click();
@@ -100,7 +100,7 @@ test("signing out leaves nothing of the person on screen or in storage", async (
   await expect(page.getByRole("textbox", { name: "Email" })).toBeEmpty();
   await expect(page.getByRole("textbox", { name: "Password" })).toBeEmpty();
   await expect.poll(() => context.cookies()).toEqual([]);
-  const remainingData = (await page.content()) + (await readStorage());
+  const remainingData = (await page.content()) + (await readStorage(page));
   for (const value of [admin.id, admin.email, admin.displayName, company.name, "North Yard"]) {
     expect(remainingData).not.toContain(value);
   }

@@ -1,10 +1,7 @@
 import { createTestCompany, createTestUser } from "../support/test-company";
 import { createWarehouse } from "../support/warehouse-fixtures";
 import { expect, test } from "./support/fixtures";
-
-function readStorage(page) {
-  return page.evaluate(() => JSON.stringify([{ ...localStorage }, { ...sessionStorage }]));
-}
+import { readStorage } from "./support/read-storage";
 
 test("a company switch leaves no record of the earlier company on screen or in storage", async ({
   page,

@@ -1,8 +1,9 @@
 import { createStaffedJob } from "../support/job-fixtures";
 import { createStockedJob, pullMaterial } from "../support/movement-fixtures";
+import { getButton } from "./support/controls";
 import { countTaps } from "./support/count-taps";
 import { expect, test } from "./support/fixtures";
-import { getButton, getJobHeading } from "./support/job-page";
+import { getJobHeading } from "./support/job-page";
 
 test("Acceptance check 1: Empty-company prompt", async ({ page, company, signIn }) => {
   await signIn(company.admin);

@@ -2,8 +2,9 @@ import { createStaffedJob } from "../support/job-fixtures";
 import { createStockedJob, pullMaterial } from "../support/movement-fixtures";
 import { sendInvitation } from "../support/people-fixtures";
 import { createWarehouse } from "../support/warehouse-fixtures";
+import { getButton } from "./support/controls";
 import { expect, test } from "./support/fixtures";
-import { getButton, getJobHeading } from "./support/job-page";
+import { getJobHeading } from "./support/job-page";
 
 test.use({ viewport: { width: 1280, height: 800 } });
 

@@ -10,8 +10,9 @@ import {
 } from "../support/document-fixtures";
 import { createStaffedJob } from "../support/job-fixtures";
 import { createWarehouse } from "../support/warehouse-fixtures";
+import { getButton } from "./support/controls";
 import { expect, test } from "./support/fixtures";
-import { fillDetails, getButton, goToNextStep } from "./support/job-page";
+import { fillDetails, goToNextStep } from "./support/job-page";
 import { pickFiles } from "./support/pick-files";
 
 const UPLOAD_URL = /\/documents\?name=/;

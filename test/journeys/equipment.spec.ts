@@ -9,6 +9,7 @@ import {
   revokeEquipmentAccess,
   setExpectedReturn,
 } from "../support/equipment-fixtures";
+import { getButton } from "./support/controls";
 import { countTaps } from "./support/count-taps";
 import { expect, test } from "./support/fixtures";
 import { drawSignature, expectStoredStroke } from "./support/signature-pad";
@@ -21,10 +22,6 @@ test.beforeEach(async ({ company }) => {
   welder = await createEquipment(manager, { serial: "HW-100" });
 });
 
-function clickButton(scope, name) {
-  return scope.getByRole("button", { name, exact: true }).click();
-}
-
 function getWelderCard(page) {
   return page.getByRole("group", { name: welder.name });
 }
@@ -33,19 +30,19 @@ test("Acceptance check 8: Checkout flow", async ({ page, signIn }) => {
   const tomorrow = addDays(getToday("UTC"), 1);
   await signIn(worker, "/equipment");
   await getWelderCard(page).getByText("Available").click();
-  await clickButton(page, "Request checkout");
+  await getButton(page, "Request checkout").click();
 
-  await clickButton(page, "Send request");
+  await getButton(page, "Send request").click();
   await expect(page.getByText("Sign in the box first.")).toBeVisible();
   expect(await listUsages(manager, welder)).toEqual([]);
 
   await page.getByLabel("Expected return date").fill(tomorrow);
   await drawSignature(page);
-  await clickButton(page, "Send request");
+  await getButton(page, "Send request").click();
   await expect(page.getByText("Waiting for approval")).toBeVisible();
 
   await signIn(manager, `/equipment/${welder.id}`);
-  await clickButton(page, "Approve");
+  await getButton(page, "Approve").click();
   await expect(getWelderCard(page)).toContainText("Assigned");
   await expect(getWelderCard(page)).toContainText(worker.displayName);
   const [usage] = await listUsages(manager, welder);
@@ -58,12 +55,12 @@ test("Acceptance check 9: Damaged return", async ({ page, signIn }) => {
   await signIn(worker, "/equipment");
   await page.getByRole("radio", { name: "My equipment" }).click();
   await getWelderCard(page).click();
-  await clickButton(page, "Return");
+  await getButton(page, "Return").click();
 
   await page.getByLabel("Condition").click();
   await page.getByRole("radio", { name: "Damaged" }).click();
   await drawSignature(page);
-  await clickButton(page, "Confirm return");
+  await getButton(page, "Confirm return").click();
 
   await expect(getWelderCard(page)).toContainText("Under Maintenance");
   await expect(page.getByRole("img", { name: "Checkout signature" })).toBeVisible();
@@ -78,7 +75,7 @@ test("a manager approves a request in two taps from the dashboard", async ({ pag
 
   const tapCount = await countTaps(page, async () => {
     await page.getByRole("button", { name: welder.name }).click();
-    await clickButton(page, "Approve");
+    await getButton(page, "Approve").click();
   });
 
   await expect(page.getByText(`Assigned to ${worker.displayName}`)).toBeVisible();
@@ -95,9 +92,9 @@ test("a holder whose role has no equipment access returns the tool", async ({
   await signIn(worker, "/dashboard");
 
   await page.getByRole("button", { name: welder.name }).click();
-  await clickButton(page, "Return");
+  await getButton(page, "Return").click();
   await drawSignature(page);
-  await clickButton(page, "Confirm return");
+  await getButton(page, "Confirm return").click();
 
   await expect(page.getByText("You have no tools out")).toBeVisible();
 });
@@ -112,8 +109,8 @@ test("a requester sees that someone else is waiting, and withdraws", async ({
   await signIn(worker, `/equipment/${welder.id}`);
   await expect(page.getByText("1 other person is waiting for this tool.")).toBeVisible();
 
-  await clickButton(page, "Withdraw request");
-  await clickButton(page, "Withdraw");
+  await getButton(page, "Withdraw request").click();
+  await getButton(page, "Withdraw").click();
 
   await expect(page.getByRole("button", { name: "Request checkout" })).toBeVisible();
 });
@@ -122,10 +119,10 @@ test("a manager declines from the queue, with a reason", async ({ page, signIn }
   await requestCheckout(worker, welder);
   await signIn(manager, "/equipment");
 
-  await clickButton(page, "Review");
-  await clickButton(page, "Decline");
+  await getButton(page, "Review").click();
+  await getButton(page, "Decline").click();
   await page.getByLabel("Reason (optional)").fill("Booked for Monday");
-  await clickButton(page.getByRole("dialog"), "Decline");
+  await getButton(page.getByRole("dialog"), "Decline").click();
 
   await expect(page.getByText("No requests waiting")).toBeVisible();
   expect(await listUsages(worker, welder)).toMatchObject([{ notes: "Booked for Monday" }]);
@@ -140,9 +137,9 @@ test("a manager finds an overdue tool and extends its date", async ({ page, sign
   await page.getByRole("radio", { name: "Overdue" }).click();
   await expect(page.getByText("Coil nailer")).toBeHidden();
   await getWelderCard(page).click();
-  await clickButton(page, "Extend date");
+  await getButton(page, "Extend date").click();
   await page.getByLabel("Expected return date").fill("2090-03-01");
-  await clickButton(page, "Save");
+  await getButton(page, "Save").click();
 
   await expect(getWelderCard(page)).toContainText("Mar 1, 2090");
   await expect(getWelderCard(page)).not.toContainText("Overdue");
@@ -152,10 +149,10 @@ test("a manager checks a tool in for its holder", async ({ page, signIn }) => {
   await assignEquipment(manager, worker, welder);
   await signIn(manager, `/equipment/${welder.id}`);
 
-  await clickButton(page, "Check in");
+  await getButton(page, "Check in").click();
   await page.getByLabel("Reason for checking in").fill("Left in the truck");
   await drawSignature(page);
-  await clickButton(page, "Confirm check-in");
+  await getButton(page, "Confirm check-in").click();
 
   await expect(page.getByText(`Checked in by ${manager.displayName}`)).toBeVisible();
   await expect(getWelderCard(page)).toContainText("Available");
@@ -164,12 +161,12 @@ test("a manager checks a tool in for its holder", async ({ page, signIn }) => {
 test("maintenance notes are kept in the log", async ({ page, signIn }) => {
   await signIn(manager, `/equipment/${welder.id}`);
 
-  await clickButton(page, "Set Under Maintenance");
+  await getButton(page, "Set Under Maintenance").click();
   await page.getByLabel("What needs doing?").fill("Element burnt out");
-  await clickButton(page, "Save");
-  await clickButton(page, "Back in service");
+  await getButton(page, "Save").click();
+  await getButton(page, "Back in service").click();
   await page.getByLabel("What was done?").fill("New element fitted");
-  await clickButton(page, "Save");
+  await getButton(page, "Save").click();
   await page.getByRole("tab", { name: "Maintenance log" }).click();
 
   await expect(page.getByRole("group", { name: "Sent to maintenance" })).toContainText("burnt out");
@@ -179,25 +176,25 @@ test("maintenance notes are kept in the log", async ({ page, signIn }) => {
 test("a manager adds, renames and archives a tool", async ({ page, signIn }) => {
   await signIn(manager, "/equipment");
 
-  await clickButton(page, "Add equipment");
+  await getButton(page, "Add equipment").click();
   await page.getByLabel("Name", { exact: true }).fill("Coil nailer");
   await page.getByLabel("Serial number").fill("hw-100");
-  await clickButton(page, "Save");
+  await getButton(page, "Save").click();
   await expect(page.getByText("Another tool already has this serial number.")).toBeVisible();
   await page.getByLabel("Serial number").fill("004410");
-  await clickButton(page, "Save");
+  await getButton(page, "Save").click();
   await expect(page.getByText("Serial 004410")).toBeVisible();
 
-  await clickButton(page, "More actions");
-  await clickButton(page, "Edit");
+  await getButton(page, "More actions").click();
+  await getButton(page, "Edit").click();
   await page.getByLabel("Name", { exact: true }).fill("Cap nailer");
-  await clickButton(page, "Save");
+  await getButton(page, "Save").click();
   await expect(page.getByRole("heading", { name: "Cap nailer" })).toBeVisible();
 
-  await clickButton(page, "More actions");
-  await clickButton(page, "Archive");
+  await getButton(page, "More actions").click();
+  await getButton(page, "Archive").click();
   await expect(page.getByText("Archive Cap nailer?")).toBeVisible();
-  await clickButton(page, "Archive");
+  await getButton(page, "Archive").click();
   await expect(getWelderCard(page)).toBeVisible();
   await expect(page.getByRole("group", { name: "Cap nailer" })).toBeHidden();
 });
@@ -210,9 +207,9 @@ test("a request whose date has passed is approved with a new date", async ({
   await setExpectedReturn(server, await requestCheckout(worker, welder), "2020-01-01");
   await signIn(manager, "/equipment/requests");
 
-  await clickButton(page, "Approve");
+  await getButton(page, "Approve").click();
   await page.getByLabel("Expected return date").fill("2090-03-01");
-  await clickButton(page.getByRole("dialog"), "Approve");
+  await getButton(page.getByRole("dialog"), "Approve").click();
 
   await expect(page.getByText("No requests waiting")).toBeVisible();
   expect(await getEquipment(worker, welder)).toMatchObject({ expectedReturn: "2090-03-01" });
@@ -223,7 +220,7 @@ test("the office table sorts by a column", async ({ page, signIn }) => {
   await page.setViewportSize({ width: 1280, height: 800 });
   await signIn(manager, "/equipment");
 
-  await clickButton(page, "Serial number");
+  await getButton(page, "Serial number").click();
 
   // The virtualized list positions its rows, so their order in the document means nothing.
   const getRowTop = async (name) => (await page.getByRole("cell", { name }).boundingBox()).y;

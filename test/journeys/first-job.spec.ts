@@ -1,9 +1,10 @@
 import { buildRegistration } from "../support/account-fixtures";
 import { generateEmail, takeInvitationToken } from "../support/people-fixtures";
 import { completeSignIn, enterMailedCode } from "./support/account-steps";
+import { confirmDialog, fillField, getButton } from "./support/controls";
 import { expect, test } from "./support/fixtures";
 import { enterPull, expectJobCost } from "./support/job-materials";
-import { fillDetails, getButton, getJobHeading, goToNextStep } from "./support/job-page";
+import { fillDetails, getJobHeading, goToNextStep } from "./support/job-page";
 
 const MATERIAL_NAME = "TPO membrane";
 
@@ -103,17 +104,8 @@ test("a new company takes its first job to completion", async ({ page, secondPag
   await expect(page.getByRole("group", { name: MATERIAL_NAME })).toContainText("68");
 });
 
-function fillField(scope, name, text) {
-  return scope.getByRole("textbox", { name }).fill(text);
-}
-
 function openDashboard(page) {
   return page.getByRole("link", { name: "Dashboard" }).click();
-}
-
-async function confirmDialog(page, buttonName) {
-  await getButton(page.getByRole("dialog"), buttonName).click();
-  await expect(page.getByRole("dialog")).toBeHidden();
 }
 
 async function sendInvitation(page, { email }, roleName) {

@@ -8,6 +8,7 @@ import {
 import { createJob } from "../support/job-fixtures";
 import { createStockedJob, pullMaterial } from "../support/movement-fixtures";
 import { createWarehouse } from "../support/warehouse-fixtures";
+import { getButton } from "./support/controls";
 import { expect, test } from "./support/fixtures";
 
 test("Acceptance check 10: Offline behaviour", async ({ page, context, company, signIn }) => {
@@ -145,7 +146,7 @@ test("only an item without stock can be deleted", async ({ page, company, signIn
 
   await page.getByRole("group", { name: "Nails" }).click();
   await page.getByRole("button", { name: "Delete item" }).click();
-  await page.getByRole("button", { name: "Delete", exact: true }).click();
+  await getButton(page, "Delete").click();
   await expect(page).toHaveURL("/inventory");
   await expect(page.getByRole("group", { name: "Nails" })).toBeHidden();
 
@@ -191,7 +192,7 @@ test("the table's sort and filters survive a reload", async ({ page, company, si
 
   await page.getByRole("button", { name: "Unit price" }).click();
   await page.getByRole("checkbox", { name: "Low stock" }).click();
-  await page.getByRole("button", { name: "Warehouse", exact: true }).click();
+  await getButton(page, "Warehouse").click();
   await page.getByRole("radio", { name: "Main Yard" }).click();
   await expect(page).toHaveURL(new RegExp(yard.id));
   await page.reload();

@@ -3,10 +3,11 @@ import { startJob } from "../support/job-fixtures";
 import { createStockedJob } from "../support/movement-fixtures";
 import { CHECKLIST_TITLES, createChecklist } from "../support/qc-fixtures";
 import { readPdfText } from "../support/read-pdf";
+import { getButton } from "./support/controls";
 import { downloadPdf } from "./support/download-pdf";
 import { expect, test } from "./support/fixtures";
 import { expectJobCost, getLine } from "./support/job-materials";
-import { getButton, getJobHeading } from "./support/job-page";
+import { getJobHeading } from "./support/job-page";
 import { addPhoto, getOutcome } from "./support/qc-page";
 
 const SHINGLES = { name: "Shingles", unit: "bundle", unitPrice: "40.00" };

@@ -2,8 +2,9 @@ import { jobRoutes } from "@ridgeboard/domain/jobs/job-routes";
 
 import { createJob, getJob, updateJob } from "../support/job-fixtures";
 import { createWarehouse } from "../support/warehouse-fixtures";
+import { getButton } from "./support/controls";
 import { expect, test } from "./support/fixtures";
-import { fillDetails, getButton, getJobHeading, goToNextStep } from "./support/job-page";
+import { fillDetails, getJobHeading, goToNextStep } from "./support/job-page";
 
 test("the wizard creates a job, and a warehouse when there is none", async ({
   page,

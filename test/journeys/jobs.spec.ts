@@ -2,8 +2,9 @@ import { createJob, createStaffedJob } from "../support/job-fixtures";
 import { createStockedJob, pullMaterial } from "../support/movement-fixtures";
 import { createTestCompany } from "../support/test-company";
 import { completeSignIn } from "./support/account-steps";
+import { getButton } from "./support/controls";
 import { expect, test } from "./support/fixtures";
-import { getButton, getJobHeading } from "./support/job-page";
+import { getJobHeading } from "./support/job-page";
 
 test("Acceptance check 5: Worker job visibility", async ({ page, server, company }) => {
   const { worker, job } = await createStaffedJob(company, { title: "Job J" });

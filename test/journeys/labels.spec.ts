@@ -2,6 +2,7 @@ import { createEquipment } from "../support/equipment-fixtures";
 import { createMaterial } from "../support/inventory-fixtures";
 import { getLabelBox } from "../support/label-boxes";
 import { readPdfText, scanQrCode } from "../support/read-pdf";
+import { getButton } from "./support/controls";
 import { downloadPdf } from "./support/download-pdf";
 import { expect, test } from "./support/fixtures";
 
@@ -25,7 +26,7 @@ test("a manager prints labels for all matches of a search on a partly used sheet
   await page.getByRole("button", { name: "Select all" }).click();
   await expect(page.getByText("Selected: 25")).toBeVisible();
   await page.getByRole("checkbox", { name: "Nail 10 mm" }).click();
-  await page.getByRole("button", { name: "Print labels", exact: true }).click();
+  await getButton(page, "Print labels").click();
   await page.getByRole("radio", { name: "A4, 21 labels" }).click();
   await page.getByRole("checkbox", { name: "The first sheet is partly used" }).click();
   await page.getByRole("radio", { name: "Label 5", exact: true }).click();
@@ -43,7 +44,7 @@ test("a label printed from a tool's page links back to that page", async ({
 }) => {
   const equipment = await createEquipment(company.admin);
   await signIn(company.admin, `/equipment/${equipment.id}`);
-  await page.getByRole("button", { name: "Print label", exact: true }).click();
+  await getButton(page, "Print label").click();
   const { content } = await downloadPdf(page);
   await expect(page).toHaveURL(await scanQrCode(content, getLabelBox("letter", 1)));
 });

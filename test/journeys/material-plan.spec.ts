@@ -6,10 +6,10 @@ import {
   getJobMaterials,
   replacePlan,
 } from "../support/movement-fixtures";
+import { getButton } from "./support/controls";
 import { countTaps } from "./support/count-taps";
 import { expect, test } from "./support/fixtures";
 import { expectJobCost, getLine } from "./support/job-materials";
-import { getButton } from "./support/job-page";
 
 const SHINGLES = { name: "Shingles", unit: "bundle", unitPrice: "40.00" };
 const NAILS = { name: "Coil nails", unit: "box", unitPrice: "30.00" };

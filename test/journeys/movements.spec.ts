@@ -1,9 +1,9 @@
 import { getStock } from "../support/inventory-fixtures";
 import { createStockedJob, listMovements, pullMaterial } from "../support/movement-fixtures";
+import { getButton } from "./support/controls";
 import { countTaps } from "./support/count-taps";
 import { expect, test } from "./support/fixtures";
 import { enterPull, expectJobCost, getLine } from "./support/job-materials";
-import { getButton } from "./support/job-page";
 
 const MEMBRANE = { name: "TPO membrane", unit: "m²", unitPrice: "12.50" };
 const MOVEMENTS_URL = "**/api/jobs/*/movements";

@@ -2,9 +2,10 @@ import { createEquipment, requestCheckout } from "../support/equipment-fixtures"
 import { createJob, createStaffedJob, updateJob } from "../support/job-fixtures";
 import { createStockedJob, pullMaterial } from "../support/movement-fixtures";
 import { updateMember } from "../support/people-fixtures";
+import { getButton } from "./support/controls";
 import { expect, test } from "./support/fixtures";
 import { enterPull, expectJobCost } from "./support/job-materials";
-import { getButton, getJobHeading } from "./support/job-page";
+import { getJobHeading } from "./support/job-page";
 import { waitForEventStream } from "./support/live-updates";
 
 test("a pull on a phone appears on the office's job page", async ({

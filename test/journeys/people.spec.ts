@@ -2,6 +2,7 @@ import { assignEquipment, createEquipment } from "../support/equipment-fixtures"
 import { createJob } from "../support/job-fixtures";
 import { generateEmail, sendInvitation, takeInvitationToken } from "../support/people-fixtures";
 import { createTestCompany } from "../support/test-company";
+import { getButton } from "./support/controls";
 import { expect, test } from "./support/fixtures";
 import { blockLiveUpdates } from "./support/live-updates";
 import { moveAppToForeground } from "./support/foreground";
@@ -86,7 +87,7 @@ test("an admin resends an invitation and then revokes it", async ({
   await page.getByRole("button", { name: "Resend" }).click();
   await expect(page.getByText(`Invitation sent to ${email}`)).toBeVisible();
   await page.getByRole("button", { name: "Revoke" }).click();
-  await page.getByRole("button", { name: "Revoke", exact: true }).click();
+  await getButton(page, "Revoke").click();
 
   await expect(page.getByText("No pending invitations")).toBeVisible();
 });
@@ -111,7 +112,7 @@ test("a deactivated worker is signed out with an explanation", async ({
 
   await page.getByRole("group", { name: worker.displayName }).click();
   await expect(page.getByRole("group", { name: "Maple Street re-roof" })).toBeVisible();
-  await page.getByRole("button", { name: "Deactivate", exact: true }).click();
+  await getButton(page, "Deactivate").click();
   await expect(page.getByRole("dialog")).toContainText("Hot air welder");
   await page.getByRole("dialog").getByRole("button", { name: "Deactivate" }).click();
   await expect(page.getByRole("button", { name: "Reactivate" })).toBeVisible();

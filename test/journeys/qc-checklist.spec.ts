@@ -6,8 +6,8 @@ import {
   createRejectedJob,
   listChecklistTitles,
 } from "../support/qc-fixtures";
+import { getButton } from "./support/controls";
 import { expect, test } from "./support/fixtures";
-import { getButton } from "./support/job-page";
 import { pickFiles } from "./support/pick-files";
 import { addPhoto, getOutcome } from "./support/qc-page";
 

@@ -1,7 +1,8 @@
 import { createStaffedJob, getJob } from "../support/job-fixtures";
 import { listNotificationEvents } from "../support/notification-fixtures";
+import { getButton } from "./support/controls";
 import { expect, test } from "./support/fixtures";
-import { getButton, getJobHeading } from "./support/job-page";
+import { getJobHeading } from "./support/job-page";
 
 test("Acceptance check 6: QC reject", async ({ page, server, company, signIn }) => {
   const { inspector, worker, job } = await createStaffedJob(company, { status: "qc" });

@@ -1,3 +1,4 @@
+import { getButton } from "./support/controls";
 import { expect, test } from "./support/fixtures";
 import { moveAppToForeground } from "./support/foreground";
 
@@ -38,13 +39,13 @@ test("an admin adds, renames and deletes a custom role, and the audit log lists 
 
   await page.getByRole("button", { name: "Add role" }).click();
   await page.getByLabel("Role name").fill("Foreman");
-  await page.getByRole("button", { name: "Add", exact: true }).click();
+  await getButton(page, "Add").click();
   await expect(getCheckbox(page, "Inventory", "View")).toBeChecked();
   await page.getByRole("button", { name: "Rename role" }).click();
   await page.getByLabel("Role name").fill("Crew lead");
-  await page.getByRole("button", { name: "Save", exact: true }).click();
+  await getButton(page, "Save").click();
   await page.getByRole("button", { name: "Delete role" }).click();
-  await page.getByRole("button", { name: "Delete", exact: true }).click();
+  await getButton(page, "Delete").click();
   await expect(page).toHaveURL(/\/settings\/roles$/);
 
   await page.goto("/settings/audit");

@@ -5,10 +5,11 @@ import { createMaterial, createStockedMaterial, getStock } from "../support/inve
 import { createStockedJob } from "../support/movement-fixtures";
 import { linkBarcode, listLinkedCodes, UPC_A, UPC_A_AS_EAN_13 } from "../support/scanning-fixtures";
 import { createWarehouse } from "../support/warehouse-fixtures";
+import { getButton } from "./support/controls";
 import { expect, test } from "./support/fixtures";
 
 function openScanner(page) {
-  return page.getByRole("button", { name: "Scan", exact: true }).click();
+  return getButton(page, "Scan").click();
 }
 
 /** Types as a keyboard scanner does: into whatever has the focus, with Enter after each code. */
@@ -104,7 +105,7 @@ test("the item page links and unlinks a barcode", async ({ page, company, signIn
   await page.getByRole("button", { name: "Link a barcode" }).click();
   await scanCodes(page, UPC_A);
   await page.getByRole("group", { name: UPC_A }).getByRole("button", { name: "Unlink" }).click();
-  await page.getByRole("button", { name: "Unlink", exact: true }).click();
+  await getButton(page, "Unlink").click();
 
   await expect(page.getByText("Link the barcode on the packaging")).toBeVisible();
   expect(await listLinkedCodes(company.admin, material)).toEqual([]);

@@ -1,6 +1,7 @@
 import { warehouseRoutes } from "@ridgeboard/domain/warehouses/warehouse-routes";
 
 import { createWarehouse } from "../support/warehouse-fixtures";
+import { getButton } from "./support/controls";
 import { expect, test } from "./support/fixtures";
 
 test("a manager adds, edits and archives a warehouse", async ({ page, company, signIn }) => {
@@ -20,7 +21,7 @@ test("a manager adds, edits and archives a warehouse", async ({ page, company, s
   await page.getByRole("button", { name: "Save" }).click();
 
   await page.getByRole("button", { name: "Archive South Yard" }).click();
-  await page.getByRole("button", { name: "Archive", exact: true }).click();
+  await getButton(page, "Archive").click();
   await expect(page.getByText("No warehouses yet")).toBeVisible();
 });
 

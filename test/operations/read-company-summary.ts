@@ -7,7 +7,7 @@ import { jobRoutes } from "@ridgeboard/domain/jobs/job-routes";
 import { memberRoutes } from "@ridgeboard/domain/people/member-routes";
 import { roleRoutes } from "@ridgeboard/domain/people/role-routes";
 import { warehouseRoutes } from "@ridgeboard/domain/warehouses/warehouse-routes";
-import { createSession } from "@ridgeboard/server/modules/accounts/create-session";
+import { createSession } from "@ridgeboard/server/modules/accounts/sessions/create-session";
 
 import { downloadBytes, listDocuments } from "../support/document-fixtures";
 import { listUsages } from "../support/equipment-fixtures";

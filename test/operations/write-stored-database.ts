@@ -1,4 +1,4 @@
-import { hashPassword } from "@ridgeboard/server/modules/accounts/passwords";
+import { hashPassword } from "@ridgeboard/server/modules/accounts/passwords/password-hashes";
 import { generateToken } from "@ridgeboard/server/platform/cryptography";
 import { readSettings } from "@ridgeboard/server/platform/settings";
 import { startServer } from "@ridgeboard/server/start-server";

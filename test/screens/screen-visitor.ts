@@ -1,7 +1,7 @@
 import { expect } from "@playwright/test";
 import { getTranslator } from "@ridgeboard/locales/create-i18n";
 
-import { getButton } from "../journeys/support/job-page";
+import { getButton } from "../journeys/support/controls";
 import { blockLiveUpdates } from "../journeys/support/live-updates";
 import { signInPage } from "../journeys/support/sign-in-page";
 

@@ -65,3 +65,7 @@ export async function createStaffedJob(company, { status = "created", ...fields 
 function buildVersionedInput(job, body) {
   return { params: { id: job.id }, body: { version: job.version, ...body } };
 }
+
+export function deleteJob(member, job) {
+  return member.call(jobRoutes.deleteJob, { params: { id: job.id } });
+}

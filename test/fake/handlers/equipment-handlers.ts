@@ -1,6 +1,7 @@
 import { getToday } from "@ridgeboard/domain/dates/calendar-date";
 import { equipmentRoutes } from "@ridgeboard/domain/equipment/equipment-routes";
 import {
+  assertReturnDateNotPast,
   canViewEquipment,
   canViewSignature,
   getStatusAfterReturn,
@@ -72,7 +73,7 @@ export const equipmentHandlers = [
   defineHandler(equipmentRoutes.requestCheckout, ({ database, actor, params, body }) => {
     const equipment = getEquipment(database, actor, params.id);
     if (equipment.status !== "available") throw new ApiError("equipment_unavailable");
-    assertReturnDateNotPast(actor, body.expectedReturn);
+    assertReturnDateNotPast(body.expectedReturn, actor.timeZone);
     if (equipment.ownRequestId) throw new ApiError("duplicate_request");
     return database.insert("usages", {
       ...NEW_USAGE,
@@ -88,7 +89,7 @@ export const equipmentHandlers = [
   }),
 
   defineHandler(equipmentRoutes.approveRequest, ({ database, actor, params, body }) => {
-    assertReturnDateNotPast(actor, body.expectedReturn ?? null);
+    assertReturnDateNotPast(body.expectedReturn ?? null, actor.timeZone);
     const usage = decideRequest(database, actor, params.id, { ...body, state: "approved" });
     const { equipmentId } = usage;
     for (const { id } of database.select("usages", { equipmentId, state: "requested" })) {
@@ -160,12 +161,6 @@ function getEquipment(database, actor, id) {
   if (!canViewEquipment(actor, equipment?.holderId)) throw new ApiError("forbidden");
   if (!equipment) throw new ApiError("not_found");
   return equipment;
-}
-
-function assertReturnDateNotPast({ timeZone }, expectedReturn) {
-  if (isOverdue(expectedReturn, getToday(timeZone))) {
-    throw createFieldError("expectedReturn", "return_date_past");
-  }
 }
 
 function decideRequest(database, actor, id, decision) {

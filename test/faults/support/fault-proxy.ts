@@ -36,19 +36,19 @@ export async function startFaultProxy(target) {
     });
   }
 
-  function cutConnections() {
+  function destroyConnections() {
     for (const socket of clientSockets) socket.destroy();
   }
 
   return {
     port: proxyServer.address().port,
-    cutConnections,
+    destroyConnections,
     getRefusedCount: () => refusedCount,
     /** Withholds the next reply that contains `text`, and resolves once it has done so. */
     withholdReply: (text) => new Promise((resolve) => (interceptor = { text, resolve })),
     refuseConnections() {
       mode = "refuse";
-      cutConnections();
+      destroyConnections();
     },
     /** Like a host that lost power: open and new connections get neither data nor an error. */
     dropTraffic() {
@@ -60,7 +60,7 @@ export async function startFaultProxy(target) {
       mode = "forward";
     },
     async stop() {
-      cutConnections();
+      destroyConnections();
       await once(proxyServer.close(), "close");
     },
   };

@@ -20,7 +20,7 @@ export const test = baseTest.extend({
   },
 });
 
-/** Replaces `expect.poll`, which helpers cannot use in concurrent tests. */
+/** Replaces `expect.poll`, which shared functions cannot use in concurrent tests. */
 export function waitUntil(isConditionMet) {
   return vi.waitUntil(isConditionMet, WAIT_TIMEOUT_MS);
 }

@@ -1,5 +1,5 @@
+import { getButton } from "./controls";
 import { expect } from "./fixtures";
-import { getButton } from "./job-page";
 
 export function getLine(scope, materialName) {
   return scope.getByRole("group", { name: materialName, exact: true });

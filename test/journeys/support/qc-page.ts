@@ -1,6 +1,6 @@
 import { createJpeg } from "../../support/document-fixtures";
+import { getButton } from "./controls";
 import { expect } from "./fixtures";
-import { getButton } from "./job-page";
 import { pickFiles } from "./pick-files";
 
 export function getOutcome(page, itemTitle, outcome) {

@@ -1,5 +1,5 @@
 import { TOKEN_TRANSPORT_HEADER } from "@ridgeboard/domain/accounts/token-routes";
-import { createSession } from "@ridgeboard/server/modules/accounts/create-session";
+import { createSession } from "@ridgeboard/server/modules/accounts/sessions/create-session";
 
 /** Opens `path` as `member`, without the sign-in screens. */
 export async function signInPage(server, page, member, path) {

@@ -53,7 +53,7 @@ export async function restoreDataScope(scopeKey: string): Promise<DataScope> {
 }
 
 /** Removes the stored cache and drafts of every scope except `keptScopeKey`. */
-export async function wipeStoredScopes(keptScopeKey?: string): Promise<void> {
+export async function deleteStoredScopes(keptScopeKey?: string): Promise<void> {
   const keys = await AsyncStorage.getAllKeys();
   const staleKeys = keys.filter(
     (key) => key.startsWith(STORAGE_PREFIX) && !(keptScopeKey && key.startsWith(keptScopeKey)),

@@ -16,7 +16,7 @@ import {
   createDataScope,
   type DataScope,
   restoreDataScope,
-  wipeStoredScopes,
+  deleteStoredScopes,
 } from "./data-scope";
 import { readJson, writeJson } from "./json-storage";
 
@@ -93,7 +93,7 @@ export function createSession({ serverUrl, api, tokens, onSignIn }: SessionDepen
   }
 
   async function loadStoredSession(): Promise<void> {
-    if (!(await tokens.restoreTokens())) return wipeStoredSession();
+    if (!(await tokens.restoreTokens())) return deleteStoredSession();
     const snapshot = await readJson<SessionSnapshot>(SNAPSHOT_KEY);
     if (snapshot?.serverUrl !== serverUrl) return loadAccount();
     await activateScope(snapshot.profile, findCompany(snapshot.profile, snapshot.companyId));
@@ -137,7 +137,7 @@ export function createSession({ serverUrl, api, tokens, onSignIn }: SessionDepen
 
     previousScope.close();
     store.setState({ profile, company, scope, signOutReason: null, ...extraState });
-    await Promise.all([saveSnapshot(profile, company), wipeStoredScopes(scopeKey)]);
+    await Promise.all([saveSnapshot(profile, company), deleteStoredScopes(scopeKey)]);
   }
 
   async function fetchProfile(): Promise<void> {
@@ -175,7 +175,7 @@ export function createSession({ serverUrl, api, tokens, onSignIn }: SessionDepen
     if (profile === null) return;
     scope.close();
     store.setState({ profile: null, company: null, scope: createDataScope(), signOutReason });
-    await Promise.all([tokens.clearTokens(), wipeStoredSession()]);
+    await Promise.all([tokens.clearTokens(), deleteStoredSession()]);
   }
 
   function restartNavigation(path?: string): void {
@@ -209,6 +209,10 @@ function findCompany(profile: Profile | null, companyId: string | undefined): Co
   return profile?.companies.find((company) => company.id === companyId) ?? null;
 }
 
-async function wipeStoredSession(): Promise<void> {
-  await Promise.all([AsyncStorage.removeItem(SNAPSHOT_KEY), wipeStoredScopes(), clearImageCache()]);
+async function deleteStoredSession(): Promise<void> {
+  await Promise.all([
+    AsyncStorage.removeItem(SNAPSHOT_KEY),
+    deleteStoredScopes(),
+    clearImageCache(),
+  ]);
 }

@@ -16,11 +16,11 @@ export const passwordField = currentPasswordField.refine(
 
 /** A one-time code of either length. A code of the other length counts as a wrong code. */
 export const codeField = createStringField(100)
-  .overwrite(normalizeCode)
+  .overwrite(normalizeOneTimeCode)
   .min(1, { abort: true })
   .refine((code) => /^(\d{6}|\d{8})$/.test(code), createIssue("incomplete_code"));
 
 /** Accepts Arabic-Indic and Persian digits, and the separators of a pasted code. */
-function normalizeCode(text: string): string {
+function normalizeOneTimeCode(text: string): string {
   return normalizeDigits(removeFormatCharacters(text)).replace(/[\s-]/g, "");
 }

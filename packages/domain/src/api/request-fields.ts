@@ -92,6 +92,21 @@ export const priceField = createDecimalField(MAX_PRICE)
 /** A query-string flag. Clients pass a boolean; the server receives "true" or "false". */
 export const booleanQueryField = z.union([z.boolean(), z.stringbool()]);
 
+/** An array in which two items with the same `getKey` result are a `duplicate_items` error. */
+export function createUniqueArrayField<Item extends z.ZodType>(
+  itemSchema: Item,
+  maxLength: number,
+  getKey: (item: z.output<Item>) => string,
+): z.ZodArray<Item> {
+  return z
+    .array(itemSchema)
+    .max(maxLength)
+    .refine(
+      (items) => new Set(items.map(getKey)).size === items.length,
+      createIssue("duplicate_items"),
+    );
+}
+
 function createDecimalField(max: string): z.ZodString {
   return z
     .string()

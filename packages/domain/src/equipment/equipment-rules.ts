@@ -1,3 +1,5 @@
+import { getToday } from "../dates/calendar-date";
+import { createFieldError } from "../errors/api-error";
 import { hasPermission, type Viewer } from "../permissions/permissions";
 import type { Equipment, EquipmentCondition, EquipmentStatus } from "./equipment-schemas";
 
@@ -46,4 +48,10 @@ export function getStatusAfterReturn(condition: EquipmentCondition): EquipmentSt
 /** `today` is the date in the company's time zone. Equipment that is due today is not overdue. */
 export function isOverdue(expectedReturn: string | null, today: string): boolean {
   return expectedReturn !== null && expectedReturn < today;
+}
+
+export function assertReturnDateNotPast(expectedReturn: string | null, timeZone: string): void {
+  if (isOverdue(expectedReturn, getToday(timeZone))) {
+    throw createFieldError("expectedReturn", "return_date_past");
+  }
 }

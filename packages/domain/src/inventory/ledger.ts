@@ -20,3 +20,8 @@ export interface StockKey {
 export function serializeStockKey({ materialId, warehouseId }: StockKey): string {
   return `${materialId}:${warehouseId}`;
 }
+
+/** Keyed by `serializeStockKey`. The last row of each key wins. */
+export function indexByStockKey<Row extends StockKey>(rows: readonly Row[]): Map<string, Row> {
+  return new Map(rows.map((row) => [serializeStockKey(row), row]));
+}

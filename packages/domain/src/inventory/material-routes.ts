@@ -4,6 +4,7 @@ import { requirePermission } from "../api/access";
 import { createPageSchema, pageQuery, searchPageQuery } from "../api/pagination";
 import {
   booleanQueryField,
+  createUniqueArrayField,
   idField,
   idParams,
   priceField,
@@ -18,7 +19,6 @@ import {
 } from "../api/response-fields";
 import { defineRoute } from "../api/route";
 import { createSortFields } from "../api/sorting";
-import { createIssue } from "../errors/field-errors";
 import { LEDGER_ENTRY_TYPES } from "./ledger";
 import {
   expectedQuantityField,
@@ -172,11 +172,5 @@ export const materialRoutes = {
 function createStockField<Level extends z.ZodType<{ warehouseId: string }>>(
   levelSchema: Level,
 ): z.ZodArray<Level> {
-  return z
-    .array(levelSchema)
-    .max(MAX_STOCK_LINES)
-    .refine(
-      (levels) => new Set(levels.map((level) => level.warehouseId)).size === levels.length,
-      createIssue("duplicate_items"),
-    );
+  return createUniqueArrayField(levelSchema, MAX_STOCK_LINES, (level) => level.warehouseId);
 }

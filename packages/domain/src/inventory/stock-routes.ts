@@ -3,6 +3,7 @@ import { z } from "zod";
 import { requirePermission } from "../api/access";
 import {
   createOptionalTextField,
+  createUniqueArrayField,
   idField,
   positiveQuantityField,
   priceField,
@@ -82,12 +83,5 @@ export const stockRoutes = {
 function createLinesField<Line extends z.ZodType<{ materialId: string }>>(
   lineSchema: Line,
 ): z.ZodArray<Line> {
-  return z
-    .array(lineSchema)
-    .min(1)
-    .max(MAX_STOCK_LINES)
-    .refine(
-      (lines) => new Set(lines.map((line) => line.materialId)).size === lines.length,
-      createIssue("duplicate_items"),
-    );
+  return createUniqueArrayField(lineSchema, MAX_STOCK_LINES, (line) => line.materialId).min(1);
 }

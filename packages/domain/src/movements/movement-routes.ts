@@ -3,6 +3,7 @@ import { z } from "zod";
 import { requirePermission } from "../api/access";
 import { createPageSchema, searchPageQuery } from "../api/pagination";
 import {
+  createUniqueArrayField,
   idField,
   idParams,
   positiveQuantityField,
@@ -11,7 +12,6 @@ import {
 } from "../api/request-fields";
 import { defineRoute } from "../api/route";
 import { createSortFields } from "../api/sorting";
-import { createIssue } from "../errors/field-errors";
 import { serializeStockKey, type StockKey } from "../inventory/ledger";
 import { MAX_STOCK_LINES } from "../inventory/material-fields";
 import {
@@ -134,11 +134,5 @@ function createLinesField<Line extends z.ZodType<StockKey>>(
   lineSchema: Line,
   maxLineCount = MAX_STOCK_LINES,
 ): z.ZodArray<Line> {
-  return z
-    .array(lineSchema)
-    .max(maxLineCount)
-    .refine(
-      (lines) => new Set(lines.map(serializeStockKey)).size === lines.length,
-      createIssue("duplicate_items"),
-    );
+  return createUniqueArrayField(lineSchema, maxLineCount, serializeStockKey);
 }

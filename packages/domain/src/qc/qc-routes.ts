@@ -1,7 +1,13 @@
 import { z } from "zod";
 
 import { requirePermission, requireRole } from "../api/access";
-import { createMultilineField, idField, idParams, versionField } from "../api/request-fields";
+import {
+  createMultilineField,
+  createUniqueArrayField,
+  idField,
+  idParams,
+  versionField,
+} from "../api/request-fields";
 import { defineRoute } from "../api/route";
 import { createIssue } from "../errors/field-errors";
 import { canReviewJobs } from "../jobs/job-transitions";
@@ -46,14 +52,11 @@ const reviewInputSchema = z
     decision: decisionSchema,
     notes: createMultilineField(MAX_NOTES_LENGTH).default(""),
     version: versionField,
-    results: z
-      .array(resultInputSchema)
-      .max(MAX_RESULT_COUNT)
-      .refine(
-        (results) => new Set(results.map(({ itemId }) => itemId)).size === results.length,
-        createIssue("duplicate_items"),
-      )
-      .default([]),
+    results: createUniqueArrayField(
+      resultInputSchema,
+      MAX_RESULT_COUNT,
+      ({ itemId }) => itemId,
+    ).default([]),
   })
   .refine(
     ({ decision, notes }) => decision === "approved" || notes.length >= MIN_REJECTION_NOTES_LENGTH,

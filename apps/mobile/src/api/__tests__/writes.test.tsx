@@ -22,21 +22,21 @@ beforeEach(async () => {
 
 const countWarehouses = () => server.database.select("warehouses").length;
 
-async function pressButton(name) {
+async function pressButtonAndWait(name) {
   fireEvent.press(await screen.findByRole("button", { name }));
   await advanceTime(50);
 }
 
 async function fillAddDialog() {
-  await pressButton("Add warehouse");
+  await pressButtonAndWait("Add warehouse");
   fireEvent.changeText(await screen.findByLabelText("Name"), "North Yard");
 }
 
-async function loseReplyAndCloseDialog() {
+async function dropReplyAndCloseDialog() {
   server.network.dropNextReply(createWarehouse);
-  await pressButton("Save");
-  await pressButton("Cancel");
-  await pressButton("Discard");
+  await pressButtonAndWait("Save");
+  await pressButtonAndWait("Cancel");
+  await pressButtonAndWait("Discard");
 }
 
 test("ten submits on a stalled connection send one request", async () => {
@@ -51,10 +51,10 @@ test("ten submits on a stalled connection send one request", async () => {
 
 test("Retry after a timeout writes once", async () => {
   server.network.holdNextReply(createWarehouse);
-  await pressButton("Save");
+  await pressButtonAndWait("Save");
   await advanceTime(DEFAULT_TIMEOUT_MS);
 
-  await pressButton("Retry");
+  await pressButtonAndWait("Retry");
 
   expect(screen.getByText("Warehouse added")).toBeOnTheScreen();
   expect(countWarehouses()).toBe(1);
@@ -62,19 +62,19 @@ test("Retry after a timeout writes once", async () => {
 
 test("Retry an hour after a lost reply writes once", async () => {
   server.network.dropNextReply(createWarehouse);
-  await pressButton("Save");
+  await pressButtonAndWait("Save");
   jest.setSystemTime(Date.now() + 3_600_000);
 
-  await pressButton("Retry");
+  await pressButtonAndWait("Retry");
 
   expect(countWarehouses()).toBe(1);
 });
 
 describe("entering the same input again after a lost reply", () => {
   beforeEach(async () => {
-    await loseReplyAndCloseDialog();
+    await dropReplyAndCloseDialog();
     await fillAddDialog();
-    await pressButton("Save");
+    await pressButtonAndWait("Save");
   });
 
   test("writes nothing new and says so", () => {
@@ -84,23 +84,23 @@ describe("entering the same input again after a lost reply", () => {
   });
 
   test("makes the next tap a new write", async () => {
-    await pressButton("Save");
+    await pressButtonAndWait("Save");
 
     expect(countWarehouses()).toBe(2);
   });
 });
 
 test("a lost reply refetches the list", async () => {
-  await loseReplyAndCloseDialog();
+  await dropReplyAndCloseDialog();
 
   expect(await screen.findByText("North Yard")).toBeOnTheScreen();
 });
 
 test("the same input after a success is a new write", async () => {
-  await pressButton("Save");
+  await pressButtonAndWait("Save");
 
   await fillAddDialog();
-  await pressButton("Save");
+  await pressButtonAndWait("Save");
 
   expect(countWarehouses()).toBe(2);
 });
@@ -121,7 +121,7 @@ test.each(["name", "unknownField"])("a server error for %s is shown once", async
   const error = createFieldError(fieldPath, "too_long", { max: 5 });
   server.network.interceptNextRequest(createWarehouse, () => Response.json(error, { status: 400 }));
 
-  await pressButton("Save");
+  await pressButtonAndWait("Save");
 
   expect(screen.getByText("Use at most 5 characters.")).toBeOnTheScreen();
 });

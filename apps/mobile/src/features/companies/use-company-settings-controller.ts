@@ -1,6 +1,7 @@
 import { type ApiMutation, useApiMutation } from "../../api/use-api-mutation";
 import type { Company } from "@ridgeboard/domain/accounts/profile-routes";
 import { type CompanySettings, companyRoutes } from "@ridgeboard/domain/people/company-routes";
+import { pickChangedValues } from "../../forms/pick-changed-values";
 import { type Form, useSchemaForm } from "../../forms/use-schema-form";
 import { useCompany } from "../../state/use-session";
 import { useState } from "react";
@@ -43,12 +44,8 @@ export function useCompanySettingsController(): CompanySettingsController {
     },
   });
 
-  /** Sends only the changed fields, so another admin's concurrent edit is not overwritten. */
   function saveSettings(settings: CompanySettings): Promise<unknown> {
-    const changedEntries = Object.entries(settings).filter(
-      ([field, value]) => value !== savedSettings[field as keyof CompanySettings],
-    );
-    return mutation.send({ body: Object.fromEntries(changedEntries) });
+    return mutation.send({ body: pickChangedValues(savedSettings, settings) });
   }
 
   return {

@@ -6,6 +6,7 @@ import { useTranslation } from "react-i18next";
 
 import { useWarehouseOptions, type WarehouseOptions } from "../../api/use-warehouse-options";
 import { PermissionGate } from "../../components/permission-gate";
+import { pickChangedValues } from "../../forms/pick-changed-values";
 import { useApiForm } from "../../forms/use-api-form";
 import { EquipmentForm, type EquipmentValues } from "./components/equipment-form";
 import { EquipmentLoader } from "./components/equipment-loader";
@@ -47,16 +48,4 @@ function EditForm({ equipment, warehouses }: EditFormProps): ReactElement {
     onSuccess: closeWithToast,
   });
   return <EquipmentForm form={form} warehouses={warehouses} />;
-}
-
-/** Keeps a rename from overwriting the condition that a return recorded in the meantime. */
-function pickChangedValues(
-  initialValues: EquipmentValues,
-  values: EquipmentValues,
-): Partial<EquipmentValues> {
-  return Object.fromEntries(
-    Object.entries(values).filter(
-      ([key, value]) => value !== initialValues[key as keyof EquipmentValues],
-    ),
-  );
 }

@@ -2,7 +2,7 @@
 export const SIGNATURE_WIDTH = 600;
 export const SIGNATURE_HEIGHT = 300;
 
-/** A shorter stroke is a tap, however much a gloved finger wobbles. */
+/** A shorter stroke is a tap, even with the jitter of a gloved touch. */
 const MIN_STROKE_SPAN = 30;
 
 export interface Point {

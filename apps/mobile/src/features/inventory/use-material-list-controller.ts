@@ -19,7 +19,7 @@ export interface MaterialListFilters {
 interface MaterialListController {
   readonly list: ApiList<Material>;
   readonly filters: MaterialListFilters;
-  /** False for the low-stock filter without a search, whose empty list is good news. */
+  /** False for the low-stock filter without a search, whose empty list means that no stock is low. */
   readonly isFiltered: boolean;
   readonly sort: Sort;
   readonly setSort: (sort: Sort) => void;

@@ -48,7 +48,7 @@ export function useFixController(jobId: string, resultId: string): FixController
   return { form, groupKey: fixKey, submitFix };
 }
 
-/** Reopening moves the fix's note and photos into the form's draft, so that a stray tap loses nothing. */
+/** Reopening moves the fix's note and photos into the form's draft, so it can be undone. */
 export function useReopenController(
   jobId: string,
   { id: resultId, fix }: QcResult,

@@ -3,9 +3,9 @@ import { buildSearchText } from "@ridgeboard/domain/text/search";
 
 import type { RequestContext } from "../../platform/http/endpoint";
 import { leaveCompanies } from "../people/leave-companies";
-import { endAllSessions } from "./end-sessions";
-import { runReauthenticated } from "./reauthenticate";
-import { clearRefreshCookie } from "./token-transport";
+import { endAllSessions } from "./sessions/end-sessions";
+import { runReauthenticated } from "./passwords/reauthenticate";
+import { clearRefreshCookie } from "./sessions/token-transport";
 
 /** The user's row and name stay, because the companies' history refers to them. */
 export async function deleteAccount(

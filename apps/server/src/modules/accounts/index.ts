@@ -9,21 +9,21 @@ import { implementRoute } from "../../platform/http/endpoint";
 import { deleteExpiredRateCountersTask } from "../../platform/rate-limit";
 import type { ServerModule } from "../../platform/server-module";
 import { sendCodeMailTask } from "./challenges/send-code-mail";
-import { changePassword } from "./change-password";
+import { changePassword } from "./passwords/change-password";
 import { deleteAccount } from "./delete-account";
 import { deleteExpiredCredentialsTask } from "./delete-expired-credentials";
 import { getProfile } from "./get-profile";
-import { refreshTokens } from "./refresh-tokens";
+import { refreshTokens } from "./sessions/refresh-tokens";
 import { registerCompany } from "./register-company";
-import { resendCode } from "./resend-code";
-import { requestPasswordReset, resetPassword } from "./reset-password";
-import { revokeSession } from "./revoke-session";
-import { listSessions } from "./session-queries";
+import { resendCode } from "./challenges/resend-code";
+import { requestPasswordReset, resetPassword } from "./passwords/reset-password";
+import { revokeSession } from "./sessions/revoke-session";
+import { listSessions } from "./sessions/session-queries";
 import { signIn } from "./sign-in";
-import { signOut } from "./sign-out";
+import { signOut } from "./sessions/sign-out";
 import { updateProfile } from "./update-profile";
-import { verifyCode } from "./verify-code";
-import { createWebLink, redeemWebLink } from "./web-links";
+import { verifyCode } from "./challenges/verify-code";
+import { createWebLink, redeemWebLink } from "./sessions/web-links";
 
 /** Handlers whose counters must commit on a refusal manage their own transactions. */
 export const accountsModule: ServerModule = {

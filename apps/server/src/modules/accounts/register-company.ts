@@ -6,7 +6,7 @@ import { consumeRateLimit } from "../../platform/rate-limit";
 import { assertCurrencySupported } from "../people/assert-currency-supported";
 import { assertTimeZoneSupported } from "../people/assert-time-zone-supported";
 import { issueChallenge } from "./challenges/issue-challenge";
-import { hashPassword } from "./passwords";
+import { hashPassword } from "./passwords/password-hashes";
 import { IP_ADDRESS_LIMIT } from "./rate-limits";
 
 /** Stores the request only: the account and the company are created by `verifyCode`. */

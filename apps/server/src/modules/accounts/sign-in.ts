@@ -5,7 +5,7 @@ import type { RequestContext } from "../../platform/http/endpoint";
 import { consumeRateLimit } from "../../platform/rate-limit";
 import { findAccountByEmail } from "./account-queries";
 import { issueChallenge } from "./challenges/issue-challenge";
-import { verifyPassword } from "./passwords";
+import { verifyPassword } from "./passwords/password-hashes";
 import { IP_ADDRESS_LIMIT } from "./rate-limits";
 
 export async function signIn({

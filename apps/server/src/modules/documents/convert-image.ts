@@ -88,7 +88,7 @@ export function openImage(path: string): Sharp {
   return sharp(path, { failOn: "error", limitInputPixels: false });
 }
 
-/** False for a failure of this machine, after which the same image may still convert. */
+/** False for a host failure, after which the same image may still convert. */
 export function isDecodeError(error: unknown): boolean {
   return (
     error instanceof Error && !("code" in error) && !RESOURCE_ERROR_MESSAGE.test(error.message)

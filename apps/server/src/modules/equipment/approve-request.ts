@@ -1,4 +1,5 @@
 import type { equipmentRoutes } from "@ridgeboard/domain/equipment/equipment-routes";
+import { assertReturnDateNotPast } from "@ridgeboard/domain/equipment/equipment-rules";
 import type { Usage } from "@ridgeboard/domain/equipment/equipment-schemas";
 import { ApiError } from "@ridgeboard/domain/errors/api-error";
 import { sql } from "kysely";
@@ -8,7 +9,6 @@ import { createNotifications } from "../notifications/create-notifications";
 import { declineRequests } from "./decline-requests";
 import { lockUsage } from "./lock-equipment";
 import { publishHolderChange } from "./publish-holder-change";
-import { validateReturnDate } from "./return-date";
 import { getUsage } from "./usage-queries";
 
 export async function approveRequest(
@@ -19,7 +19,7 @@ export async function approveRequest(
   if (usage.state !== "requested") throw new ApiError("request_closed");
   if (equipment.status !== "available") throw new ApiError("equipment_unavailable");
   const { expectedReturn = usage.expectedReturn } = body;
-  validateReturnDate(expectedReturn, actor.timeZone);
+  assertReturnDateNotPast(expectedReturn, actor.timeZone);
 
   await transaction
     .updateTable("equipmentUsages")

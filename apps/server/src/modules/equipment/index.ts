@@ -10,7 +10,7 @@ import { declineRequest, withdrawRequest } from "./decline-requests";
 import { getEquipment, listEquipment } from "./equipment-queries";
 import { finishMaintenance, listMaintenanceEntries, startMaintenance } from "./maintenance";
 import { requestCheckout } from "./request-checkout";
-import { changeReturnDate } from "./return-date";
+import { changeReturnDate } from "./change-return-date";
 import { checkInEquipment, returnEquipment } from "./return-equipment";
 import { equipmentRemindersTask } from "./send-equipment-reminders";
 import { getSignature } from "./signatures";

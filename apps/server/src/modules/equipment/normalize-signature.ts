@@ -16,9 +16,11 @@ const MAX_INK_AREA_RATIO = 0.5;
 export async function normalizeSignature(pngBase64: string): Promise<Buffer> {
   const png = Buffer.from(pngBase64.replace(DATA_URL_PREFIX, ""), "base64");
   if (png.length > MAX_BYTES) throw createFieldError("signature", "signature_too_large");
-  if (!png.subarray(0, PNG_MAGIC_BYTES.length).equals(PNG_MAGIC_BYTES)) throwNotPng();
+  if (!png.subarray(0, PNG_MAGIC_BYTES.length).equals(PNG_MAGIC_BYTES)) throwInvalidPngError();
 
-  const metadata = await sharp(png, { limitInputPixels: false }).metadata().catch(throwNotPng);
+  const metadata = await sharp(png, { limitInputPixels: false })
+    .metadata()
+    .catch(throwInvalidPngError);
   if (Math.max(metadata.width, metadata.height) > MAX_SIDE_PIXELS) {
     throw createFieldError("signature", "signature_too_large");
   }
@@ -29,7 +31,7 @@ export async function normalizeSignature(pngBase64: string): Promise<Buffer> {
     .greyscale()
     .raw()
     .toBuffer({ resolveWithObject: true })
-    .catch(throwNotPng);
+    .catch(throwInvalidPngError);
   const { width, height } = info;
   if (!hasStroke(luminances, width, height)) throw createFieldError("signature", "signature_blank");
 
@@ -54,6 +56,6 @@ function hasStroke(luminances: Buffer, width: number, height: number): boolean {
   return inkSpanRatio >= MIN_INK_SPAN_RATIO && inkAreaRatio <= MAX_INK_AREA_RATIO;
 }
 
-function throwNotPng(): never {
+function throwInvalidPngError(): never {
   throw createFieldError("signature", "signature_not_png");
 }

@@ -1,11 +1,11 @@
 import type { equipmentRoutes } from "@ridgeboard/domain/equipment/equipment-routes";
+import { assertReturnDateNotPast } from "@ridgeboard/domain/equipment/equipment-rules";
 import type { Usage } from "@ridgeboard/domain/equipment/equipment-schemas";
 import { ApiError } from "@ridgeboard/domain/errors/api-error";
 
 import type { CommandContext, CompanyTransactionContext } from "../../platform/http/command";
 import { createNotifications } from "../notifications/create-notifications";
 import { lockEquipment } from "./lock-equipment";
-import { validateReturnDate } from "./return-date";
 import { insertSignature } from "./signatures";
 import { getUsage } from "./usage-queries";
 
@@ -16,7 +16,7 @@ export async function requestCheckout(
   await preventDeactivation(context);
   const equipment = await lockEquipment(context, params.id);
   if (equipment.status !== "available") throw new ApiError("equipment_unavailable");
-  validateReturnDate(body.expectedReturn, actor.timeZone);
+  assertReturnDateNotPast(body.expectedReturn, actor.timeZone);
 
   const checkoutSignatureId = await insertSignature(context, body.signature);
   const { id } = await transaction

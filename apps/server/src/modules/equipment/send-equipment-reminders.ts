@@ -5,7 +5,7 @@ import type { Services } from "../../platform/services";
 import type { BackgroundTask } from "../../platform/tasks/background-task";
 import { createNotifications } from "../notifications/create-notifications";
 
-/** In the company's time zone, so that nobody is woken at midnight. */
+/** In the company's time zone, so that no reminder is sent at night. */
 const EARLIEST_REMINDER_TIME = "06:00";
 const BATCH_SIZE = 200;
 

@@ -6,7 +6,7 @@ import { lockAllStockLevels } from "./lock-stock-levels";
 export type RemainingStock = "in_warehouse" | "returnable" | "none";
 
 /**
- * Tells what stops a material or a warehouse from being archived. It locks the stock levels first,
+ * Returns the stock that blocks archiving a material or warehouse. It locks the stock levels first,
  * so that a pull or return in flight is counted.
  */
 export async function findRemainingStock(

@@ -1,4 +1,4 @@
-import { serializeStockKey, type StockKey } from "@ridgeboard/domain/inventory/ledger";
+import { indexByStockKey, type StockKey } from "@ridgeboard/domain/inventory/ledger";
 import { isBelowMinimum } from "@ridgeboard/domain/inventory/stock-rules";
 import { normalizeQuantity } from "@ridgeboard/domain/numbers/decimal";
 
@@ -42,9 +42,4 @@ export async function notifyLowStock(
       },
     );
   }
-}
-
-/** The last row of each key wins. */
-function indexByStockKey<Row extends StockKey>(rows: readonly Row[]): Map<string, Row> {
-  return new Map(rows.map((row) => [serializeStockKey(row), row]));
 }

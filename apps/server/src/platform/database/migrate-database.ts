@@ -5,7 +5,7 @@ import { StartupError } from "../startup-error";
 import { createPool } from "./create-pool";
 import { MIGRATIONS } from "./migrations";
 
-/** Applies pending migrations. Servers that start together take turns under an advisory lock. */
+/** Applies pending migrations. An advisory lock serializes servers that start together. */
 export async function migrateDatabase(databaseUrl: string): Promise<void> {
   const pool = createPool(databaseUrl, { max: 2 });
   const lockClient = await pool.connect().catch((error) => {

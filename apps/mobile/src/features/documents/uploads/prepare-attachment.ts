@@ -23,7 +23,7 @@ export async function prepareAttachment(
   source: AttachmentSource,
 ): Promise<LocalFile> {
   const isPhoto = source !== "files" || HEIC_MIME_TYPES.includes(pickedFile.mimeType);
-  const file = isPhoto ? await shrinkPhoto(pickedFile) : pickedFile;
+  const file = isPhoto ? await downscalePhoto(pickedFile) : pickedFile;
   const sizeBytes = await getFileSize(file);
   if (sizeBytes === 0) throw new ApiError("empty_file");
   if (sizeBytes > MAX_DOCUMENT_BYTES) throw createFileTooLargeError(MAX_DOCUMENT_BYTES);
@@ -31,7 +31,7 @@ export async function prepareAttachment(
 }
 
 /** Decoding applies the EXIF rotation, and only pixels are saved, so the location is dropped. */
-async function shrinkPhoto(photo: LocalFile): Promise<LocalFile> {
+async function downscalePhoto(photo: LocalFile): Promise<LocalFile> {
   const context = ImageManipulator.manipulate(photo.uri);
   try {
     const original = await context.renderAsync();

@@ -18,7 +18,7 @@ import { getQuestionText, hasColumn, type QuestionProps } from "../import-questi
 /** Each preview uploads the file again, so it waits for a pause in typing. */
 const TYPING_DELAY_MS = 500;
 
-/** What the rows leave open. */
+/** The questions that the file's rows raise. */
 export function RowQuestions(props: QuestionProps): ReactElement {
   const { t } = useTranslation();
   const canCount = useCanCall(stockRoutes.countStock);

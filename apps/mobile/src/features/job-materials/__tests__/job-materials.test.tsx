@@ -24,7 +24,7 @@ beforeEach(async () => {
 });
 
 /** Presses the topmost button with this name, and waits for its requests and refetches. */
-async function pressButton(name) {
+async function pressTopmostButton(name) {
   fireEvent.press((await screen.findAllByRole("button", { name })).at(-1));
   await advanceTime(100);
 }
@@ -52,7 +52,7 @@ describe("Load the truck", () => {
     await openLoadScreen();
     await pullMaterial(admin, target, "40");
 
-    await pressButton("Load 1 item");
+    await pressTopmostButton("Load 1 item");
 
     expect(await screen.findByText("Nothing waiting to be loaded")).toBeOnTheScreen();
     expect(screen.getByText(/Your load wasn't saved/)).toBeOnTheScreen();
@@ -69,9 +69,9 @@ describe("Load the truck", () => {
     await replaceQuantity("40", "25");
     await pullMaterial(admin, { ...target, material: nails }, "3");
 
-    await pressButton("Load 2 items");
-    await pressButton("Update list");
-    await pressButton("Load 1 item");
+    await pressTopmostButton("Load 2 items");
+    await pressTopmostButton("Update list");
+    await pressTopmostButton("Load 1 item");
 
     expect(await getStock(admin, material)).toBe("75");
     expect(await getStock(admin, nails)).toBe("6");
@@ -82,9 +82,9 @@ describe("Load the truck", () => {
     const otherJob = await createJob(admin, { warehouseIds: [warehouse.id] });
     await pullMaterial(admin, { ...target, job: otherJob }, "70");
 
-    await pressButton("Load 1 item");
-    await pressButton("Take what there is");
-    await pressButton("Load 1 item");
+    await pressTopmostButton("Load 1 item");
+    await pressTopmostButton("Take what there is");
+    await pressTopmostButton("Load 1 item");
 
     expect((await getJobMaterials(admin, job)).items).toMatchObject([{ netQuantity: "30" }]);
   });
@@ -93,8 +93,8 @@ describe("Load the truck", () => {
     await openLoadScreen();
     server.network.dropNextReply(movementRoutes.createLoad);
 
-    await pressButton("Load 1 item");
-    await pressButton("Retry");
+    await pressTopmostButton("Load 1 item");
+    await pressTopmostButton("Retry");
 
     expect(await screen.findByText("Loaded 1 item")).toBeOnTheScreen();
     expect(await getStock(admin, material)).toBe("60");
@@ -106,9 +106,9 @@ test("a plan conflict keeps what was typed", async () => {
   await replaceQuantity("40", "55");
   await replacePlan(admin, job, [buildLine(material, warehouse, "10")]);
 
-  await pressButton("Save plan");
-  await pressButton("Keep mine");
-  await pressButton("Save plan");
+  await pressTopmostButton("Save plan");
+  await pressTopmostButton("Keep mine");
+  await pressTopmostButton("Save plan");
 
   expect((await getJobMaterials(admin, job)).items).toMatchObject([{ plannedQuantity: "55" }]);
 });
@@ -117,13 +117,13 @@ test("typed leftovers survive a teammate's return", async () => {
   await startJob(worker, job);
   await pullMaterial(worker, target, "40");
   await renderApp(server, { member: worker, url: `/jobs/${job.id}` });
-  await pressButton("Send to QC");
+  await pressTopmostButton("Send to QC");
   await replaceQuantity("0", "7");
   await returnMaterial(admin, target, "10");
 
-  await pressButton("Send to QC");
-  await pressButton("Update list");
-  await pressButton("Send to QC");
+  await pressTopmostButton("Send to QC");
+  await pressTopmostButton("Update list");
+  await pressTopmostButton("Send to QC");
 
   expect(await getStock(admin, material)).toBe("77");
 });

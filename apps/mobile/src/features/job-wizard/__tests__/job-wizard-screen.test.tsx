@@ -9,7 +9,7 @@ import { DeviceEventEmitter, Platform } from "react-native";
 import { WIZARD_STEPS } from "../wizard-steps";
 
 /** The job list under the wizard also has a "Create job" button. */
-async function pressButton(name) {
+async function pressTopmostButton(name) {
   fireEvent.press((await screen.findAllByRole("button", { name })).at(-1));
   await advanceTime(1000);
 }
@@ -22,18 +22,18 @@ async function openReviewStep() {
   for (const label of ["Title", "Site address", "Customer name"]) {
     fireEvent.changeText(await screen.findByLabelText(label), "Library");
   }
-  for (let index = 1; index < WIZARD_STEPS.length; index++) await pressButton("Next");
+  for (let index = 1; index < WIZARD_STEPS.length; index++) await pressTopmostButton("Next");
   return { server, app };
 }
 
 test("saving again after a lost reply and a restart creates one job", async () => {
   const { server, app } = await openReviewStep();
   server.network.dropNextReply(jobRoutes.createJob);
-  await pressButton("Create job");
+  await pressTopmostButton("Create job");
   app.unmount();
 
   const restartedApp = await renderApp(server, { url: "/jobs/new" });
-  await pressButton("Create job");
+  await pressTopmostButton("Create job");
 
   const jobPaths = server.database.select("jobs").map((job) => `/jobs/${job.id}`);
   expect(jobPaths).toEqual([restartedApp.getPathname()]);
@@ -42,7 +42,7 @@ test("saving again after a lost reply and a restart creates one job", async () =
 
 test("a saved job leaves no draft", async () => {
   const { server, app } = await openReviewStep();
-  await pressButton("Create job");
+  await pressTopmostButton("Create job");
   app.unmount();
 
   await renderApp(server, { url: "/jobs/new" });
@@ -54,7 +54,7 @@ test("a refused field opens its step", async () => {
   const { server } = await openReviewStep();
   server.database.remove("warehouses", {});
 
-  await pressButton("Create job");
+  await pressTopmostButton("Create job");
 
   expect(screen.getByText("Where do the materials come from?")).toBeOnTheScreen();
 });

@@ -9,7 +9,7 @@ import { useCanCall, useCompany } from "../../../state/use-session";
 import { openJobEditor } from "../job-navigation";
 import { RejectionBanner } from "./rejection-banner";
 
-/** What stands between a job and its completion, each with its fix for those who can apply it. */
+/** The conditions that block a job's completion, each with its action for the roles that have it. */
 export function JobNotices({ job }: { readonly job: Job }): ReactElement {
   const { t } = useTranslation();
   const { role } = useCompany();

@@ -2,7 +2,7 @@ import { File } from "node:buffer";
 
 import { documentRoutes } from "@ridgeboard/domain/documents/document-routes";
 import { qcRoutes } from "@ridgeboard/domain/qc/qc-routes";
-import { advanceTime, renderApp } from "@ridgeboard/test/app/render-app";
+import { advanceTime, pressButton, renderApp } from "@ridgeboard/test/app/render-app";
 import { createFakeCompany } from "@ridgeboard/test/fake/fake-company";
 import { createFakeServer } from "@ridgeboard/test/fake/fake-server";
 import { sendJobToQc } from "@ridgeboard/test/support/job-fixtures";
@@ -23,11 +23,6 @@ let server;
 beforeEach(() => {
   server = createFakeServer();
 });
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole("button", { name }));
-  await advanceTime(0);
-}
 
 async function failFirstItem() {
   const [firstChoice] = await screen.findAllByRole("radio", { name: "Fail" });

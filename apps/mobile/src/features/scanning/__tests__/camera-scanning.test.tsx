@@ -1,6 +1,6 @@
 import { buildLabelCode } from "@ridgeboard/domain/scanning/label-code";
 import { scanningRoutes } from "@ridgeboard/domain/scanning/scanning-routes";
-import { advanceTime, renderApp } from "@ridgeboard/test/app/render-app";
+import { advanceTime, pressButton, renderApp } from "@ridgeboard/test/app/render-app";
 import { createFakeCompany } from "@ridgeboard/test/fake/fake-company";
 import { createFakeServer } from "@ridgeboard/test/fake/fake-server";
 import { createMaterial, createStockedMaterial } from "@ridgeboard/test/support/inventory-fixtures";
@@ -32,11 +32,6 @@ beforeEach(async () => {
   ({ admin } = createFakeCompany(server));
   material = await createStockedMaterial(admin, await createWarehouse(admin), "10");
 });
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole("button", { name }));
-  await advanceTime(0);
-}
 
 async function scanCodes(...codes) {
   const camera = await screen.findByTestId("camera");

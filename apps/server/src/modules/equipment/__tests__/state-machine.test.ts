@@ -87,7 +87,7 @@ function expectConsistentState(equipment, usages) {
 }
 
 /** Uses only the actions that the app offers the manager. */
-async function makeAvailable(equipment) {
+async function restoreAvailableStatus(equipment) {
   const { manager } = crew;
   const viewer = { userId: manager.id, role: { permissions: { equipment: { edit: true } } } };
   const actions = getAllowedActions(viewer, equipment);
@@ -109,7 +109,7 @@ test("after any sequence of actions the state is consistent and the equipment ca
       expectConsistentState(equipment, usages);
     }
 
-    await makeAvailable(equipment);
+    await restoreAvailableStatus(equipment);
     expect(await assignEquipment(manager, company.admin, equipment)).toMatchObject({
       state: "approved",
     });

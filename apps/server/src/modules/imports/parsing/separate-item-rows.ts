@@ -16,7 +16,7 @@ interface TableStructure {
   readonly mapping: ColumnMapping;
 }
 
-/** Sets repeated headers, totals, headings and notes aside. A doubtful row stays an item. */
+/** Sets repeated headers, totals, headings and notes aside. An ambiguous row stays an item. */
 export function separateItemRows(
   rows: readonly TableRow[],
   structure: TableStructure,

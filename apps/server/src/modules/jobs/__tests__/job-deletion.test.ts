@@ -1,5 +1,10 @@
 import { jobRoutes } from "@ridgeboard/domain/jobs/job-routes";
-import { createJob, createStaffedJob, getJob } from "@ridgeboard/test/support/job-fixtures";
+import {
+  createJob,
+  createStaffedJob,
+  deleteJob,
+  getJob,
+} from "@ridgeboard/test/support/job-fixtures";
 import {
   createStockedJob,
   pullMaterial,
@@ -10,10 +15,6 @@ import { setUpTestServer } from "@ridgeboard/test/support/test-server";
 import { expect, test } from "vitest";
 
 const server = setUpTestServer();
-
-function deleteJob(member, job) {
-  return member.call(jobRoutes.deleteJob, { params: { id: job.id } });
-}
 
 test("a job whose material is all returned can be deleted", async () => {
   const target = await createStockedJob(await createTestCompany(server));

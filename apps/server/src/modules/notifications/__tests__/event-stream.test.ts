@@ -19,7 +19,7 @@ import { beforeEach, describe, expect, onTestFinished, test, vi } from "vitest";
 import { EventHub } from "../../../platform/events/event-hub";
 import { authenticateRequest } from "../../../platform/http/authenticate";
 import { startServer } from "../../../start-server";
-import { createSession } from "../../accounts/create-session";
+import { createSession } from "../../accounts/sessions/create-session";
 import { MAX_STREAMS_PER_SESSION } from "../stream-events";
 
 const server = setUpTestServer();

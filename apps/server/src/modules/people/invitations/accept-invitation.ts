@@ -8,8 +8,8 @@ import { mapConstraintViolation } from "../../../platform/database/database-erro
 import type { CommandContext } from "../../../platform/http/command";
 import { findAccountByEmail, lockAccount } from "../../accounts/account-queries";
 import { insertUser } from "../../accounts/insert-user";
-import { hashPassword } from "../../accounts/passwords";
-import { startSession } from "../../accounts/start-session";
+import { hashPassword } from "../../accounts/passwords/password-hashes";
+import { startSession } from "../../accounts/sessions/start-session";
 import { lockCompany } from "../lock-company";
 import { recordAuditEntries } from "../record-audit-entries";
 import { getInvitationByToken, type InvitationRow } from "./invitation-queries";

@@ -1,7 +1,7 @@
 import type { Tokens } from "@ridgeboard/domain/accounts/token-routes";
 import Bowser from "bowser";
 
-import type { TransactionContext } from "../../platform/database/run-transaction";
+import type { TransactionContext } from "../../../platform/database/run-transaction";
 import { createSession } from "./create-session";
 import { deliverTokens, type HttpContext, usesCookieTransport } from "./token-transport";
 

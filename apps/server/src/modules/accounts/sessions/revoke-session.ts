@@ -1,7 +1,7 @@
 import type { sessionRoutes } from "@ridgeboard/domain/accounts/session-routes";
 import { ApiError } from "@ridgeboard/domain/errors/api-error";
 
-import type { CommandContext } from "../../platform/http/command";
+import type { CommandContext } from "../../../platform/http/command";
 import { endSession } from "./end-sessions";
 
 export async function revokeSession(

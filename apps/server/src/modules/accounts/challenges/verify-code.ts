@@ -2,16 +2,16 @@ import type { signInRoutes } from "@ridgeboard/domain/accounts/sign-in-routes";
 import type { Tokens } from "@ridgeboard/domain/accounts/token-routes";
 import { ApiError } from "@ridgeboard/domain/errors/api-error";
 
-import type { DatabaseTransaction } from "../../platform/database/create-database";
-import { mapConstraintViolation } from "../../platform/database/database-errors";
-import type { RequestContext } from "../../platform/http/endpoint";
-import type { Settings } from "../../platform/settings";
-import { insertCompany } from "../people/insert-company";
-import { findAccountByEmail } from "./account-queries";
-import type { Challenge } from "./challenges/codes";
-import { redeemChallenge } from "./challenges/redeem-challenge";
-import { insertUser } from "./insert-user";
-import { startSession } from "./start-session";
+import type { DatabaseTransaction } from "../../../platform/database/create-database";
+import { mapConstraintViolation } from "../../../platform/database/database-errors";
+import type { RequestContext } from "../../../platform/http/endpoint";
+import type { Settings } from "../../../platform/settings";
+import { insertCompany } from "../../people/insert-company";
+import { findAccountByEmail } from "../account-queries";
+import type { Challenge } from "./codes";
+import { redeemChallenge } from "./redeem-challenge";
+import { insertUser } from "../insert-user";
+import { startSession } from "../sessions/start-session";
 
 export function verifyCode(
   context: RequestContext<typeof signInRoutes.verifyCode>,

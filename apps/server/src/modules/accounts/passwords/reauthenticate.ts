@@ -1,11 +1,14 @@
 import { createFieldError } from "@ridgeboard/domain/errors/api-error";
 
-import { runTransaction, type TransactionContext } from "../../platform/database/run-transaction";
-import type { AccountActor } from "../../platform/http/authenticate";
-import type { Services } from "../../platform/services";
-import { type Account, getAccount, lockAccount } from "./account-queries";
-import { lockEmail } from "./lock-email";
-import { verifyPassword } from "./passwords";
+import {
+  runTransaction,
+  type TransactionContext,
+} from "../../../platform/database/run-transaction";
+import type { AccountActor } from "../../../platform/http/authenticate";
+import type { Services } from "../../../platform/services";
+import { type Account, getAccount, lockAccount } from "../account-queries";
+import { lockEmail } from "../lock-email";
+import { verifyPassword } from "./password-hashes";
 
 interface ReauthenticationContext {
   readonly services: Services;
@@ -20,7 +23,7 @@ export async function runReauthenticated(
 ): Promise<void> {
   const wrongPasswordError = createFieldError("currentPassword", "wrong_password");
   const { id, email, passwordHash } = await getAccount(services.database, actor.userId);
-  // Counted by user id, so that strangers' failed sign-ins cannot block a signed-in user.
+  // Counted by user id, so that others' failed sign-ins cannot block a signed-in user.
   const attempt = { subject: id, password: body.currentPassword, passwordHash };
   if (!(await verifyPassword(services.database, attempt))) throw wrongPasswordError;
 

@@ -1,6 +1,6 @@
 import type { passwordRoutes } from "@ridgeboard/domain/accounts/password-routes";
 
-import type { RequestContext } from "../../platform/http/endpoint";
+import type { RequestContext } from "../../../platform/http/endpoint";
 import { runReauthenticated } from "./reauthenticate";
 import { replacePassword } from "./replace-password";
 

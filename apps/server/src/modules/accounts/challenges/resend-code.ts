@@ -1,14 +1,14 @@
 import type { signInRoutes } from "@ridgeboard/domain/accounts/sign-in-routes";
 import { ApiError } from "@ridgeboard/domain/errors/api-error";
 
-import { executeCommand } from "../../platform/http/command";
-import type { RequestContext } from "../../platform/http/endpoint";
-import { consumeRateLimit } from "../../platform/rate-limit";
-import { issueCode } from "./challenges/issue-challenge";
-import { lockChallenge } from "./challenges/lock-challenge";
-import { IP_ADDRESS_LIMIT } from "./rate-limits";
+import { executeCommand } from "../../../platform/http/command";
+import type { RequestContext } from "../../../platform/http/endpoint";
+import { consumeRateLimit } from "../../../platform/rate-limit";
+import { issueCode } from "./issue-challenge";
+import { lockChallenge } from "./lock-challenge";
+import { IP_ADDRESS_LIMIT } from "../rate-limits";
 
-/** The challenge keeps its id, so a lost response does not strand the client. */
+/** The challenge keeps its id, so a lost response leaves the client's id valid. */
 export async function resendCode(
   context: RequestContext<typeof signInRoutes.resendCode>,
 ): Promise<{ challengeId: string }> {

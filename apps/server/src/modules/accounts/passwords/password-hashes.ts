@@ -1,8 +1,8 @@
 import { hash, verify } from "@node-rs/argon2";
 
-import type { Database } from "../../platform/database/create-database";
-import { assertBelowRateLimit, consumeRateLimit } from "../../platform/rate-limit";
-import { WRONG_PASSWORD_LIMIT } from "./rate-limits";
+import type { Database } from "../../../platform/database/create-database";
+import { assertBelowRateLimit, consumeRateLimit } from "../../../platform/rate-limit";
+import { WRONG_PASSWORD_LIMIT } from "../rate-limits";
 
 interface PasswordAttempt {
   /** The key under which wrong passwords are counted. */

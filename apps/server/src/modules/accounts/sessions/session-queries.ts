@@ -2,12 +2,12 @@ import type { DeviceSession, sessionRoutes } from "@ridgeboard/domain/accounts/s
 import type { Page } from "@ridgeboard/domain/api/pagination";
 import { sql } from "kysely";
 
-import { computeHash } from "../../platform/cryptography";
-import type { Database } from "../../platform/database/create-database";
-import { fetchPage } from "../../platform/database/fetch-page";
-import type { RequestContext } from "../../platform/http/endpoint";
+import { computeHash } from "../../../platform/cryptography";
+import type { Database } from "../../../platform/database/create-database";
+import { fetchPage } from "../../../platform/database/fetch-page";
+import type { RequestContext } from "../../../platform/http/endpoint";
 import type { SessionKey } from "./create-session";
-import { getPastInstant, SESSION_IDLE_TIMEOUT_SECONDS } from "./lifetimes";
+import { getPastInstant, SESSION_IDLE_TIMEOUT_SECONDS } from "../lifetimes";
 
 export function listSessions({
   database,

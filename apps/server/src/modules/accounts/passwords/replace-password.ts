@@ -1,12 +1,12 @@
-import type { TransactionContext } from "../../platform/database/run-transaction";
-import { queueMail } from "../../platform/mail/mail-queue";
-import { resetRateLimit } from "../../platform/rate-limit";
-import type { Settings } from "../../platform/settings";
-import { buildPasswordChangedMail } from "./account-mails";
-import type { Account } from "./account-queries";
-import { endAllSessions } from "./end-sessions";
-import { hashPassword } from "./passwords";
-import { getCodeMailLimit, getWrongCodeLimits, WRONG_PASSWORD_LIMIT } from "./rate-limits";
+import type { TransactionContext } from "../../../platform/database/run-transaction";
+import { queueMail } from "../../../platform/mail/mail-queue";
+import { resetRateLimit } from "../../../platform/rate-limit";
+import type { Settings } from "../../../platform/settings";
+import { buildPasswordChangedMail } from "../account-mails";
+import type { Account } from "../account-queries";
+import { endAllSessions } from "../sessions/end-sessions";
+import { hashPassword } from "./password-hashes";
+import { getCodeMailLimit, getWrongCodeLimits, WRONG_PASSWORD_LIMIT } from "../rate-limits";
 
 const SIGN_IN_LIMITS = [
   WRONG_PASSWORD_LIMIT,

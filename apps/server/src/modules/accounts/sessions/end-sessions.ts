@@ -1,4 +1,4 @@
-import type { TransactionContext } from "../../platform/database/run-transaction";
+import type { TransactionContext } from "../../../platform/database/run-transaction";
 
 /**
  * Returns false when `userId` has no such session. The session's tokens and web links are deleted

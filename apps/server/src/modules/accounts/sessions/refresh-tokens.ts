@@ -2,12 +2,15 @@ import type { tokenRoutes, Tokens } from "@ridgeboard/domain/accounts/token-rout
 import { ApiError } from "@ridgeboard/domain/errors/api-error";
 import { sql } from "kysely";
 
-import { computeHash } from "../../platform/cryptography";
-import { runTransaction, type TransactionContext } from "../../platform/database/run-transaction";
-import type { RequestContext } from "../../platform/http/endpoint";
+import { computeHash } from "../../../platform/cryptography";
+import {
+  runTransaction,
+  type TransactionContext,
+} from "../../../platform/database/run-transaction";
+import type { RequestContext } from "../../../platform/http/endpoint";
 import { issueTokens } from "./create-session";
 import { endSession } from "./end-sessions";
-import { getPastInstant, SESSION_IDLE_TIMEOUT_SECONDS } from "./lifetimes";
+import { getPastInstant, SESSION_IDLE_TIMEOUT_SECONDS } from "../lifetimes";
 import { deliverTokens, readRefreshCookie } from "./token-transport";
 
 export async function refreshTokens(

@@ -1,6 +1,6 @@
 import type { tokenRoutes } from "@ridgeboard/domain/accounts/token-routes";
 
-import type { CommandContext } from "../../platform/http/command";
+import type { CommandContext } from "../../../platform/http/command";
 import { endSession } from "./end-sessions";
 import { findSessionByRefreshToken } from "./session-queries";
 import { clearRefreshCookie, readRefreshCookie } from "./token-transport";

@@ -1,8 +1,7 @@
-import { getToday } from "@ridgeboard/domain/dates/calendar-date";
 import type { equipmentRoutes } from "@ridgeboard/domain/equipment/equipment-routes";
-import { isOverdue } from "@ridgeboard/domain/equipment/equipment-rules";
+import { assertReturnDateNotPast } from "@ridgeboard/domain/equipment/equipment-rules";
 import type { Usage } from "@ridgeboard/domain/equipment/equipment-schemas";
-import { ApiError, createFieldError } from "@ridgeboard/domain/errors/api-error";
+import { ApiError } from "@ridgeboard/domain/errors/api-error";
 
 import type { CommandContext } from "../../platform/http/command";
 import { createNotifications } from "../notifications/create-notifications";
@@ -15,7 +14,7 @@ export async function changeReturnDate(
   const { transaction, actor, params, body } = context;
   const { equipment, usage } = await lockUsage(context, params.id);
   if (usage.state !== "approved") throw new ApiError("invalid_state");
-  validateReturnDate(body.expectedReturn, actor.timeZone);
+  assertReturnDateNotPast(body.expectedReturn, actor.timeZone);
   await transaction.updateTable("equipmentUsages").set(body).where("id", "=", usage.id).execute();
   if (body.expectedReturn !== usage.expectedReturn) {
     await createNotifications(context, {
@@ -26,10 +25,4 @@ export async function changeReturnDate(
     });
   }
   return getUsage(transaction, usage.id);
-}
-
-export function validateReturnDate(expectedReturn: string, timeZone: string): void {
-  if (isOverdue(expectedReturn, getToday(timeZone))) {
-    throw createFieldError("expectedReturn", "return_date_past");
-  }
 }

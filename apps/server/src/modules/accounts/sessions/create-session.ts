@@ -1,8 +1,8 @@
 import type { Tokens } from "@ridgeboard/domain/accounts/token-routes";
 
-import { computeHash, generateToken } from "../../platform/cryptography";
-import type { Database } from "../../platform/database/create-database";
-import { ACCESS_TOKEN_LIFETIME_SECONDS, getFutureInstant } from "./lifetimes";
+import { computeHash, generateToken } from "../../../platform/cryptography";
+import type { Database } from "../../../platform/database/create-database";
+import { ACCESS_TOKEN_LIFETIME_SECONDS, getFutureInstant } from "../lifetimes";
 
 export interface SessionDevice {
   readonly deviceName: string | null;

@@ -1,12 +1,12 @@
 import type { passwordRoutes } from "@ridgeboard/domain/accounts/password-routes";
 import { createFieldError } from "@ridgeboard/domain/errors/api-error";
 
-import type { RequestContext } from "../../platform/http/endpoint";
-import { consumeRateLimit } from "../../platform/rate-limit";
-import { findAccountByEmail } from "./account-queries";
-import { issueChallenge } from "./challenges/issue-challenge";
-import { redeemChallenge } from "./challenges/redeem-challenge";
-import { IP_ADDRESS_LIMIT } from "./rate-limits";
+import type { RequestContext } from "../../../platform/http/endpoint";
+import { consumeRateLimit } from "../../../platform/rate-limit";
+import { findAccountByEmail } from "../account-queries";
+import { issueChallenge } from "../challenges/issue-challenge";
+import { redeemChallenge } from "../challenges/redeem-challenge";
+import { IP_ADDRESS_LIMIT } from "../rate-limits";
 import { replacePassword } from "./replace-password";
 
 export async function requestPasswordReset({

@@ -3,9 +3,9 @@ import type { Tokens } from "@ridgeboard/domain/accounts/token-routes";
 import { ApiError } from "@ridgeboard/domain/errors/api-error";
 import { sql } from "kysely";
 
-import { computeHash, generateToken } from "../../platform/cryptography";
-import type { CommandContext } from "../../platform/http/command";
-import { getFutureInstant, WEB_LINK_LIFETIME_SECONDS } from "./lifetimes";
+import { computeHash, generateToken } from "../../../platform/cryptography";
+import type { CommandContext } from "../../../platform/http/command";
+import { getFutureInstant, WEB_LINK_LIFETIME_SECONDS } from "../lifetimes";
 import { exchangeRefreshToken } from "./refresh-tokens";
 import { findSessionByRefreshToken } from "./session-queries";
 import { startSession } from "./start-session";

@@ -2,8 +2,8 @@ import type { CookieSerializeOptions } from "@fastify/cookie";
 import { TOKEN_TRANSPORT_HEADER, type Tokens } from "@ridgeboard/domain/accounts/token-routes";
 import type { FastifyReply, FastifyRequest } from "fastify";
 
-import type { Services } from "../../platform/services";
-import { SESSION_IDLE_TIMEOUT_SECONDS } from "./lifetimes";
+import type { Services } from "../../../platform/services";
+import { SESSION_IDLE_TIMEOUT_SECONDS } from "../lifetimes";
 
 const COOKIE_NAME = "ridgeboard_refresh_token";
 
