@@ -73,7 +73,7 @@ test("a delivery whose reply was lost is booked once after a restart", async ({
   await page.reload();
   await page.getByRole("button", { name: "Save delivery" }).click();
 
-  await expect(page.getByText("Delivery received")).toBeVisible();
+  await expect(page.getByText("Your earlier attempt had been saved")).toBeVisible();
   expect(await getStock(admin, material)).toBe("15");
 });
 
