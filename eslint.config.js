@@ -152,7 +152,7 @@ module.exports = defineConfig([
   },
   {
     // These two components map start and end to a physical text alignment for all other code.
-    files: ["packages/ui/src/components/text.tsx", "packages/ui/src/internal/input-box.tsx"],
+    files: ["packages/ui/src/components/text.tsx", "packages/ui/src/internal/fields/input-box.tsx"],
     rules: { "no-restricted-syntax": ["error", LITERAL_TEXT_SYNTAX, PHYSICAL_LAYOUT_SYNTAX] },
   },
 ]);

@@ -4,8 +4,8 @@ import { generateEmail, sendInvitation, takeInvitationToken } from "../support/p
 import { createTestCompany } from "../support/test-company";
 import { getButton } from "./support/controls";
 import { expect, test } from "./support/fixtures";
-import { blockLiveUpdates } from "./support/live-updates";
 import { moveAppToForeground } from "./support/foreground";
+import { blockLiveUpdates } from "./support/live-updates";
 
 test("an admin invites an inspector, who accepts and is signed in", async ({
   page,

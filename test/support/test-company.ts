@@ -1,8 +1,8 @@
 import { randomUUID } from "node:crypto";
 
-import { createSession } from "@ridgeboard/server/modules/accounts/sessions/create-session";
 import { insertUser } from "@ridgeboard/server/modules/accounts/insert-user";
 import { hashPassword } from "@ridgeboard/server/modules/accounts/passwords/password-hashes";
+import { createSession } from "@ridgeboard/server/modules/accounts/sessions/create-session";
 import { insertCompany } from "@ridgeboard/server/modules/people/insert-company";
 
 import { createTestClient } from "./test-client";

@@ -1,6 +1,6 @@
-import { createTestCompany } from "../../support/test-company";
 import { createStockedMaterial } from "../../support/inventory-fixtures";
 import { advanceJob, createJob } from "../../support/job-fixtures";
+import { createTestCompany } from "../../support/test-company";
 import { createWarehouse } from "../../support/warehouse-fixtures";
 
 /** `worker` is on the team of every job, and requests all equipment; `otherWorker` does neither. */

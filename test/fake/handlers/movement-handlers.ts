@@ -1,4 +1,3 @@
-import { paginateJobMaterials } from "@ridgeboard/domain/movements/paginate-job-materials";
 import { assertTransitionAllowed } from "@ridgeboard/domain/jobs/job-transitions";
 import {
   addFieldPaths,
@@ -8,6 +7,7 @@ import {
 import { movementRoutes } from "@ridgeboard/domain/movements/movement-routes";
 import { assertJobUnfinished } from "@ridgeboard/domain/movements/movement-rules";
 import { buildMovementResult } from "@ridgeboard/domain/movements/movement-schemas";
+import { paginateJobMaterials } from "@ridgeboard/domain/movements/paginate-job-materials";
 import { assertExpectedPlan } from "@ridgeboard/domain/movements/plan-lines";
 import { summarizeJobMaterials } from "@ridgeboard/domain/movements/summarize-job-materials";
 import { isPositive } from "@ridgeboard/domain/numbers/decimal";

@@ -11,8 +11,8 @@ import {
 } from "../api/request-fields";
 import { defineRoute } from "../api/route";
 import { createSortFields } from "../api/sorting";
-import { equipmentNameField, serialField } from "./equipment-fields";
 import { createIssue } from "../errors/field-errors";
+import { equipmentNameField, serialField } from "./equipment-fields";
 import {
   checkoutRequestSchema,
   conditionSchema,

@@ -1,5 +1,5 @@
-import type { equipment as english } from "../en/equipment";
 import type { ArabicCatalog } from "../catalog-types";
+import type { equipment as english } from "../en/equipment";
 
 export const equipment: ArabicCatalog<typeof english> = {
   detailTitle: "تفاصيل المعدّة",

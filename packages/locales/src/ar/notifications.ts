@@ -1,5 +1,5 @@
-import type { notifications as english } from "../en/notifications";
 import type { ArabicCatalog } from "../catalog-types";
+import type { notifications as english } from "../en/notifications";
 
 export const notifications: ArabicCatalog<typeof english> = {
   title: "الإشعارات",

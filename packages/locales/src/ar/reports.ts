@@ -1,5 +1,5 @@
-import type { reports as english } from "../en/reports";
 import type { ArabicCatalog } from "../catalog-types";
+import type { reports as english } from "../en/reports";
 
 export const reports: ArabicCatalog<typeof english> = {
   range: {

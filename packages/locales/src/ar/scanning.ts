@@ -1,5 +1,5 @@
-import type { scanning as english } from "../en/scanning";
 import type { ArabicCatalog } from "../catalog-types";
+import type { scanning as english } from "../en/scanning";
 
 export const scanning: ArabicCatalog<typeof english> = {
   scan: "مسح الرمز",

@@ -1,5 +1,5 @@
-import type { warehouses as english } from "../en/warehouses";
 import type { ArabicCatalog } from "../catalog-types";
+import type { warehouses as english } from "../en/warehouses";
 
 export const warehouses: ArabicCatalog<typeof english> = {
   location: "الموقع",

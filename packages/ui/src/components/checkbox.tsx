@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 
-import { ChoiceIndicator } from "../internal/choice-indicator";
+import { ChoiceIndicator } from "../internal/fields/choice-indicator";
 import { RowLabel } from "../internal/row-label";
 import { Pressable, type PressStateProps } from "./pressable";
 

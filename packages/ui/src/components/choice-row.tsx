@@ -1,7 +1,7 @@
 import { tva } from "@gluestack-ui/utils/nativewind-utils";
 import type { ReactElement, ReactNode } from "react";
 
-import { ChoiceIndicator, type ChoiceIndicatorProps } from "../internal/choice-indicator";
+import { ChoiceIndicator, type ChoiceIndicatorProps } from "../internal/fields/choice-indicator";
 import { RowLabel } from "../internal/row-label";
 import { Pressable, type PressStateProps } from "./pressable";
 

@@ -4,8 +4,8 @@ import { Keyboard, ScrollView, StyleSheet, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { SafeAreaView } from "react-native-safe-area-context";
 
-import { Overlay } from "../internal/overlay";
-import { OverlayHeader, type OverlayHeaderProps } from "../internal/overlay-header";
+import { Overlay } from "../internal/overlays/overlay";
+import { OverlayHeader, type OverlayHeaderProps } from "../internal/overlays/overlay-header";
 import { SCROLL_PROPS } from "../internal/scroll-props";
 import { ButtonRow } from "./button-row";
 

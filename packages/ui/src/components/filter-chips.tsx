@@ -2,7 +2,7 @@ import { tva } from "@gluestack-ui/utils/nativewind-utils";
 import type { ReactElement } from "react";
 import { ScrollView, View } from "react-native";
 
-import type { OptionGroupProps } from "../internal/option";
+import type { OptionGroupProps } from "../internal/fields/option";
 import { useIsWide } from "../theme/layout";
 import { Pressable } from "./pressable";
 import { Text } from "./text";

@@ -1,7 +1,7 @@
 import { useId, type ReactElement } from "react";
 import { View } from "react-native";
 
-import { InputBox, type InputProps } from "../internal/input-box";
+import { InputBox, type InputProps } from "../internal/fields/input-box";
 import { useLabels } from "../internal/labels";
 import { Field } from "./field";
 import { IconButton } from "./icon-button";

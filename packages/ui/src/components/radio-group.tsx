@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
-import type { Option } from "../internal/option";
+import type { Option } from "../internal/fields/option";
 import { ChoiceRow } from "./choice-row";
 import { Field, type FieldTextProps } from "./field";
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
-import { InputBox, type InputProps } from "../internal/input-box";
+import { InputBox, type InputProps } from "../internal/fields/input-box";
 import { useLabels } from "../internal/labels";
 import { Icon } from "./icon";
 import { IconButton } from "./icon-button";

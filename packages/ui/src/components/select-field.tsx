@@ -1,8 +1,8 @@
 import { matchesSearch } from "@ridgeboard/domain/text/search";
 import { useState, type ReactElement } from "react";
 
+import { PickerTrigger } from "../internal/fields/picker-trigger";
 import { useLabels } from "../internal/labels";
-import { PickerTrigger } from "../internal/picker-trigger";
 import { Button } from "./button";
 import { EmptyState } from "./empty-state";
 import type { FieldTextProps } from "./field";

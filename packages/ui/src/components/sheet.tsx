@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 
-import { BottomSheet } from "../internal/bottom-sheet";
+import { BottomSheet } from "../internal/overlays/bottom-sheet";
 import { useIsWide } from "../theme/layout";
 import { Dialog, type DialogProps } from "./dialog";
 

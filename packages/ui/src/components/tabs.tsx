@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { ScrollView, View } from "react-native";
 
-import type { OptionGroupProps } from "../internal/option";
+import type { OptionGroupProps } from "../internal/fields/option";
 import { useIsWide } from "../theme/layout";
 import { Pressable } from "./pressable";
 import { Text } from "./text";

@@ -1,6 +1,6 @@
 import { useId, useState, type ReactElement } from "react";
 
-import { InputBox, type InputProps } from "../internal/input-box";
+import { InputBox, type InputProps } from "../internal/fields/input-box";
 import { useLabels } from "../internal/labels";
 import { Field } from "./field";
 import { IconButton } from "./icon-button";

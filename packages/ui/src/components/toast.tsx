@@ -1,1 +1,1 @@
-export { useToast } from "../internal/toast-host";
+export { useToast } from "../internal/overlays/toast-host";

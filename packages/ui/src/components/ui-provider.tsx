@@ -4,9 +4,9 @@ import { KeyboardProvider } from "react-native-keyboard-controller";
 import { LayoutDirection, Uniwind } from "uniwind";
 
 import { LabelsContext, type UiLabels } from "../internal/labels";
-import { OverlayStackProvider, useHasOpenOverlay } from "../internal/overlay-stack";
-import { PortalHost } from "../internal/portal";
-import { ToastProvider, ToastViewport } from "../internal/toast-host";
+import { OverlayStackProvider, useHasOpenOverlay } from "../internal/overlays/overlay-stack";
+import { PortalHost } from "../internal/overlays/portal";
+import { ToastProvider, ToastViewport } from "../internal/overlays/toast-host";
 import { DirectionContext, type Direction } from "../theme/layout";
 
 interface UiProviderProps {

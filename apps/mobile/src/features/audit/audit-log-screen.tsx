@@ -3,17 +3,18 @@ import {
   type AuditEntry,
   auditRoutes,
 } from "@ridgeboard/domain/people/audit-routes";
-import { useFormat } from "../../i18n/use-format";
-import { AuditEntryCard, AuditEntryDescription } from "./components/audit-entry-card";
 import type { Column } from "@ridgeboard/ui/components/data-list";
 import { EmptyState } from "@ridgeboard/ui/components/empty-state";
 import { FilterChips } from "@ridgeboard/ui/components/filter-chips";
-import { PagedList } from "../../components/paged-list";
 import type { ReactElement } from "react";
-import { ScreenHeader } from "../../navigation/screen-header";
-import { useApiList } from "../../api/use-api-list";
 import { useTranslation } from "react-i18next";
+
+import { useApiList } from "../../api/use-api-list";
+import { PagedList } from "../../components/paged-list";
+import { useFormat } from "../../i18n/use-format";
+import { ScreenHeader } from "../../navigation/screen-header";
 import { useUrlFilters } from "../../navigation/use-url-filters";
+import { AuditEntryCard, AuditEntryDescription } from "./components/audit-entry-card";
 
 const CATEGORY_FILTERS = ["all", ...AUDIT_CATEGORIES] as const;
 

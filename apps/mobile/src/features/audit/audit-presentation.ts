@@ -1,9 +1,10 @@
-import type { AuditEntry } from "@ridgeboard/domain/people/audit-routes";
-import type { AuditEvent } from "@ridgeboard/domain/people/audit-events";
 import type { Locale } from "@ridgeboard/domain/accounts/preferences";
-import type { TFunction } from "i18next";
+import type { AuditEvent } from "@ridgeboard/domain/people/audit-events";
+import type { AuditEntry } from "@ridgeboard/domain/people/audit-routes";
 import { formatMoney } from "@ridgeboard/locales/format-number";
 import { getCurrencyName, getTimeZoneName } from "@ridgeboard/locales/region-names";
+import type { TFunction } from "i18next";
+
 import { getRoleName } from "../../i18n/role-name";
 
 interface FormatContext {

@@ -1,23 +1,24 @@
-import { AddCompanyDialog } from "./components/add-company-dialog";
+import type { Company } from "@ridgeboard/domain/accounts/profile-routes";
 import { Avatar } from "@ridgeboard/ui/components/avatar";
 import { Badge } from "@ridgeboard/ui/components/badge";
 import { Button } from "@ridgeboard/ui/components/button";
-import type { Company } from "@ridgeboard/domain/accounts/profile-routes";
-import { DeleteAccountDialog } from "../accounts";
 import { EmptyState } from "@ridgeboard/ui/components/empty-state";
 import { ListRow } from "@ridgeboard/ui/components/list-row";
-import { type ReactElement, useState } from "react";
 import { Screen } from "@ridgeboard/ui/components/screen";
-import { ScreenHeader } from "../../navigation/screen-header";
 import { Text } from "@ridgeboard/ui/components/text";
+import { useToast } from "@ridgeboard/ui/components/toast";
+import { type ReactElement, useState } from "react";
+import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+
 import { WriteButton } from "../../components/write-button";
 import { getErrorText } from "../../i18n/error-text";
 import { getRoleName } from "../../i18n/role-name";
-import { useProfile, useSession } from "../../state/use-session";
+import { ScreenHeader } from "../../navigation/screen-header";
 import { useServices } from "../../state/services-context";
-import { useToast } from "@ridgeboard/ui/components/toast";
-import { useTranslation } from "react-i18next";
+import { useProfile, useSession } from "../../state/use-session";
+import { DeleteAccountDialog } from "../accounts";
+import { AddCompanyDialog } from "./components/add-company-dialog";
 
 export function CompanyPickerScreen(): ReactElement {
   const { t } = useTranslation();

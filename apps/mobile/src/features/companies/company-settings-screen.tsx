@@ -1,21 +1,22 @@
-import { CompanyFields } from "../../components/company-fields";
-import { ErrorBanner } from "../../components/error-banner";
-import { FormTextField } from "../../forms/form-fields";
-import { PermissionGate } from "../../components/permission-gate";
-import type { ReactElement } from "react";
-import { Screen } from "@ridgeboard/ui/components/screen";
-import { ScreenHeader } from "../../navigation/screen-header";
-import { SubmitButton } from "../../forms/submit-button";
-import { UnsavedChangesGuard } from "../../forms/unsaved-changes-guard";
-import { View } from "react-native";
-import { WriteConfirmDialog } from "../../components/write-confirm-dialog";
 import { companyRoutes } from "@ridgeboard/domain/people/company-routes";
 import { formatMoney } from "@ridgeboard/locales/format-number";
 import { getCurrencyName } from "@ridgeboard/locales/region-names";
+import { Screen } from "@ridgeboard/ui/components/screen";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { CompanyFields } from "../../components/company-fields";
+import { ErrorBanner } from "../../components/error-banner";
+import { PermissionGate } from "../../components/permission-gate";
+import { WriteConfirmDialog } from "../../components/write-confirm-dialog";
+import { FormTextField } from "../../forms/form-fields";
+import { SubmitButton } from "../../forms/submit-button";
+import { UnsavedChangesGuard } from "../../forms/unsaved-changes-guard";
+import { ScreenHeader } from "../../navigation/screen-header";
+import { usePreferences } from "../../state/use-preferences";
 import { useCompany } from "../../state/use-session";
 import { useCompanySettingsController } from "./use-company-settings-controller";
-import { usePreferences } from "../../state/use-preferences";
-import { useTranslation } from "react-i18next";
 
 const EXAMPLE_AMOUNT = "100.00";
 

@@ -1,12 +1,13 @@
-import { type ApiMutation, useApiMutation } from "../../api/use-api-mutation";
 import type { Company } from "@ridgeboard/domain/accounts/profile-routes";
 import { type CompanySettings, companyRoutes } from "@ridgeboard/domain/people/company-routes";
+import { useToast } from "@ridgeboard/ui/components/toast";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { type ApiMutation, useApiMutation } from "../../api/use-api-mutation";
 import { pickChangedValues } from "../../forms/pick-changed-values";
 import { type Form, useSchemaForm } from "../../forms/use-schema-form";
 import { useCompany } from "../../state/use-session";
-import { useState } from "react";
-import { useToast } from "@ridgeboard/ui/components/toast";
-import { useTranslation } from "react-i18next";
 
 interface CompanySettingsController {
   readonly form: Form<CompanySettings>;

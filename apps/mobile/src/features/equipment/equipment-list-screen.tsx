@@ -1,7 +1,5 @@
-import { importRoutes } from "@ridgeboard/domain/imports/import-routes";
-import { AddButton } from "../../components/add-button";
-import { useCanCall } from "../../state/use-session";
 import type { Equipment } from "@ridgeboard/domain/equipment/equipment-schemas";
+import { importRoutes } from "@ridgeboard/domain/imports/import-routes";
 import { Banner } from "@ridgeboard/ui/components/banner";
 import { EmptyState } from "@ridgeboard/ui/components/empty-state";
 import { router } from "expo-router";
@@ -10,11 +8,13 @@ import { useTranslation } from "react-i18next";
 
 import { useWriteGuard } from "../../api/use-write-guard";
 import { ActionsMenu, type MenuAction } from "../../components/actions-menu";
+import { AddButton } from "../../components/add-button";
 import { PagedList } from "../../components/paged-list";
 import { ScreenHeader } from "../../navigation/screen-header";
-import { ScanButton } from "../scanning";
-import { useExportAction } from "../reports";
+import { useCanCall } from "../../state/use-session";
 import { usePrintLabelsAction } from "../labels";
+import { useExportAction } from "../reports";
+import { ScanButton } from "../scanning";
 import { EquipmentFilters } from "./components/equipment-filters";
 import { EquipmentRow } from "./components/equipment-row";
 import { useEquipmentColumns } from "./components/use-equipment-columns";

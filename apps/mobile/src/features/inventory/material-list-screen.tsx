@@ -1,6 +1,4 @@
 import { importRoutes } from "@ridgeboard/domain/imports/import-routes";
-import { AddButton } from "../../components/add-button";
-import { useCanCall } from "../../state/use-session";
 import { EmptyState } from "@ridgeboard/ui/components/empty-state";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
@@ -8,10 +6,12 @@ import { useTranslation } from "react-i18next";
 
 import { useWriteGuard } from "../../api/use-write-guard";
 import { ActionsMenu } from "../../components/actions-menu";
+import { AddButton } from "../../components/add-button";
 import { PagedList } from "../../components/paged-list";
 import { ScreenHeader } from "../../navigation/screen-header";
-import { ScanButton } from "../scanning";
+import { useCanCall } from "../../state/use-session";
 import { useExportAction } from "../reports";
+import { ScanButton } from "../scanning";
 import { MaterialFilters } from "./components/material-filters";
 import { MaterialRow } from "./components/material-row";
 import { useInventoryActions } from "./use-inventory-actions";

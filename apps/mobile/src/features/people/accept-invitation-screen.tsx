@@ -1,19 +1,20 @@
-import { AcceptInvitationForm } from "./components/accept-invitation-form";
+import { hasErrorCode } from "@ridgeboard/domain/errors/api-error";
 import { EmptyState } from "@ridgeboard/ui/components/empty-state";
-import { LanguageSwitch } from "../accounts";
 import { Logo } from "@ridgeboard/ui/components/logo";
-import { QueryPlaceholder } from "../../components/query-state";
-import type { ReactElement } from "react";
 import { Screen } from "@ridgeboard/ui/components/screen";
-import { ScreenHeader } from "../../navigation/screen-header";
 import { SkeletonList } from "@ridgeboard/ui/components/skeleton";
 import { Text } from "@ridgeboard/ui/components/text";
-import { View } from "react-native";
-import { getRoleName } from "../../i18n/role-name";
-import { hasErrorCode } from "@ridgeboard/domain/errors/api-error";
 import { router } from "expo-router";
-import { useAcceptInvitationController } from "./use-accept-invitation-controller";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { QueryPlaceholder } from "../../components/query-state";
+import { getRoleName } from "../../i18n/role-name";
+import { ScreenHeader } from "../../navigation/screen-header";
+import { LanguageSwitch } from "../accounts";
+import { AcceptInvitationForm } from "./components/accept-invitation-form";
+import { useAcceptInvitationController } from "./use-accept-invitation-controller";
 
 export function AcceptInvitationScreen({ token }: { readonly token: string }): ReactElement {
   const { t } = useTranslation();

@@ -1,20 +1,21 @@
+import type { Member } from "@ridgeboard/domain/people/member-routes";
 import { Avatar } from "@ridgeboard/ui/components/avatar";
 import { ButtonRow } from "@ridgeboard/ui/components/button-row";
-import { ChangeRoleDialog, MemberStatusDialog } from "./components/member-dialogs";
 import { ListRow } from "@ridgeboard/ui/components/list-row";
-import type { Member } from "@ridgeboard/domain/people/member-routes";
-import { MemberBadges } from "./components/member-badges";
-import { MemberEquipment, MemberJobs } from "./components/member-records";
-import { QueryState } from "../../components/query-state";
-import type { ReactElement } from "react";
 import { Screen } from "@ridgeboard/ui/components/screen";
-import { ScreenHeader } from "../../navigation/screen-header";
 import { Text } from "@ridgeboard/ui/components/text";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+
+import { QueryState } from "../../components/query-state";
 import { WriteButton } from "../../components/write-button";
 import { useFormat } from "../../i18n/use-format";
+import { ScreenHeader } from "../../navigation/screen-header";
+import { MemberBadges } from "./components/member-badges";
+import { ChangeRoleDialog, MemberStatusDialog } from "./components/member-dialogs";
+import { MemberEquipment, MemberJobs } from "./components/member-records";
 import { useMemberController } from "./use-member-controller";
-import { useTranslation } from "react-i18next";
 
 export function MemberScreen({ memberId }: { readonly memberId: string }): ReactElement {
   const { t } = useTranslation();

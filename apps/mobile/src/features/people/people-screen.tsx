@@ -1,20 +1,21 @@
+import { MAX_SEARCH_LENGTH } from "@ridgeboard/domain/api/pagination";
 import { Banner } from "@ridgeboard/ui/components/banner";
 import { Button } from "@ridgeboard/ui/components/button";
 import { FilterChips } from "@ridgeboard/ui/components/filter-chips";
 import { IconButton } from "@ridgeboard/ui/components/icon-button";
+import { SearchField } from "@ridgeboard/ui/components/search-field";
+import { useIsWide } from "@ridgeboard/ui/theme";
+import { router } from "expo-router";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { useWriteGuard } from "../../api/use-write-guard";
 import { AddButton } from "../../components/add-button";
+import { ScreenHeader } from "../../navigation/screen-header";
 import { InvitationList } from "./components/invitation-list";
 import { InviteDialog } from "./components/invite-dialog";
-import { MAX_SEARCH_LENGTH } from "@ridgeboard/domain/api/pagination";
 import { MemberList } from "./components/member-list";
 import { PEOPLE_VIEWS, usePeopleController } from "./use-people-controller";
-import { useIsWide } from "@ridgeboard/ui/theme";
-import type { ReactElement } from "react";
-import { ScreenHeader } from "../../navigation/screen-header";
-import { SearchField } from "@ridgeboard/ui/components/search-field";
-import { router } from "expo-router";
-import { useTranslation } from "react-i18next";
-import { useWriteGuard } from "../../api/use-write-guard";
 
 interface PeopleScreenProps {
   readonly isInviteRequested: boolean;

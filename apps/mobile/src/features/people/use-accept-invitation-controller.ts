@@ -3,15 +3,16 @@ import {
   type InvitationPreview,
   invitationRoutes,
 } from "@ridgeboard/domain/people/invitation-routes";
-import type { QueryStatus } from "../../api/use-api-query";
-import { router } from "expo-router";
-import { setPendingEmail } from "../accounts";
+import { useToast } from "@ridgeboard/ui/components/toast";
 import { useQuery } from "@tanstack/react-query";
+import { router } from "expo-router";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import type { QueryStatus } from "../../api/use-api-query";
 import { useServices } from "../../state/services-context";
 import { useSession } from "../../state/use-session";
-import { useState } from "react";
-import { useToast } from "@ridgeboard/ui/components/toast";
-import { useTranslation } from "react-i18next";
+import { setPendingEmail } from "../accounts";
 
 interface AcceptInvitationController {
   readonly query: QueryStatus<InvitationPreview>;

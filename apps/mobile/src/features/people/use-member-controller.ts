@@ -1,14 +1,15 @@
-import { type ApiList, useApiList } from "../../api/use-api-list";
+import { equipmentRoutes } from "@ridgeboard/domain/equipment/equipment-routes";
 import type { Equipment } from "@ridgeboard/domain/equipment/equipment-schemas";
 import { type JobSummary, jobRoutes } from "@ridgeboard/domain/jobs/job-routes";
 import { type Member, memberRoutes } from "@ridgeboard/domain/people/member-routes";
-import { type QueryStatus, useApiQuery } from "../../api/use-api-query";
 import { canChangeMemberRole, canChangeMemberStatus } from "@ridgeboard/domain/people/people-rules";
-import { equipmentRoutes } from "@ridgeboard/domain/equipment/equipment-routes";
 import { hasPermission } from "@ridgeboard/domain/permissions/permissions";
-import { useCanCall, useViewer } from "../../state/use-session";
-import { useServices } from "../../state/services-context";
 import { useState } from "react";
+
+import { type ApiList, useApiList } from "../../api/use-api-list";
+import { type QueryStatus, useApiQuery } from "../../api/use-api-query";
+import { useServices } from "../../state/services-context";
+import { useCanCall, useViewer } from "../../state/use-session";
 
 type MemberDialog = "changeRole" | "deactivate" | "reactivate";
 

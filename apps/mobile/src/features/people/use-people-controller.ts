@@ -1,13 +1,14 @@
-import { type ApiList, useApiList } from "../../api/use-api-list";
 import { type Invitation, invitationRoutes } from "@ridgeboard/domain/people/invitation-routes";
 import { type Member, memberRoutes } from "@ridgeboard/domain/people/member-routes";
 import type { Sort } from "@ridgeboard/ui/components/data-list";
 import { router } from "expo-router";
-import { useCanCall } from "../../state/use-session";
 import { useState } from "react";
+import { z } from "zod";
+
+import { type ApiList, useApiList } from "../../api/use-api-list";
 import { useUrlFilters } from "../../navigation/use-url-filters";
 import { useUrlSort } from "../../navigation/use-url-sort";
-import { z } from "zod";
+import { useCanCall } from "../../state/use-session";
 
 export const PEOPLE_VIEWS = ["active", "invited", "deactivated"] as const;
 

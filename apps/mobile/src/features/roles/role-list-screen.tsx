@@ -1,21 +1,22 @@
-import { AddButton } from "../../components/add-button";
-import { AddRoleDialog } from "./components/role-dialogs";
+import type { Role } from "@ridgeboard/domain/accounts/profile-routes";
+import { type RoleDetail, roleRoutes } from "@ridgeboard/domain/people/role-routes";
 import { Badge } from "@ridgeboard/ui/components/badge";
 import type { Column } from "@ridgeboard/ui/components/data-list";
 import { IconTile } from "@ridgeboard/ui/components/icon-tile";
 import { ListRow } from "@ridgeboard/ui/components/list-row";
-import { PagedList } from "../../components/paged-list";
-import { describeRole, ROLE_ICONS } from "./role-presentation";
 import { Text } from "@ridgeboard/ui/components/text";
-import { type ReactElement, useState } from "react";
-import type { Role } from "@ridgeboard/domain/accounts/profile-routes";
-import { ScreenHeader } from "../../navigation/screen-header";
-import { getRoleName } from "../../i18n/role-name";
-import { type RoleDetail, roleRoutes } from "@ridgeboard/domain/people/role-routes";
 import { router } from "expo-router";
-import { useCanCall } from "../../state/use-session";
-import { useRoles } from "./use-roles";
+import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
+
+import { AddButton } from "../../components/add-button";
+import { PagedList } from "../../components/paged-list";
+import { getRoleName } from "../../i18n/role-name";
+import { ScreenHeader } from "../../navigation/screen-header";
+import { useCanCall } from "../../state/use-session";
+import { AddRoleDialog } from "./components/role-dialogs";
+import { describeRole, ROLE_ICONS } from "./role-presentation";
+import { useRoles } from "./use-roles";
 
 export function RoleListScreen(): ReactElement {
   const { t } = useTranslation();

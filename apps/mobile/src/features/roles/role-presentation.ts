@@ -1,15 +1,16 @@
-import type { IconName } from "@ridgeboard/ui/components/icon";
-import type { Permission } from "@ridgeboard/domain/permissions/grid-rules";
-import type { RadioOption } from "@ridgeboard/ui/components/radio-group";
 import type { Role } from "@ridgeboard/domain/accounts/profile-routes";
+import { getJobVisibility } from "@ridgeboard/domain/jobs/job-rules";
+import type { Permission } from "@ridgeboard/domain/permissions/grid-rules";
 import {
   hasPermission,
   PERMISSION_MODULES,
   type RoleKind,
   type RoleRights,
 } from "@ridgeboard/domain/permissions/permissions";
+import type { IconName } from "@ridgeboard/ui/components/icon";
+import type { RadioOption } from "@ridgeboard/ui/components/radio-group";
 import type { TFunction } from "i18next";
-import { getJobVisibility } from "@ridgeboard/domain/jobs/job-rules";
+
 import { getRoleName } from "../../i18n/role-name";
 
 export const ROLE_ICONS: Readonly<Record<RoleKind, IconName>> = {

@@ -1,19 +1,20 @@
-import { Banner } from "@ridgeboard/ui/components/banner";
-import { DeleteRoleDialog, RenameRoleDialog } from "./components/role-dialogs";
 import { PERMISSION_MODULES } from "@ridgeboard/domain/permissions/permissions";
-import { PermissionRow } from "./components/permission-row";
-import { QueryState } from "../../components/query-state";
-import type { ReactElement } from "react";
+import { Banner } from "@ridgeboard/ui/components/banner";
 import { Screen } from "@ridgeboard/ui/components/screen";
-import { ScreenHeader } from "../../navigation/screen-header";
 import { Text } from "@ridgeboard/ui/components/text";
-import { UnsavedChangesGuard } from "../../forms/unsaved-changes-guard";
-import { View } from "react-native";
-import { WriteButton, WriteIconButton } from "../../components/write-button";
-import { getRoleName } from "../../i18n/role-name";
 import { router } from "expo-router";
-import { useRoleController } from "./use-role-controller";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { QueryState } from "../../components/query-state";
+import { WriteButton, WriteIconButton } from "../../components/write-button";
+import { UnsavedChangesGuard } from "../../forms/unsaved-changes-guard";
+import { getRoleName } from "../../i18n/role-name";
+import { ScreenHeader } from "../../navigation/screen-header";
+import { PermissionRow } from "./components/permission-row";
+import { DeleteRoleDialog, RenameRoleDialog } from "./components/role-dialogs";
+import { useRoleController } from "./use-role-controller";
 
 export function RoleScreen({ roleId }: { readonly roleId: string }): ReactElement {
   const { t } = useTranslation();

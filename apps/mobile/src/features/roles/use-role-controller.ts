@@ -1,3 +1,4 @@
+import { type RoleDetail, roleRoutes } from "@ridgeboard/domain/people/role-routes";
 import { EMPTY_GRID } from "@ridgeboard/domain/permissions/default-grids";
 import {
   type GridPatch,
@@ -7,13 +8,13 @@ import {
   setPermission,
 } from "@ridgeboard/domain/permissions/grid-rules";
 import type { PermissionGrid } from "@ridgeboard/domain/permissions/permissions";
-import { type QueryStatus, useApiQuery } from "../../api/use-api-query";
-import { type RoleDetail, roleRoutes } from "@ridgeboard/domain/people/role-routes";
-import { useApiMutation } from "../../api/use-api-mutation";
-import { useCanCall } from "../../state/use-session";
-import { useState } from "react";
 import { useToast } from "@ridgeboard/ui/components/toast";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
+
+import { useApiMutation } from "../../api/use-api-mutation";
+import { type QueryStatus, useApiQuery } from "../../api/use-api-query";
+import { useCanCall } from "../../state/use-session";
 
 type RoleDialog = "rename" | "delete";
 

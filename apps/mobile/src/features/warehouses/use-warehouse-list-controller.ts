@@ -8,7 +8,7 @@ import { useUrlFilters } from "../../navigation/use-url-filters";
 import { useUrlSort } from "../../navigation/use-url-sort";
 import { useCanCall } from "../../state/use-session";
 
-export type WarehouseDialog =
+type WarehouseDialog =
   { readonly kind: "add" } | { readonly kind: "edit" | "archive"; readonly warehouse: Warehouse };
 
 interface WarehouseListController {

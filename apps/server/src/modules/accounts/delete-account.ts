@@ -3,8 +3,8 @@ import { buildSearchText } from "@ridgeboard/domain/text/search";
 
 import type { RequestContext } from "../../platform/http/endpoint";
 import { leaveCompanies } from "../people/leave-companies";
-import { endAllSessions } from "./sessions/end-sessions";
 import { runReauthenticated } from "./passwords/reauthenticate";
+import { endAllSessions } from "./sessions/end-sessions";
 import { clearRefreshCookie } from "./sessions/token-transport";
 
 /** The user's row and name stay, because the companies' history refers to them. */

@@ -8,22 +8,22 @@ import { implementCommand } from "../../platform/http/command";
 import { implementRoute } from "../../platform/http/endpoint";
 import { deleteExpiredRateCountersTask } from "../../platform/rate-limit";
 import type { ServerModule } from "../../platform/server-module";
+import { resendCode } from "./challenges/resend-code";
 import { sendCodeMailTask } from "./challenges/send-code-mail";
-import { changePassword } from "./passwords/change-password";
+import { verifyCode } from "./challenges/verify-code";
 import { deleteAccount } from "./delete-account";
 import { deleteExpiredCredentialsTask } from "./delete-expired-credentials";
 import { getProfile } from "./get-profile";
-import { refreshTokens } from "./sessions/refresh-tokens";
-import { registerCompany } from "./register-company";
-import { resendCode } from "./challenges/resend-code";
+import { changePassword } from "./passwords/change-password";
 import { requestPasswordReset, resetPassword } from "./passwords/reset-password";
+import { registerCompany } from "./register-company";
+import { refreshTokens } from "./sessions/refresh-tokens";
 import { revokeSession } from "./sessions/revoke-session";
 import { listSessions } from "./sessions/session-queries";
-import { signIn } from "./sign-in";
 import { signOut } from "./sessions/sign-out";
-import { updateProfile } from "./update-profile";
-import { verifyCode } from "./challenges/verify-code";
 import { createWebLink, redeemWebLink } from "./sessions/web-links";
+import { signIn } from "./sign-in";
+import { updateProfile } from "./update-profile";
 
 /** Handlers whose counters must commit on a refusal manage their own transactions. */
 export const accountsModule: ServerModule = {

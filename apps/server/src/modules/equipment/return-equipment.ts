@@ -5,9 +5,9 @@ import { ApiError } from "@ridgeboard/domain/errors/api-error";
 import { sql } from "kysely";
 
 import type { CommandContext } from "../../platform/http/command";
+import { createNotifications } from "../notifications/create-notifications";
 import { type LockedUsage, lockUsage } from "./lock-equipment";
 import { insertMaintenanceEntry } from "./maintenance";
-import { createNotifications } from "../notifications/create-notifications";
 import { insertSignature } from "./signatures";
 import { getUsage } from "./usage-queries";
 

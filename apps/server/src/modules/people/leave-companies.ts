@@ -3,9 +3,9 @@ import { ApiError } from "@ridgeboard/domain/errors/api-error";
 import type { TransactionContext } from "../../platform/database/run-transaction";
 import { declineOpenRequests } from "../equipment/decline-open-requests";
 import { revokeUnauthorizedInvitations } from "./invitations/revoke-invitations";
-import { recordAuditEntries } from "./record-audit-entries";
 import { lockCompany } from "./lock-company";
 import { countOtherMembers } from "./members/count-other-members";
+import { recordAuditEntries } from "./record-audit-entries";
 
 /**
  * Ends every membership of an account that is being deleted. Throws `last_admin` when a company

@@ -1,7 +1,7 @@
 import { jobRoutes } from "@ridgeboard/domain/jobs/job-routes";
 import { memberRoutes } from "@ridgeboard/domain/people/member-routes";
-import { createStaffedJob } from "@ridgeboard/test/support/job-fixtures";
 import { warehouseRoutes } from "@ridgeboard/domain/warehouses/warehouse-routes";
+import { createStaffedJob } from "@ridgeboard/test/support/job-fixtures";
 import { createTestCompany } from "@ridgeboard/test/support/test-company";
 import { setUpTestServer } from "@ridgeboard/test/support/test-server";
 import { sql } from "kysely";

@@ -1,6 +1,7 @@
-import { MemberScreen } from "../../../../src/features/people/member-screen";
-import type { ReactElement } from "react";
 import { useLocalSearchParams } from "expo-router";
+import type { ReactElement } from "react";
+
+import { MemberScreen } from "../../../../src/features/people/member-screen";
 
 export default function MemberRoute(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();

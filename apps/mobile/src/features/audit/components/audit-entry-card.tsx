@@ -1,18 +1,19 @@
 import type { AuditEntry } from "@ridgeboard/domain/people/audit-routes";
+import type { Permission } from "@ridgeboard/domain/permissions/grid-rules";
 import { Avatar } from "@ridgeboard/ui/components/avatar";
 import { Badge } from "@ridgeboard/ui/components/badge";
 import { Card } from "@ridgeboard/ui/components/card";
-import type { Permission } from "@ridgeboard/domain/permissions/grid-rules";
-import type { ReactElement } from "react";
 import { Text } from "@ridgeboard/ui/components/text";
 import type { Tone } from "@ridgeboard/ui/theme";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { describeAuditEntry } from "../audit-presentation";
-import { getPermissionName } from "../../roles";
-import { useCompany } from "../../../state/use-session";
+
 import { useFormat } from "../../../i18n/use-format";
 import { usePreferences } from "../../../state/use-preferences";
-import { useTranslation } from "react-i18next";
+import { useCompany } from "../../../state/use-session";
+import { getPermissionName } from "../../roles";
+import { describeAuditEntry } from "../audit-presentation";
 
 interface AuditEntryProps {
   readonly entry: AuditEntry;

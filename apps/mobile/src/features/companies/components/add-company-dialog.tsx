@@ -1,11 +1,12 @@
 import type { Company } from "@ridgeboard/domain/accounts/profile-routes";
+import { companyRoutes } from "@ridgeboard/domain/people/company-routes";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
 import { CompanyFields, suggestCompanyFields } from "../../../components/company-fields";
 import { FormDialog } from "../../../forms/form-dialog";
 import { FormTextField } from "../../../forms/form-fields";
-import type { ReactElement } from "react";
-import { companyRoutes } from "@ridgeboard/domain/people/company-routes";
 import { useApiForm } from "../../../forms/use-api-form";
-import { useTranslation } from "react-i18next";
 
 interface AddCompanyDialogProps {
   readonly onAdded: (company: Company) => void;

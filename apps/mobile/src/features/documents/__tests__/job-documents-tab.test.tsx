@@ -2,7 +2,7 @@ import { documentRoutes } from "@ridgeboard/domain/documents/document-routes";
 import { MAX_DOCUMENT_BYTES } from "@ridgeboard/domain/documents/document-rules";
 import { ApiError } from "@ridgeboard/domain/errors/api-error";
 import { routeUploadsTo, writePickedFile } from "@ridgeboard/test/app/fake-uploads";
-import { advanceTime, renderApp } from "@ridgeboard/test/app/render-app";
+import { advanceTime, pressButton, renderApp } from "@ridgeboard/test/app/render-app";
 import { createFakeCompany } from "@ridgeboard/test/fake/fake-company";
 import { createFakeServer } from "@ridgeboard/test/fake/fake-server";
 import { createStaffedJob } from "@ridgeboard/test/support/job-fixtures";
@@ -262,9 +262,4 @@ function pickPdf(content) {
 
 function getUploadRequests() {
   return server.network.getRequests(documentRoutes.uploadDocument);
-}
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole("button", { name }));
-  await advanceTime(0);
 }

@@ -12,7 +12,7 @@ import { StyleSheet, View } from "react-native";
 
 import { useThumbnail } from "../use-thumbnail";
 
-export type GridPhoto = Pick<JobDocument, "id" | "name" | "caption" | "thumbnailUrl">;
+type GridPhoto = Pick<JobDocument, "id" | "name" | "caption" | "thumbnailUrl">;
 
 interface PhotoGridProps {
   readonly photos: readonly GridPhoto[];

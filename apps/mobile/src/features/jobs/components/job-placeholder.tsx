@@ -2,9 +2,9 @@ import { Screen } from "@ridgeboard/ui/components/screen";
 import type { ReactElement } from "react";
 
 import type { QueryStatus } from "../../../api/use-api-query";
+import { JobUnavailable } from "../../../components/job-unavailable";
 import { QueryPlaceholder } from "../../../components/query-state";
 import { ScreenHeader } from "../../../navigation/screen-header";
-import { JobUnavailable } from "../../../components/job-unavailable";
 
 interface JobPlaceholderProps {
   readonly title: string;

@@ -1,20 +1,21 @@
-import { Banner } from "@ridgeboard/ui/components/banner";
-import { Button } from "@ridgeboard/ui/components/button";
-import { FormErrorBanner } from "../../../forms/form-error-banner";
-import { FormTextField } from "../../../forms/form-fields";
 import {
   type InvitationAcceptance,
   type InvitationPreview,
   invitationRoutes,
 } from "@ridgeboard/domain/people/invitation-routes";
-import { NewPasswordField } from "../../accounts";
+import { Banner } from "@ridgeboard/ui/components/banner";
+import { Button } from "@ridgeboard/ui/components/button";
 import type { ReactElement } from "react";
-import { SubmitButton } from "../../../forms/submit-button";
+import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+
+import { FormErrorBanner } from "../../../forms/form-error-banner";
+import { FormTextField } from "../../../forms/form-fields";
+import { SubmitButton } from "../../../forms/submit-button";
 import { useApiForm } from "../../../forms/use-api-form";
 import { usePreferences } from "../../../state/use-preferences";
 import { useSession } from "../../../state/use-session";
-import { useTranslation } from "react-i18next";
+import { NewPasswordField } from "../../accounts";
 
 interface AcceptInvitationFormProps {
   readonly token: string;

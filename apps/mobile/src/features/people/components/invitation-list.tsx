@@ -1,22 +1,23 @@
-import type { ApiList } from "../../../api/use-api-list";
+import { type Invitation, invitationRoutes } from "@ridgeboard/domain/people/invitation-routes";
+import { canInviteWithRole, canRevokeInvitation } from "@ridgeboard/domain/people/people-rules";
 import { Badge } from "@ridgeboard/ui/components/badge";
 import type { ButtonProps } from "@ridgeboard/ui/components/button";
 import type { Column, Sort } from "@ridgeboard/ui/components/data-list";
 import { EmptyState } from "@ridgeboard/ui/components/empty-state";
-import { type Invitation, invitationRoutes } from "@ridgeboard/domain/people/invitation-routes";
 import { ListRow } from "@ridgeboard/ui/components/list-row";
-import { PagedList } from "../../../components/paged-list";
-import { type ReactElement, type ReactNode, useState } from "react";
-import { RevokeInvitationDialog } from "./revoke-invitation-dialog";
-import { View } from "react-native";
-import { WriteButton } from "../../../components/write-button";
-import { canInviteWithRole, canRevokeInvitation } from "@ridgeboard/domain/people/people-rules";
-import { getRoleName } from "../../../i18n/role-name";
-import { useApiMutation } from "../../../api/use-api-mutation";
-import { useFormat } from "../../../i18n/use-format";
 import { useToast } from "@ridgeboard/ui/components/toast";
+import { type ReactElement, type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import type { ApiList } from "../../../api/use-api-list";
+import { useApiMutation } from "../../../api/use-api-mutation";
+import { PagedList } from "../../../components/paged-list";
+import { WriteButton } from "../../../components/write-button";
+import { getRoleName } from "../../../i18n/role-name";
+import { useFormat } from "../../../i18n/use-format";
 import { useViewer } from "../../../state/use-session";
+import { RevokeInvitationDialog } from "./revoke-invitation-dialog";
 
 interface InvitationListProps {
   readonly list: ApiList<Invitation>;

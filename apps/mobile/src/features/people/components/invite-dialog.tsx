@@ -1,14 +1,15 @@
+import { localeSchema } from "@ridgeboard/domain/accounts/preferences";
+import { invitationRoutes } from "@ridgeboard/domain/people/invitation-routes";
+import { useToast } from "@ridgeboard/ui/components/toast";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { Keyboard } from "react-native";
+
 import { FormDialog } from "../../../forms/form-dialog";
 import { FormSelectField, FormTextField } from "../../../forms/form-fields";
-import { Keyboard } from "react-native";
-import type { ReactElement } from "react";
-import { RoleField } from "./role-field";
-import { invitationRoutes } from "@ridgeboard/domain/people/invitation-routes";
-import { localeSchema } from "@ridgeboard/domain/accounts/preferences";
 import { useApiForm } from "../../../forms/use-api-form";
 import { usePreferences } from "../../../state/use-preferences";
-import { useToast } from "@ridgeboard/ui/components/toast";
-import { useTranslation } from "react-i18next";
+import { RoleField } from "./role-field";
 
 interface InviteDialogProps {
   readonly onSent: () => void;

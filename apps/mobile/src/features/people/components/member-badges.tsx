@@ -1,10 +1,11 @@
-import { Badge } from "@ridgeboard/ui/components/badge";
 import type { Member } from "@ridgeboard/domain/people/member-routes";
+import { Badge } from "@ridgeboard/ui/components/badge";
 import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+
 import { getRoleName } from "../../../i18n/role-name";
 import { useProfile } from "../../../state/use-session";
-import { useTranslation } from "react-i18next";
 
 export function MemberBadges({ member }: { readonly member: Member }): ReactElement {
   const { t } = useTranslation();

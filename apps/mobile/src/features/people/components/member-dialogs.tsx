@@ -1,17 +1,18 @@
-import { Banner } from "@ridgeboard/ui/components/banner";
 import type { Equipment } from "@ridgeboard/domain/equipment/equipment-schemas";
-import { FormDialog } from "../../../forms/form-dialog";
 import { type Member, memberRoutes } from "@ridgeboard/domain/people/member-routes";
+import { Banner } from "@ridgeboard/ui/components/banner";
+import { useToast } from "@ridgeboard/ui/components/toast";
 import type { ReactElement } from "react";
-import { RoleField } from "./role-field";
-import { WriteConfirmDialog } from "../../../components/write-confirm-dialog";
-import { getRoleName } from "../../../i18n/role-name";
-import { useApiForm } from "../../../forms/use-api-form";
+import { useTranslation } from "react-i18next";
+
 import { useApiMutation } from "../../../api/use-api-mutation";
+import { WriteConfirmDialog } from "../../../components/write-confirm-dialog";
+import { FormDialog } from "../../../forms/form-dialog";
+import { useApiForm } from "../../../forms/use-api-form";
+import { getRoleName } from "../../../i18n/role-name";
 import { useFormat } from "../../../i18n/use-format";
 import { useProfile } from "../../../state/use-session";
-import { useToast } from "@ridgeboard/ui/components/toast";
-import { useTranslation } from "react-i18next";
+import { RoleField } from "./role-field";
 
 interface MemberDialogProps {
   readonly member: Member;

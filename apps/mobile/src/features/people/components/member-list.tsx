@@ -1,17 +1,18 @@
-import type { ApiList } from "../../../api/use-api-list";
+import type { Member } from "@ridgeboard/domain/people/member-routes";
 import { Avatar } from "@ridgeboard/ui/components/avatar";
 import type { Column, Sort } from "@ridgeboard/ui/components/data-list";
 import { EmptyState } from "@ridgeboard/ui/components/empty-state";
 import { ListRow } from "@ridgeboard/ui/components/list-row";
-import type { Member } from "@ridgeboard/domain/people/member-routes";
-import { MemberBadges } from "./member-badges";
-import { PagedList } from "../../../components/paged-list";
-import type { ReactElement, ReactNode } from "react";
 import { Text } from "@ridgeboard/ui/components/text";
-import { View } from "react-native";
 import { router } from "expo-router";
-import { useFormat } from "../../../i18n/use-format";
+import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import type { ApiList } from "../../../api/use-api-list";
+import { PagedList } from "../../../components/paged-list";
+import { useFormat } from "../../../i18n/use-format";
+import { MemberBadges } from "./member-badges";
 
 interface MemberListProps {
   readonly list: ApiList<Member>;

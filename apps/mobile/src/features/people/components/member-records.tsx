@@ -1,13 +1,14 @@
-import { StatusBadges } from "../../equipment";
-import type { ApiList } from "../../../api/use-api-list";
-import { openScreen } from "../../../navigation/open-screen";
 import type { Equipment } from "@ridgeboard/domain/equipment/equipment-schemas";
-import { JobBadges, openJob } from "../../jobs";
 import type { JobSummary } from "@ridgeboard/domain/jobs/job-routes";
 import { ListRow } from "@ridgeboard/ui/components/list-row";
 import type { ReactElement } from "react";
-import { RecordSection } from "./record-section";
 import { useTranslation } from "react-i18next";
+
+import type { ApiList } from "../../../api/use-api-list";
+import { openScreen } from "../../../navigation/open-screen";
+import { StatusBadges } from "../../equipment";
+import { JobBadges, openJob } from "../../jobs";
+import { RecordSection } from "./record-section";
 
 export function MemberEquipment({ list }: { readonly list: ApiList<Equipment> }): ReactElement {
   const { t } = useTranslation();

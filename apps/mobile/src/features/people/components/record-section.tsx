@@ -1,10 +1,11 @@
-import type { ApiList } from "../../../api/use-api-list";
-import { QueryState } from "../../../components/query-state";
-import type { ReactElement } from "react";
 import { Section } from "@ridgeboard/ui/components/section";
-import { ShowMoreButton } from "../../../components/show-more-button";
 import { SkeletonList } from "@ridgeboard/ui/components/skeleton";
 import { Text } from "@ridgeboard/ui/components/text";
+import type { ReactElement } from "react";
+
+import type { ApiList } from "../../../api/use-api-list";
+import { QueryState } from "../../../components/query-state";
+import { ShowMoreButton } from "../../../components/show-more-button";
 
 interface RecordSectionProps<Item> {
   readonly title: string;

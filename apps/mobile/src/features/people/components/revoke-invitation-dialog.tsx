@@ -1,9 +1,10 @@
 import { type Invitation, invitationRoutes } from "@ridgeboard/domain/people/invitation-routes";
-import type { ReactElement } from "react";
-import { WriteConfirmDialog } from "../../../components/write-confirm-dialog";
-import { useApiMutation } from "../../../api/use-api-mutation";
 import { useToast } from "@ridgeboard/ui/components/toast";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+
+import { useApiMutation } from "../../../api/use-api-mutation";
+import { WriteConfirmDialog } from "../../../components/write-confirm-dialog";
 
 interface RevokeInvitationDialogProps {
   readonly invitation: Invitation;

@@ -1,13 +1,14 @@
-import { Banner } from "@ridgeboard/ui/components/banner";
-import { type FormFieldProps, useFormField } from "../../../forms/use-form-field";
-import { QueryPlaceholder } from "../../../components/query-state";
-import { RadioGroup } from "@ridgeboard/ui/components/radio-group";
-import type { ReactElement } from "react";
-import { SkeletonList } from "@ridgeboard/ui/components/skeleton";
 import { canInviteWithRole } from "@ridgeboard/domain/people/people-rules";
-import { listRoleOptions, useRoles } from "../../roles";
+import { Banner } from "@ridgeboard/ui/components/banner";
+import { RadioGroup } from "@ridgeboard/ui/components/radio-group";
+import { SkeletonList } from "@ridgeboard/ui/components/skeleton";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+
+import { QueryPlaceholder } from "../../../components/query-state";
+import { type FormFieldProps, useFormField } from "../../../forms/use-form-field";
 import { useViewer } from "../../../state/use-session";
+import { listRoleOptions, useRoles } from "../../roles";
 
 /** Offers the roles that the viewer may give. The form's value is a role id. */
 export function RoleField<Values extends { roleId: string }>({

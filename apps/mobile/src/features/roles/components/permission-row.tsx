@@ -1,5 +1,4 @@
-import { Card } from "@ridgeboard/ui/components/card";
-import { Checkbox } from "@ridgeboard/ui/components/checkbox";
+import { type Permission, isGrantable } from "@ridgeboard/domain/permissions/grid-rules";
 import {
   PERMISSION_ACTIONS,
   type PermissionAction,
@@ -7,13 +6,15 @@ import {
   type RoleRights,
   hasPermission,
 } from "@ridgeboard/domain/permissions/permissions";
-import { type Permission, isGrantable } from "@ridgeboard/domain/permissions/grid-rules";
-import type { ReactElement } from "react";
+import { Card } from "@ridgeboard/ui/components/card";
+import { Checkbox } from "@ridgeboard/ui/components/checkbox";
 import { Text } from "@ridgeboard/ui/components/text";
-import { View } from "react-native";
-import { describePermission } from "../role-presentation";
 import { useIsWide } from "@ridgeboard/ui/theme";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { describePermission } from "../role-presentation";
 
 interface PermissionRowProps {
   readonly module: PermissionModule;

@@ -1,14 +1,15 @@
+import type { Role } from "@ridgeboard/domain/accounts/profile-routes";
+import { roleRoutes } from "@ridgeboard/domain/people/role-routes";
+import { useToast } from "@ridgeboard/ui/components/toast";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { useApiMutation } from "../../../api/use-api-mutation";
+import { WriteConfirmDialog } from "../../../components/write-confirm-dialog";
 import { FormDialog } from "../../../forms/form-dialog";
 import { FormSelectField, FormTextField } from "../../../forms/form-fields";
-import type { ReactElement } from "react";
-import type { Role } from "@ridgeboard/domain/accounts/profile-routes";
-import { WriteConfirmDialog } from "../../../components/write-confirm-dialog";
-import { listRoleOptions } from "../role-presentation";
-import { roleRoutes } from "@ridgeboard/domain/people/role-routes";
 import { useApiForm } from "../../../forms/use-api-form";
-import { useApiMutation } from "../../../api/use-api-mutation";
-import { useToast } from "@ridgeboard/ui/components/toast";
-import { useTranslation } from "react-i18next";
+import { listRoleOptions } from "../role-presentation";
 
 interface AddRoleDialogProps {
   readonly roles: readonly Role[];

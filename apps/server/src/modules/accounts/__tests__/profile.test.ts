@@ -1,5 +1,5 @@
-import { memberRoutes } from "@ridgeboard/domain/people/member-routes";
 import { profileRoutes } from "@ridgeboard/domain/accounts/profile-routes";
+import { memberRoutes } from "@ridgeboard/domain/people/member-routes";
 import { createTestCompany, createTestUser } from "@ridgeboard/test/support/test-company";
 import { setUpTestServer } from "@ridgeboard/test/support/test-server";
 import { expect, test } from "vitest";

@@ -3,11 +3,11 @@ import { randomUUID } from "node:crypto";
 import { CODE_LIFETIME_SECONDS, type CodePurpose } from "@ridgeboard/domain/accounts/code-rules";
 
 import { encryptText } from "../../../platform/cryptography";
+import type { DatabaseTransaction } from "../../../platform/database/create-database";
 import { consumeRateLimit } from "../../../platform/rate-limit";
 import type { Services } from "../../../platform/services";
-import { enqueueTask } from "../../../platform/tasks/background-task";
-import type { DatabaseTransaction } from "../../../platform/database/create-database";
 import type { Settings } from "../../../platform/settings";
+import { enqueueTask } from "../../../platform/tasks/background-task";
 import { getFutureInstant } from "../lifetimes";
 import { getCodeMailLimit } from "../rate-limits";
 import type { PendingRegistration } from "../tables";

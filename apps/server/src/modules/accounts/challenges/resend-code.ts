@@ -4,9 +4,9 @@ import { ApiError } from "@ridgeboard/domain/errors/api-error";
 import { executeCommand } from "../../../platform/http/command";
 import type { RequestContext } from "../../../platform/http/endpoint";
 import { consumeRateLimit } from "../../../platform/rate-limit";
+import { IP_ADDRESS_LIMIT } from "../rate-limits";
 import { issueCode } from "./issue-challenge";
 import { lockChallenge } from "./lock-challenge";
-import { IP_ADDRESS_LIMIT } from "../rate-limits";
 
 /** The challenge keeps its id, so a lost response leaves the client's id valid. */
 export async function resendCode(

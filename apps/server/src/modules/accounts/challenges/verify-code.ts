@@ -8,10 +8,10 @@ import type { RequestContext } from "../../../platform/http/endpoint";
 import type { Settings } from "../../../platform/settings";
 import { insertCompany } from "../../people/insert-company";
 import { findAccountByEmail } from "../account-queries";
-import type { Challenge } from "./codes";
-import { redeemChallenge } from "./redeem-challenge";
 import { insertUser } from "../insert-user";
 import { startSession } from "../sessions/start-session";
+import type { Challenge } from "./codes";
+import { redeemChallenge } from "./redeem-challenge";
 
 export function verifyCode(
   context: RequestContext<typeof signInRoutes.verifyCode>,

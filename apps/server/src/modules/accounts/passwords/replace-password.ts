@@ -4,9 +4,9 @@ import { resetRateLimit } from "../../../platform/rate-limit";
 import type { Settings } from "../../../platform/settings";
 import { buildPasswordChangedMail } from "../account-mails";
 import type { Account } from "../account-queries";
+import { getCodeMailLimit, getWrongCodeLimits, WRONG_PASSWORD_LIMIT } from "../rate-limits";
 import { endAllSessions } from "../sessions/end-sessions";
 import { hashPassword } from "./password-hashes";
-import { getCodeMailLimit, getWrongCodeLimits, WRONG_PASSWORD_LIMIT } from "../rate-limits";
 
 const SIGN_IN_LIMITS = [
   WRONG_PASSWORD_LIMIT,

@@ -8,9 +8,9 @@ import {
   type TransactionContext,
 } from "../../../platform/database/run-transaction";
 import type { RequestContext } from "../../../platform/http/endpoint";
+import { getPastInstant, SESSION_IDLE_TIMEOUT_SECONDS } from "../lifetimes";
 import { issueTokens } from "./create-session";
 import { endSession } from "./end-sessions";
-import { getPastInstant, SESSION_IDLE_TIMEOUT_SECONDS } from "../lifetimes";
 import { deliverTokens, readRefreshCookie } from "./token-transport";
 
 export async function refreshTokens(

@@ -6,8 +6,8 @@ import { computeHash } from "../../../platform/cryptography";
 import type { Database } from "../../../platform/database/create-database";
 import { fetchPage } from "../../../platform/database/fetch-page";
 import type { RequestContext } from "../../../platform/http/endpoint";
-import type { SessionKey } from "./create-session";
 import { getPastInstant, SESSION_IDLE_TIMEOUT_SECONDS } from "../lifetimes";
+import type { SessionKey } from "./create-session";
 
 export function listSessions({
   database,

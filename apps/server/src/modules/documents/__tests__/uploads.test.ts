@@ -1,7 +1,7 @@
+import { once } from "node:events";
 import { mkdir, mkdtemp, readdir, rm, writeFile } from "node:fs/promises";
 import { request as createRequest } from "node:http";
 import { tmpdir } from "node:os";
-import { once } from "node:events";
 import { join } from "node:path";
 
 import { buildRequestHeaders } from "@ridgeboard/domain/api/send-request";

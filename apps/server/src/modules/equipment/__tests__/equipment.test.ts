@@ -1,6 +1,7 @@
 import { dashboardRoutes } from "@ridgeboard/domain/dashboard/dashboard-routes";
 import { addDays, getToday } from "@ridgeboard/domain/dates/calendar-date";
 import { equipmentRoutes } from "@ridgeboard/domain/equipment/equipment-routes";
+import { warehouseRoutes } from "@ridgeboard/domain/warehouses/warehouse-routes";
 import {
   assignEquipment,
   createEquipment,
@@ -9,7 +10,6 @@ import {
   setExpectedReturn,
 } from "@ridgeboard/test/support/equipment-fixtures";
 import { setUpTestServer } from "@ridgeboard/test/support/test-server";
-import { warehouseRoutes } from "@ridgeboard/domain/warehouses/warehouse-routes";
 import { createWarehouse } from "@ridgeboard/test/support/warehouse-fixtures";
 import { beforeAll, describe, expect, test } from "vitest";
 

@@ -8,8 +8,8 @@ import {
   requestCheckout,
   setExpectedReturn,
 } from "@ridgeboard/test/support/equipment-fixtures";
-import { updateMember } from "@ridgeboard/test/support/people-fixtures";
 import { listNotificationEvents } from "@ridgeboard/test/support/notification-fixtures";
+import { updateMember } from "@ridgeboard/test/support/people-fixtures";
 import { setUpTestServer } from "@ridgeboard/test/support/test-server";
 import { expect, test } from "vitest";
 

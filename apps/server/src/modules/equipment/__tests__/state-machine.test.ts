@@ -1,4 +1,5 @@
 import { equipmentRoutes } from "@ridgeboard/domain/equipment/equipment-routes";
+import { getAllowedActions } from "@ridgeboard/domain/equipment/equipment-rules";
 import {
   assignEquipment,
   createEquipment,
@@ -7,7 +8,6 @@ import {
   listUsages,
 } from "@ridgeboard/test/support/equipment-fixtures";
 import { setUpTestServer } from "@ridgeboard/test/support/test-server";
-import { getAllowedActions } from "@ridgeboard/domain/equipment/equipment-rules";
 import fc from "fast-check";
 import { beforeAll, expect, test } from "vitest";
 

@@ -2,17 +2,12 @@ import { once } from "node:events";
 
 import { tokenRoutes } from "@ridgeboard/domain/accounts/token-routes";
 import { TOPICS } from "@ridgeboard/domain/api/topics";
-import { equipmentRoutes } from "@ridgeboard/domain/equipment/equipment-routes";
 import { jobRoutes } from "@ridgeboard/domain/jobs/job-routes";
 import { eventRoutes, HEARTBEAT_INTERVAL_MS } from "@ridgeboard/domain/notifications/event-routes";
-import { notificationRoutes } from "@ridgeboard/domain/notifications/notification-routes";
-import { assignEquipment, createEquipment } from "@ridgeboard/test/support/equipment-fixtures";
-import { createJob, updateJob } from "@ridgeboard/test/support/job-fixtures";
-import { createStockedJob, pullMaterial } from "@ridgeboard/test/support/movement-fixtures";
+import { createJob } from "@ridgeboard/test/support/job-fixtures";
 import { openEventStream } from "@ridgeboard/test/support/notification-fixtures";
-import { updateMember, updateRole } from "@ridgeboard/test/support/people-fixtures";
+import { updateMember } from "@ridgeboard/test/support/people-fixtures";
 import { createTestCompany } from "@ridgeboard/test/support/test-company";
-import { buildPermissionGrid } from "@ridgeboard/test/support/test-roles";
 import { setUpTestServer } from "@ridgeboard/test/support/test-server";
 import { beforeEach, describe, expect, onTestFinished, test, vi } from "vitest";
 
@@ -21,6 +16,7 @@ import { authenticateRequest } from "../../../platform/http/authenticate";
 import { startServer } from "../../../start-server";
 import { createSession } from "../../accounts/sessions/create-session";
 import { MAX_STREAMS_PER_SESSION } from "../stream-events";
+import { openIdleStream } from "./event-stream-steps";
 
 const server = setUpTestServer();
 let company;
@@ -31,136 +27,6 @@ beforeEach(async () => {
   company = await createTestCompany(server);
   admin = company.admin;
   worker = await company.addMember("worker");
-});
-
-/** Opens the stream after the bus has delivered the changes that arranged the test. */
-async function openIdleStream(member, options?) {
-  const { changeBus } = server.services;
-  await new Promise((resolve) => {
-    changeBus.on("change", function resolveOnMarker({ topics }) {
-      if (topics.length === 0) resolve(changeBus.off("change", resolveOnMarker));
-    });
-    changeBus.publish({ topics: [] });
-  });
-  return { ...(await openEventStream(member, options)), userId: member.id };
-}
-
-/** Changes arrive in order, so a marker change proves that all earlier ones were delivered. */
-async function takeTopics({ topics, userId }) {
-  server.services.changeBus.publish({ topics: ["account"], userId });
-  await expect.poll(() => topics).toContain("account");
-  return [...new Set(topics.splice(0))].filter((topic) => topic !== "account").sort();
-}
-
-async function discardAccessChange({ topics }) {
-  await expect.poll(() => topics).toContain("account");
-  topics.splice(0);
-}
-
-describe("visibility", () => {
-  test("a pull reaches a job's viewers, and others only as a stock change", async () => {
-    const target = await createStockedJob(company);
-    const adminStream = await openIdleStream(admin);
-    const outsiderStream = await openIdleStream(worker);
-
-    await pullMaterial(target.worker, target, "1");
-
-    expect(await takeTopics(adminStream)).toEqual(["inventory", "jobs"]);
-    expect(await takeTopics(outsiderStream)).toEqual(["inventory"]);
-  });
-
-  test("a member who is taken off a job learns that their list changed", async () => {
-    const job = await createJob(admin, { memberIds: [worker.id] });
-    const stream = await openIdleStream(worker);
-
-    await updateJob(admin, job, { memberIds: [] });
-
-    expect(await takeTopics(stream)).toEqual(["jobs", "notifications"]);
-  });
-
-  test("a deletion reaches only those who could see the job", async () => {
-    const job = await createJob(admin, { memberIds: [worker.id] });
-    const memberStream = await openIdleStream(worker);
-    const outsiderStream = await openIdleStream(await company.addMember("worker"));
-
-    await admin.call(jobRoutes.deleteJob, { params: { id: job.id } });
-
-    expect(await takeTopics(memberStream)).toEqual(["jobs", "notifications"]);
-    expect(await takeTopics(outsiderStream)).toEqual([]);
-  });
-
-  test("from another company only the user's own notifications arrive", async () => {
-    const otherCompany = await createTestCompany(server);
-    await otherCompany.addMember("worker", worker);
-    const workerStream = await openIdleStream(worker);
-    const adminStream = await openIdleStream(admin);
-
-    await createJob(otherCompany.admin, { memberIds: [worker.id] });
-
-    expect(await takeTopics(workerStream)).toEqual(["notifications"]);
-    expect(await takeTopics(adminStream)).toEqual([]);
-  });
-
-  test("reading notifications reaches only the reader's devices", async () => {
-    const workerStream = await openIdleStream(worker);
-    const adminStream = await openIdleStream(admin);
-
-    await worker.call(notificationRoutes.markAllNotificationsRead);
-
-    expect(await takeTopics(workerStream)).toEqual(["notifications"]);
-    expect(await takeTopics(adminStream)).toEqual([]);
-  });
-
-  test("an open stream follows a change of role", async () => {
-    const stream = await openIdleStream(worker);
-    await updateMember(admin, worker.id, { roleId: await company.getRoleId("qc") });
-    await discardAccessChange(stream);
-
-    await createJob(admin);
-
-    expect(await takeTopics(stream)).toContain("jobs");
-  });
-
-  test("an open stream loses the topics of a revoked permission", async () => {
-    const target = await createStockedJob(company);
-    const stream = await openIdleStream(target.worker);
-    await updateRole(admin, worker.roleId, { permissions: buildPermissionGrid(["jobs.view"]) });
-    await discardAccessChange(stream);
-
-    await pullMaterial(admin, target, "1");
-
-    expect(await takeTopics(stream)).toEqual(["jobs"]);
-  });
-});
-
-describe("a holder without equipment.view", () => {
-  let heldEquipment;
-
-  beforeEach(async () => {
-    heldEquipment = await createEquipment(admin);
-    await assignEquipment(admin, worker, heldEquipment);
-    await updateRole(admin, worker.roleId, { permissions: buildPermissionGrid(["jobs.view"]) });
-  });
-
-  function renameEquipment({ id }) {
-    return admin.call(equipmentRoutes.updateEquipment, { params: { id }, body: { name: "Saw" } });
-  }
-
-  test("learns of a change to the equipment that they hold", async () => {
-    const stream = await openIdleStream(worker);
-
-    await renameEquipment(heldEquipment);
-
-    expect(await takeTopics(stream)).toContain("equipment");
-  });
-
-  test("learns nothing of other equipment", async () => {
-    const stream = await openIdleStream(worker);
-
-    await renameEquipment(await createEquipment(admin));
-
-    expect(await takeTopics(stream)).not.toContain("equipment");
-  });
 });
 
 describe("lifetime", () => {
@@ -239,7 +105,7 @@ describe("resource use", () => {
 
   test("a change reaches 1,000 listeners with two queries", async () => {
     const job = await createJob(admin, { memberIds: [worker.id] });
-    await openIdleStream(admin);
+    await openIdleStream(server, admin);
     const transformResult = vi.fn(async ({ result }) => result);
     const hub = createHub(
       server.database.withPlugin({ transformQuery: ({ node }) => node, transformResult }),

@@ -16,12 +16,12 @@ import {
 import { Keyboard, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { ButtonRow } from "../components/button-row";
-import type { DialogProps } from "../components/dialog";
-import { ENTER_DURATION_MS } from "./motion";
+import { ButtonRow } from "../../components/button-row";
+import type { DialogProps } from "../../components/dialog";
+import { ENTER_DURATION_MS } from "../motion";
+import { SCROLL_PROPS } from "../scroll-props";
 import { Overlay } from "./overlay";
 import { OverlayHeader } from "./overlay-header";
-import { SCROLL_PROPS } from "./scroll-props";
 
 const ANIMATION_CONFIG = { duration: ENTER_DURATION_MS };
 const FULL_HEIGHT_SNAP_POINTS = ["100%"];

@@ -2,13 +2,13 @@ import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/d
 import { useState, type ReactElement } from "react";
 import { Platform, View } from "react-native";
 
-import { Button } from "../components/button";
-import { Sheet } from "../components/sheet";
-import { useThemeColors } from "../theme/colors";
-import { useIsRtl } from "../theme/layout";
+import { Button } from "../../components/button";
+import { Sheet } from "../../components/sheet";
+import { useThemeColors } from "../../theme/colors";
+import { useIsRtl } from "../../theme/layout";
+import { useLabels } from "../labels";
+import { clampCalendarDate, toCalendarDate, toLocalDate } from "../local-date";
 import type { DateFieldProps } from "./date-field-props";
-import { useLabels } from "./labels";
-import { clampCalendarDate, toCalendarDate, toLocalDate } from "./local-date";
 import { PickerTrigger } from "./picker-trigger";
 
 /** Opens the system's date dialog on Android, and the system's calendar in a Sheet on iOS. */

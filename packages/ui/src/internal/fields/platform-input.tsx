@@ -8,7 +8,7 @@ import {
 } from "react";
 import { TextInput } from "react-native";
 
-import { OverlayKindContext } from "./overlay-stack";
+import { OverlayKindContext } from "../overlays/overlay-stack";
 
 type PlatformInputProps = ComponentPropsWithRef<typeof TextInput>;
 

@@ -2,12 +2,12 @@ import { tva } from "@gluestack-ui/utils/nativewind-utils";
 import { useState, type ReactElement, type ReactNode, type Ref } from "react";
 import { View, type TextInput, type TextInputProps } from "react-native";
 
-import type { FieldTextProps } from "../components/field";
-import { Text } from "../components/text";
-import { useIsRtl } from "../theme/layout";
+import type { FieldTextProps } from "../../components/field";
+import { Text } from "../../components/text";
+import { useIsRtl } from "../../theme/layout";
+import { containsArabic } from "../text-direction";
 import { getFieldBoxClasses } from "./field-box";
 import { PlatformInput } from "./platform-input";
-import { containsArabic } from "./text-direction";
 
 // Unlike Text, TextInput treats left and right as physical sides on every platform.
 const getInputClasses = tva({

@@ -3,7 +3,7 @@ import { useEffect, type ReactElement, type ReactNode } from "react";
 import { Keyboard, View } from "react-native";
 import Animated, { FadeIn, FadeOut } from "react-native-reanimated";
 
-import { ENTER_DURATION_MS, EXIT_DURATION_MS } from "./motion";
+import { ENTER_DURATION_MS, EXIT_DURATION_MS } from "../motion";
 import { useHasOpenOverlay } from "./overlay-stack";
 import type { PortalProps } from "./portal-props";
 

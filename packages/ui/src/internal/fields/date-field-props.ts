@@ -1,4 +1,4 @@
-import type { FieldTextProps } from "../components/field";
+import type { FieldTextProps } from "../../components/field";
 
 /** Every date is a calendar date in YYYY-MM-DD form. */
 export interface DateFieldProps extends FieldTextProps {

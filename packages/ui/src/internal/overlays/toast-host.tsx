@@ -10,7 +10,7 @@ import {
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { Banner, type BannerProps } from "../components/banner";
+import { Banner, type BannerProps } from "../../components/banner";
 
 const DURATION_MS = 4000;
 const DURATION_WITH_ACTION_MS = 8000;

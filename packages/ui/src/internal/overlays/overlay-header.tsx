@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 
-import { IconButton } from "../components/icon-button";
-import { Text } from "../components/text";
-import { useLabels } from "./labels";
+import { IconButton } from "../../components/icon-button";
+import { Text } from "../../components/text";
+import { useLabels } from "../labels";
 
 export interface OverlayHeaderProps {
   readonly title: string;

@@ -2,7 +2,7 @@ import { tva } from "@gluestack-ui/utils/nativewind-utils";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
-import { Icon } from "../components/icon";
+import { Icon } from "../../components/icon";
 
 const getIndicatorClasses = tva({
   base: "size-6 items-center justify-center border-2 border-control",

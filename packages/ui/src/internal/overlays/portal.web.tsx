@@ -8,7 +8,7 @@ import {
 } from "react";
 import { createPortal } from "react-dom";
 
-import { useIsRtl } from "../theme/layout";
+import { useIsRtl } from "../../theme/layout";
 import type { PortalProps } from "./portal-props";
 
 export { Fragment as PortalHost } from "react";

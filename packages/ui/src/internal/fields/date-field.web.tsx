@@ -2,9 +2,9 @@ import { isCalendarDate } from "@ridgeboard/domain/dates/calendar-date";
 import { useId, useState, type ReactElement } from "react";
 import { View } from "react-native";
 
-import { Field } from "../components/field";
-import { Icon } from "../components/icon";
-import { Text } from "../components/text";
+import { Field } from "../../components/field";
+import { Icon } from "../../components/icon";
+import { Text } from "../../components/text";
 import type { DateFieldProps } from "./date-field-props";
 import { getFieldBoxClasses } from "./field-box";
 

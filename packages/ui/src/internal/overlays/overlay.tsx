@@ -1,7 +1,7 @@
 import { useContext, type ReactElement, type ReactNode } from "react";
 import { Pressable } from "react-native";
 
-import { OverlayVisibilityContext } from "../components/overlay-visibility";
+import { OverlayVisibilityContext } from "../../components/overlay-visibility";
 import { OverlayKindContext, useOverlayStackEntry, type OverlayKind } from "./overlay-stack";
 import { Portal } from "./portal";
 import { ToastViewport } from "./toast-host";

@@ -1,9 +1,9 @@
 import { useId, type ReactElement } from "react";
 
-import { Field, type FieldTextProps } from "../components/field";
-import { Icon, type IconName } from "../components/icon";
-import { Pressable } from "../components/pressable";
-import { Text } from "../components/text";
+import { Field, type FieldTextProps } from "../../components/field";
+import { Icon, type IconName } from "../../components/icon";
+import { Pressable } from "../../components/pressable";
+import { Text } from "../../components/text";
 import { getFieldBoxClasses } from "./field-box";
 
 interface PickerTriggerProps extends FieldTextProps {
