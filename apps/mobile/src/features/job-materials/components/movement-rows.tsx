@@ -6,8 +6,13 @@ import { ListRow } from "@ridgeboard/ui/components/list-row";
 import { Text } from "@ridgeboard/ui/components/text";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { useWindowDimensions } from "react-native";
 
 import { useFormat } from "../../../i18n/use-format";
+
+/** A narrower window has no room beside the sidebar for the secondary columns. */
+const ALL_COLUMNS_MIN_WIDTH = 1280;
+const SECONDARY_COLUMN_KEYS = ["warehouse", "performer", "unitPrice"];
 
 interface MovementCardProps {
   readonly movement: Movement;
@@ -49,23 +54,30 @@ export function MovementCard({ movement, jobTitle, onPress }: MovementCardProps)
 export function useMovementColumns(): Column<Movement>[] {
   const { t } = useTranslation();
   const { formatDateTime, formatMoney, formatQuantity } = useFormat();
-  return [
+  const { width } = useWindowDimensions();
+  const columns: Column<Movement>[] = [
     {
       key: "material",
       title: t("movements.log.material"),
-      flex: 2,
+      flex: 1.7,
       render: (row) => row.materialName,
     },
     {
       key: "type",
       title: t("movements.log.type"),
+      flex: 1.25,
       render: (row) => <MovementTypeBadge movement={row} />,
     },
-    { key: "warehouse", title: t("common.fields.warehouse"), render: (row) => row.warehouseName },
+    {
+      key: "warehouse",
+      title: t("common.fields.warehouse"),
+      flex: 1.2,
+      render: (row) => row.warehouseName,
+    },
     {
       key: "performer",
       title: t("movements.log.who"),
-      flex: 1.4,
+      flex: 1.2,
       render: (row) => row.performerName,
     },
     {
@@ -78,12 +90,14 @@ export function useMovementColumns(): Column<Movement>[] {
       key: "quantity",
       title: t("inventory.quantity"),
       align: "end",
+      flex: 1.1,
       render: (row) => formatQuantity(row.quantity, row.unit),
     },
     {
       key: "unitPrice",
       title: t("inventory.unitPrice"),
       align: "end",
+      flex: 1.1,
       render: (row) => formatMoney(row.unitPrice),
     },
     {
@@ -93,6 +107,8 @@ export function useMovementColumns(): Column<Movement>[] {
       render: (row) => formatMoney(computeCostChange(row)),
     },
   ];
+  if (width >= ALL_COLUMNS_MIN_WIDTH) return columns;
+  return columns.filter(({ key }) => !SECONDARY_COLUMN_KEYS.includes(key));
 }
 
 function MovementTypeBadge({ movement: { type } }: MovementCardProps): ReactElement {
