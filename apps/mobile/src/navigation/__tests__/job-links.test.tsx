@@ -4,13 +4,12 @@ import { createFakeServer } from "@ridgeboard/test/fake/fake-server";
 import { createJob } from "@ridgeboard/test/support/job-fixtures";
 import { createStockedJob } from "@ridgeboard/test/support/movement-fixtures";
 import { act, fireEvent, screen } from "@testing-library/react-native";
-import { getLinkingURL } from "expo-linking";
 import { Linking } from "react-native";
 
-jest.mock("expo-linking", () => ({
-  ...jest.requireActual("expo-linking"),
-  getLinkingURL: jest.fn(),
-}));
+// expo-router's testing library registers this mock.
+const expoLinking = jest.requireMock("expo-linking");
+jest.spyOn(expoLinking, "getLinkingURL");
+jest.spyOn(expoLinking, "addEventListener");
 
 let server, admin, worker, warehouse, job;
 
@@ -21,7 +20,7 @@ beforeEach(async () => {
 
 /** Delivers `launchUrl` as the system does: at once on iOS, and asynchronously on Android. */
 function launchApp(launchUrl, member?) {
-  getLinkingURL.mockReturnValue(launchUrl);
+  expoLinking.getLinkingURL.mockReturnValue(launchUrl);
   Linking.getInitialURL.mockResolvedValue(launchUrl);
   return renderApp(server, { member, url: null });
 }
@@ -62,7 +61,7 @@ describe("a link that arrives while another job's pull sheet is open", () => {
     fireEvent.press(await screen.findByRole("button", { name: "Pull material" }));
     await screen.findByRole("button", { name: "Close" });
 
-    const [, handleUrl] = Linking.addEventListener.mock.lastCall;
+    const [, handleUrl] = expoLinking.addEventListener.mock.lastCall;
     await act(() => handleUrl({ url: `ridgeboard://jobs/${linkedJob.id}` }));
     await advanceTime(100);
   });
