@@ -9,17 +9,17 @@ import { getJobHeading } from "./support/job-page";
 test.use({ viewport: { width: 1280, height: 800 } });
 
 test("a column header sorts its table in both directions", async ({ page, company, signIn }) => {
-  for (const title of ["Barn roof", "Attic vent", "Clinic overlay"]) {
-    await createStaffedJob(company, { title });
+  for (const displayName of ["Zoe Park", "Adam Reed"]) {
+    await company.addMember("worker", { displayName });
   }
   const rows = page.getByRole("rowgroup").getByRole("row");
-  await signIn(company.admin, "/jobs");
+  await signIn(company.admin, "/settings/people");
 
-  await getButton(page, "Title").click();
-  await expect(rows).toContainText(["Attic vent", "Barn roof", "Clinic overlay"]);
+  await getButton(page, "Name").click();
+  await expect(rows).toContainText(["Adam Reed", "Dana Whitfield", "Zoe Park"]);
 
-  await getButton(page, "Title").click();
-  await expect(rows).toContainText(["Clinic overlay", "Barn roof", "Attic vent"]);
+  await getButton(page, "Name").click();
+  await expect(rows).toContainText(["Zoe Park", "Dana Whitfield", "Adam Reed"]);
 });
 
 test("search, filter and sort survive Back and a reload", async ({ page, company, signIn }) => {

@@ -30,7 +30,7 @@ export function JobTotalTiles({
   }
 
   return (
-    <StatGrid longestValue={costText}>
+    <StatGrid longestValue={costText ?? formatInteger(totals.totalJobs)}>
       <StatTile
         icon="briefcase"
         tone="neutral"

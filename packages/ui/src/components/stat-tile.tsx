@@ -41,6 +41,7 @@ export function StatTile({
   const isNarrow = isCompact && !isWide && !hasLargeText;
   // Arabic labels are wider, and would wrap beside the icon on a phone.
   const hasSmallCaption = isNarrow || (isRtl && !isWide);
+  const hasRoomForIcon = !isNarrow || figureLength <= 3;
   const columnBasis = isCompact ? "basis-[28%]" : "basis-[40%]";
   const phoneBasis = hasLargeText ? "basis-full" : columnBasis;
 
@@ -75,7 +76,7 @@ export function StatTile({
       <Card onPress={onPress} className={`grow gap-0.5 ${isWide ? "" : "p-2.5"}`}>
         <View className="flex-row items-center justify-between gap-1">
           {isNarrow ? figure : caption}
-          <IconTile icon={icon} tone={tone} size="small" />
+          {hasRoomForIcon && <IconTile icon={icon} tone={tone} size="small" />}
         </View>
         {isNarrow ? caption : figure}
       </Card>

@@ -78,7 +78,7 @@ function StepMarker({
   const stateClasses = {
     done: TINT_CLASSES[tone],
     current: FILL_CLASSES[tone],
-    upcoming: "border-2 border-border",
+    upcoming: "border border-control",
   };
   return (
     <View className={`size-7 items-center justify-center rounded-full ${stateClasses[state]}`}>

@@ -36,7 +36,7 @@ function WaitingCard({ group }: { readonly group: WaitingGroup }): ReactElement 
 
   return (
     <Card role="group" aria-label={title} className="gap-0 overflow-hidden p-0">
-      <View className="flex-row flex-wrap items-center justify-between pe-1 ps-4 pt-3">
+      <View className="flex-row flex-wrap items-start justify-between pe-1 ps-4 pt-3">
         <Badge icon={icon} tone={tone} label={title} />
         {group.hasMore && (
           <Button
@@ -44,7 +44,7 @@ function WaitingCard({ group }: { readonly group: WaitingGroup }): ReactElement 
             size="compact"
             label={t("dashboard.seeAll")}
             aria-label={t("dashboard.seeAllOf", { group: title })}
-            className="-mt-2"
+            className="-mt-3"
             onPress={() => router.navigate(listPath)}
           />
         )}
