@@ -8,14 +8,12 @@ import { getJobHeading } from "./support/job-page";
 
 test.use({ viewport: { width: 1280, height: 800 } });
 
-test("a column header sorts its table in both directions", async ({ page, company, signIn }) => {
+test("pressing the sorted column reverses the table", async ({ page, company, signIn }) => {
   for (const displayName of ["Zoe Park", "Adam Reed"]) {
     await company.addMember("worker", { displayName });
   }
   const rows = page.getByRole("rowgroup").getByRole("row");
   await signIn(company.admin, "/settings/people");
-
-  await getButton(page, "Name").click();
   await expect(rows).toContainText(["Adam Reed", "Dana Whitfield", "Zoe Park"]);
 
   await getButton(page, "Name").click();
