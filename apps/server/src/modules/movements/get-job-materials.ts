@@ -1,6 +1,6 @@
+import type { RouteOutput } from "@ridgeboard/domain/api/route";
 import type { movementRoutes } from "@ridgeboard/domain/movements/movement-routes";
 import { paginateJobMaterials } from "@ridgeboard/domain/movements/paginate-job-materials";
-import type { RouteOutput } from "@ridgeboard/domain/api/route";
 import {
   type JobLineRecord,
   summarizeJobMaterials,

@@ -1,4 +1,4 @@
-import { serializeStockKey } from "@ridgeboard/domain/inventory/ledger";
+import { indexByStockKey } from "@ridgeboard/domain/inventory/ledger";
 import type { QuantitiesByKey } from "@ridgeboard/domain/movements/line-checks";
 
 import type { DatabaseTransaction } from "../../platform/database/create-database";
@@ -13,5 +13,5 @@ export async function readNetQuantities(
     .select(["materialId", "warehouseId", "netQuantity as quantity"])
     .where("jobId", "=", jobId)
     .execute();
-  return new Map(rows.map((row) => [serializeStockKey(row), row]));
+  return indexByStockKey(rows);
 }

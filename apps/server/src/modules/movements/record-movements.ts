@@ -1,5 +1,5 @@
-import { buildMovementEvent } from "@ridgeboard/domain/movements/build-movement-event";
 import type { PricedQuantity } from "@ridgeboard/domain/movements/allocate-return";
+import { buildMovementEvent } from "@ridgeboard/domain/movements/build-movement-event";
 import type { Movement, MovementType } from "@ridgeboard/domain/movements/movement-schemas";
 import { negateDecimal } from "@ridgeboard/domain/numbers/decimal";
 

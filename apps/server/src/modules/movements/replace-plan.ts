@@ -1,9 +1,4 @@
 import {
-  arePlansEqual,
-  assertExpectedPlan,
-  getPlanLines,
-} from "@ridgeboard/domain/movements/plan-lines";
-import {
   addFieldPaths,
   assertNoArchivedMaterials,
   assertWarehousesOnJob,
@@ -12,6 +7,11 @@ import {
 import type { movementRoutes } from "@ridgeboard/domain/movements/movement-routes";
 import { assertJobUnfinished } from "@ridgeboard/domain/movements/movement-rules";
 import type { JobMaterials } from "@ridgeboard/domain/movements/movement-schemas";
+import {
+  arePlansEqual,
+  assertExpectedPlan,
+  getPlanLines,
+} from "@ridgeboard/domain/movements/plan-lines";
 import { summarizeJobMaterials } from "@ridgeboard/domain/movements/summarize-job-materials";
 import { sql } from "kysely";
 

@@ -1,4 +1,8 @@
-import { serializeStockKey, type StockKey } from "@ridgeboard/domain/inventory/ledger";
+import {
+  indexByStockKey,
+  serializeStockKey,
+  type StockKey,
+} from "@ridgeboard/domain/inventory/ledger";
 import { allocateReturn, type PastMovement } from "@ridgeboard/domain/movements/allocate-return";
 import { assertWithinNet, type RequestedLine } from "@ridgeboard/domain/movements/line-checks";
 import type { Movement } from "@ridgeboard/domain/movements/movement-schemas";
@@ -57,5 +61,5 @@ async function readLineHistories(
     where job_id = ${jobId} and material_id = any(${lines.map((line) => line.materialId)})
     group by material_id, warehouse_id
   `.execute(transaction);
-  return new Map(rows.map((row) => [serializeStockKey(row), row]));
+  return indexByStockKey(rows);
 }

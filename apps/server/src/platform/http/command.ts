@@ -1,5 +1,5 @@
-import { IDEMPOTENT_REPLAY_HEADER } from "@ridgeboard/domain/api/send-request";
 import type { RouteDefinition, RouteOutput } from "@ridgeboard/domain/api/route";
+import { IDEMPOTENT_REPLAY_HEADER } from "@ridgeboard/domain/api/send-request";
 
 import { runTransaction, type TransactionContext } from "../database/run-transaction";
 import type { Change } from "../events/change-bus";

@@ -1,3 +1,4 @@
+import { countBlockedStatements } from "@ridgeboard/test/support/count-blocked-statements";
 import {
   createStockedMaterial,
   getStock,
@@ -39,13 +40,6 @@ async function countOutcomes(callCount, startCall) {
   return counts;
 }
 
-async function countBlockedConnections() {
-  const { rows } = await sql`
-    select pid from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'
-  `.execute(server.database);
-  return rows.length;
-}
-
 /** Queues the calls, in order, behind a lock on the stock level. Resolves with responses or errors. */
 async function runInLockOrder(...startCalls) {
   const blocker = await server.database.startTransaction().execute();
@@ -55,7 +49,9 @@ async function runInLockOrder(...startCalls) {
   const outcomes = [];
   for (const startCall of startCalls) {
     outcomes.push(startCall().catch((error) => error));
-    await expect.poll(countBlockedConnections, { timeout: 10_000 }).toBe(outcomes.length);
+    await expect
+      .poll(() => countBlockedStatements(server), { timeout: 10_000 })
+      .toBe(outcomes.length);
   }
   await blocker.commit().execute();
   return Promise.all(outcomes);
@@ -95,7 +91,7 @@ test("a pull that waits for a completion to commit is refused", async () => {
     .execute();
 
   const outcomes = countOutcomes(1, () => pullMaterial(worker, target, "1"));
-  await expect.poll(countBlockedConnections, { timeout: 10_000 }).toBe(1);
+  await expect.poll(() => countBlockedStatements(server), { timeout: 10_000 }).toBe(1);
   await completion.commit().execute();
 
   expect(await outcomes).toEqual({ job_materials_locked: 1 });
