@@ -44,7 +44,7 @@ test("a job is planned, loaded despite a shortage, and sent to QC with leftovers
   await test.step("the worker loads what there is", async () => {
     await signIn(worker, `/jobs/${job.id}`);
     await getButton(page, "Load the truck").click();
-    await expect(page.getByText("Coil nails: 2 of 3 box available")).toBeVisible();
+    await expect(page.getByText("Coil nails: 2 of 3 boxes available")).toBeVisible();
     await getButton(page, "Take what there is").click();
     await getButton(page, "Load 2 items").click();
     await expectJobCost(page, "$2,460.00");

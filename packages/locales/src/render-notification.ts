@@ -8,6 +8,7 @@ import type { UserNotification } from "@ridgeboard/domain/notifications/notifica
 import { getTranslator } from "./create-i18n";
 import { formatCalendarDate } from "./format-date";
 import { formatQuantity } from "./format-number";
+import { inflectUnit } from "./inflect-unit";
 
 type RenderedField = "kind" | "targetType" | "title" | "body";
 
@@ -24,7 +25,7 @@ export function renderNotification(
   const sentence = t(`notifications.events.${notification.event}`, {
     actorName: actorName ?? "",
     warehouseName: warehouseName ?? "",
-    unit: unit ?? "",
+    unit: unit && quantity ? inflectUnit(unit, quantity) : "",
     date: expectedReturn ? formatCalendarDate(expectedReturn, locale) : "",
     quantity: quantity ? formatQuantity(quantity, locale) : "",
   });

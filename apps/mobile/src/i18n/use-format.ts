@@ -11,6 +11,7 @@ import {
   formatPercent,
   formatQuantity,
 } from "@ridgeboard/locales/format-number";
+import { inflectUnit } from "@ridgeboard/locales/inflect-unit";
 import { isolateText } from "@ridgeboard/locales/text-direction";
 
 import { usePreferences } from "../state/use-preferences";
@@ -41,7 +42,7 @@ export function useFormat(): Formatters {
     formatMoney: (value) => formatMoney(value, currency, locale),
     formatQuantity: (value, unit) => {
       const quantity = formatQuantity(value, locale);
-      return unit ? `${quantity} ${isolateText(unit, locale)}` : quantity;
+      return unit ? `${quantity} ${isolateText(inflectUnit(unit, value), locale)}` : quantity;
     },
     formatInteger: (value) => formatInteger(value, locale),
     formatPercent: (ratio) => formatPercent(ratio, locale),

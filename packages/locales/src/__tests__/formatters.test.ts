@@ -3,6 +3,7 @@ import { afterEach, expect, test, vi } from "vitest";
 
 import { formatCalendarDate, formatDate } from "../format-date";
 import { formatInteger, formatMoney, formatQuantity } from "../format-number";
+import { inflectUnit } from "../inflect-unit";
 
 afterEach(() => vi.unstubAllEnvs());
 
@@ -51,4 +52,12 @@ test("Arabic dates use the Gregorian calendar", () => {
 
 test("an instant is shown on the company's date", () => {
   expect(formatDate("2027-02-28T22:00:00Z", "Asia/Riyadh", "en")).toBe("Mar 1, 2027");
+});
+
+test.each([
+  ["1", "box", "box"],
+  ["2.5", "box", "boxes"],
+  ["40", "m²", "m²"],
+])("the unit of %s %s is displayed as %s", (quantity, unit, expected) => {
+  expect(inflectUnit(unit, quantity)).toBe(expected);
 });
