@@ -29,6 +29,19 @@ const BALANCE_QUERY = sql<Finding>`
   where balance_after <> expected_balance
 `;
 
+const MATERIAL_TOTAL_QUERY = sql<Finding>`
+  select 'material_total' as kind, material.company_id, format(
+    'material %s has total quantity %s, but the ledger sums to %s',
+    material.id, coalesce(total.quantity::text, 'none'), coalesce(ledger.quantity, 0)
+  ) as description
+  from materials material
+  left join material_totals total on total.material_id = material.id
+  left join (
+    select material_id, sum(quantity_change) as quantity from ledger_entries group by material_id
+  ) ledger on ledger.material_id = material.id
+  where total.quantity is distinct from coalesce(ledger.quantity, 0)
+`;
+
 const MATERIAL_USAGE_QUERY = sql<Finding>`
   select 'material_usage' as kind, company_id, format(
     'material %s in warehouse %s has %s used costing %s, but the ledger sums to %s costing %s',
@@ -122,6 +135,7 @@ const HOLDER_QUERY = sql<Finding>`
 const QUERIES: readonly RawBuilder<Finding>[] = [
   STOCK_QUERY,
   BALANCE_QUERY,
+  MATERIAL_TOTAL_QUERY,
   MATERIAL_USAGE_QUERY,
   MOVEMENT_COST_QUERY,
   JOB_LINE_QUERY,

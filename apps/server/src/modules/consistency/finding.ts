@@ -1,6 +1,7 @@
 type FindingKind =
   | "stock"
   | "balance"
+  | "material_total"
   | "material_usage"
   | "movement_cost"
   | "job_line"

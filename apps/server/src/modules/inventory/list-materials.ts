@@ -2,7 +2,7 @@ import { buildPage, getPageOffset, type Page } from "@ridgeboard/domain/api/pagi
 import type { Material, materialRoutes } from "@ridgeboard/domain/inventory/material-routes";
 import { type Expression, sql, type SqlBool } from "kysely";
 
-import { matchesSearchWords } from "../../platform/database/conditions";
+import { matchesIndexedSearchWords } from "../../platform/database/conditions";
 import { CUSTOM_PLAN } from "../../platform/database/prepared-statements";
 import type { RequestContext } from "../../platform/http/endpoint";
 import { MATERIAL_COLUMNS } from "./get-material";
@@ -14,7 +14,7 @@ const SORT_EXPRESSIONS: Readonly<Record<ListQuery["sort"], Expression<unknown>>>
   name: sql`search_text`,
   sku: sql`lower(sku)`,
   unitPrice: sql`unit_price`,
-  quantity: sql`coalesce(total.quantity, 0)`,
+  quantity: sql`total.quantity`,
 };
 
 const COLUMN_LIST = sql.join(
@@ -34,7 +34,7 @@ export async function listMaterials({
       select id, ${SORT_EXPRESSIONS[query.sort]} as sort_value
       from materials ${joinTotalQuantity(actor.companyId, query)}
       where company_id = ${actor.companyId} and not archived
-        and ${matchesSearchWords("search_text", query.q)}
+        and ${matchesIndexedSearchWords("search_text", query.q)}
         and ${matchesStockFilters(actor.companyId, query)}
       order by sort_value ${direction}, id ${direction}
       limit ${query.limit + 1} offset ${getPageOffset(query)}
@@ -45,18 +45,15 @@ export async function listMaterials({
   return buildPage(rows, query);
 }
 
-/** No index covers a quantity, so that a pull stays a heap-only update. */
 function joinTotalQuantity(
   companyId: string,
   { sort, warehouseId }: ListQuery,
 ): Expression<unknown> {
   if (sort !== "quantity") return sql``;
-  return sql`${CUSTOM_PLAN} left join (
-    select material_id, sum(quantity) as quantity from stock_levels
-    where warehouse_id in (select id from warehouses where company_id = ${companyId})
-      and ${isInWarehouse(warehouseId)}
-    group by material_id
-  ) total on total.material_id = materials.id`;
+  const quantities = warehouseId
+    ? sql`select material_id, quantity from stock_levels where warehouse_id = ${warehouseId}`
+    : sql`select material_id, quantity from material_totals where company_id = ${companyId}`;
+  return sql`${CUSTOM_PLAN} join (${quantities}) total on total.material_id = materials.id`;
 }
 
 function matchesStockFilters(

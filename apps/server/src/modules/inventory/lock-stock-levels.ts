@@ -7,6 +7,7 @@ import { bindIdArray } from "../../platform/database/prepared-statements";
 import type { CompanyTransactionContext } from "../../platform/http/command";
 
 // Every write takes its locks in one order: job, warehouses, materials, stock levels; each by id.
+// Appending to the ledger then locks the material totals, so lock every level before the first append.
 
 export interface LockedStockLevel extends StockKey {
   readonly quantity: string;

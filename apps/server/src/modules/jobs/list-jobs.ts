@@ -5,16 +5,25 @@ import type {
   JobSummary,
   ListedJob,
 } from "@ridgeboard/domain/jobs/job-routes";
-import type { JobStatus } from "@ridgeboard/domain/jobs/job-rules";
+import { getJobVisibility, type JobStatus } from "@ridgeboard/domain/jobs/job-rules";
 import { parseJobNumber } from "@ridgeboard/domain/jobs/job-search";
-import { type Expression, type SelectQueryBuilder, sql, type SqlBool } from "kysely";
+import {
+  type Expression,
+  type RawBuilder,
+  type SelectQueryBuilder,
+  sql,
+  type SqlBool,
+} from "kysely";
 
-import { matchesSearchWords } from "../../platform/database/conditions";
+import { matchesIndexedSearchWords, matchesSearchWords } from "../../platform/database/conditions";
 import type { Database } from "../../platform/database/create-database";
 import type { CompanyActor } from "../../platform/http/authenticate";
 import type { RequestContext } from "../../platform/http/endpoint";
 import type { DatabaseSchema } from "../database-schema";
 import { isJobAssignedTo, isJobVisibleTo } from "./job-access";
+
+type ListContext = RequestContext<typeof jobRoutes.listJobs>;
+type JobQuery = SelectQueryBuilder<DatabaseSchema, "jobs", JobSummary>;
 
 const SORT_EXPRESSIONS: Readonly<Record<JobSortKey, Expression<unknown>>> = {
   number: sql`jobs.number`,
@@ -28,21 +37,17 @@ const LAST_ACTIVITY_ID = sql<string | null>`(
   select max(job_activity.id)::text from job_activity where job_activity.job_id = jobs.id
 )`;
 
-export async function listJobs({
-  database,
-  actor,
-  query,
-}: RequestContext<typeof jobRoutes.listJobs>): Promise<Page<ListedJob>> {
-  let jobs = selectVisibleJobs(database, actor).where(matchesJobSearch(query.q));
+export async function listJobs({ database, actor, query }: ListContext): Promise<Page<ListedJob>> {
+  let jobs = selectVisibleJobs(database, actor).where(matchesJobSearch(actor, query));
   if (query.status) jobs = jobs.where(hasJobStatus(query.status));
   if (query.memberId) {
     jobs = jobs.where(isJobAssignedTo({ companyId: actor.companyId, userId: query.memberId }));
   }
   // The page is cut in a subquery, so that skipped rows are read from an index only.
-  const pageNumbers = jobs
-    .clearSelect()
+  const pageNumbers = database
+    .selectFrom(selectSortValues(jobs, query).as("candidates"))
     .select("number")
-    .orderBy(SORT_EXPRESSIONS[query.sort], query.order)
+    .orderBy("sortValue", query.order)
     .orderBy("number", query.order)
     .limit(query.limit + 1)
     .offset(getPageOffset(query));
@@ -58,10 +63,7 @@ export async function listJobs({
   return buildPage(rows, query);
 }
 
-export function selectVisibleJobs(
-  database: Database,
-  actor: CompanyActor,
-): SelectQueryBuilder<DatabaseSchema, "jobs", JobSummary> {
+export function selectVisibleJobs(database: Database, actor: CompanyActor): JobQuery {
   return database.selectFrom("jobs").selectAll().where(isJobVisibleTo(actor));
 }
 
@@ -72,8 +74,41 @@ export function hasJobStatus(status: JobStatus | "active"): Expression<SqlBool> 
     : sql`jobs.status = ${sql.lit(status)}`;
 }
 
-function matchesJobSearch(query: string): Expression<SqlBool> {
-  const matchesText = matchesSearchWords("jobs.searchText", query);
-  const jobNumber = parseJobNumber(query);
+/** Selects the number and sort value of at least those `jobs` that sort up to the page's end. */
+function selectSortValues(
+  jobs: JobQuery,
+  query: ListContext["query"],
+): RawBuilder<{ number: number; sortValue: unknown }> {
+  const numbers = jobs.clearSelect().select("number");
+  if (query.sort !== "cost") {
+    return sql`${numbers.select(sql`${SORT_EXPRESSIONS[query.sort]}`.as("sortValue"))}`;
+  }
+  // Only the cost of completed jobs has an index, so the active jobs are sorted apart and merged.
+  const selectLeadingJobs = (
+    status: "completed" | "active",
+    cost: RawBuilder<unknown>,
+  ): Expression<unknown> =>
+    numbers
+      .select(cost.as("sortValue"))
+      .where(hasJobStatus(status))
+      .orderBy("sortValue", query.order)
+      .orderBy("number", query.order)
+      .limit(getPageOffset(query) + query.limit + 1);
+  return sql`(
+    ${selectLeadingJobs("completed", sql`jobs.completed_cost`)}
+    union all ${selectLeadingJobs("active", sql`jobs.cost`)}
+  )`;
+}
+
+function matchesJobSearch(
+  actor: CompanyActor,
+  { q, memberId }: ListContext["query"],
+): Expression<SqlBool> {
+  // One member's jobs are found through job_members, where the redundant condition only costs time.
+  const isCompanyWide = getJobVisibility(actor.role) === "all" && !memberId;
+  const matchesText = isCompanyWide
+    ? matchesIndexedSearchWords("jobs.searchText", q)
+    : matchesSearchWords("jobs.searchText", q);
+  const jobNumber = parseJobNumber(q);
   return jobNumber === null ? matchesText : sql`(jobs.number = ${jobNumber} or ${matchesText})`;
 }

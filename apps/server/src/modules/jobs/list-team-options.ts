@@ -4,6 +4,7 @@ import { sql } from "kysely";
 
 import { matchesSearchWords } from "../../platform/database/conditions";
 import { fetchPage } from "../../platform/database/fetch-page";
+import { CUSTOM_PLAN } from "../../platform/database/prepared-statements";
 import type { RequestContext } from "../../platform/http/endpoint";
 import { USER_NAME_ORDER } from "../people/members/member-queries";
 
@@ -12,6 +13,10 @@ export function listTeamOptions({
   actor,
   query,
 }: RequestContext<typeof jobRoutes.listTeamOptions>): Promise<Page<TeamMember>> {
+  // A filter on the joined roles is underestimated, which leads to a plan that sorts every member.
+  const canViewJobs = sql<boolean>`${CUSTOM_PLAN} (
+    select (permissions -> 'jobs' -> 'view')::boolean from roles where id = memberships.role_id
+  )`;
   const members = database
     .selectFrom("memberships")
     .innerJoin("users", "users.id", "memberships.userId")
@@ -27,9 +32,8 @@ export function listTeamOptions({
       sql<string>`left(users.search_text, -length(users.email))`.as("nameSearchText"),
     ])
     .where("memberships.companyId", "=", actor.companyId)
-    .where("roles.companyId", "=", actor.companyId)
     .where("memberships.active", "=", sql.lit(true))
-    .where(sql<boolean>`(roles.permissions -> 'jobs' -> 'view')::boolean`);
+    .where(canViewJobs);
   const matchingMembers = database
     .selectFrom(members.as("members"))
     .selectAll()

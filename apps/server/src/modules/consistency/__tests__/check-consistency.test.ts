@@ -75,6 +75,7 @@ describe("derived values", () => {
     ["ledger_entries", "job_cost_change = job_cost_change + 0.01", ["movement_cost"]],
     ["stock_levels", "used_quantity = 1", ["material_usage"]],
     ["stock_levels", "used_cost = 1", ["material_usage"]],
+    ["material_totals", "quantity = 71", ["material_total"]],
     ["job_lines", "net_quantity = 30.001", ["job_line"]],
     ["job_lines", "exact_cost = 1", ["job_line"]],
     ["jobs", "exact_cost = exact_cost + 0.001", ["job_cost"]],
@@ -90,8 +91,13 @@ describe("derived values", () => {
   });
 
   test.each([
-    ["ledger_entries", "type = 'opening'", ["stock", "balance"]],
-    ["ledger_entries", "true", ["stock", "material_usage", "job_line", "job_cost"]],
+    ["ledger_entries", "type = 'opening'", ["stock", "balance", "material_total"]],
+    [
+      "ledger_entries",
+      "true",
+      ["stock", "material_total", "material_usage", "job_line", "job_cost"],
+    ],
+    ["material_totals", "true", ["material_total"]],
     ["job_lines", "true", ["job_line"]],
     ["job_totals", "true", ["job_totals"]],
   ])("deleted %s where %s are reported as %j", async (table, condition, expectedKinds) => {

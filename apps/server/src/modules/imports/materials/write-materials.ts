@@ -37,7 +37,7 @@ export async function writeMaterials(
   }
 }
 
-/** Creates the levels that `plans` write, then locks every level of their materials. */
+/** Creates the levels that `plans` write, then locks every level and total of their materials. */
 export async function createAndLockLevels(
   context: CompanyTransactionContext,
   plans: readonly MaterialPlan[],
@@ -46,10 +46,19 @@ export async function createAndLockLevels(
   for (const batch of splitIntoBatches(sortedPlans.filter((plan) => plan.stock))) {
     await insertMissingLevels(context, batch);
   }
+  const materialIds = plans.map((plan) => plan.id);
   await sql`
     ${CUSTOM_PLAN} select count(*) from (
-      select from stock_levels where material_id = any(${plans.map((plan) => plan.id)})
+      select from stock_levels where material_id = any(${materialIds})
       order by material_id, warehouse_id
+      for no key update
+    ) locked
+  `.execute(context.transaction);
+  // The batches are appended in file order, in which the ledger's trigger would lock the totals.
+  await sql`
+    ${CUSTOM_PLAN} select count(*) from (
+      select from material_totals where material_id = any(${materialIds})
+      order by material_id
       for no key update
     ) locked
   `.execute(context.transaction);

@@ -39,6 +39,9 @@ describe("search", () => {
     ["004410", ["Coil nails"]],
     ["\\", []],
     ["screw nails", []],
+    ["ع", ["ألواح عزل"]],
+    ["3/4 w", ['Pancake screw 3/4"']],
+    ["4/3", []],
   ])("%s finds %j", async (q, expectedNames) => {
     expect(await listNames({ q })).toEqual(expectedNames);
   });
@@ -89,6 +92,14 @@ describe("filters and order", () => {
   test("stock that equals the minimum is not low", async () => {
     expect(await listNames({ warehouseId: yard.id, lowStock: true })).toEqual([]);
   });
+});
+
+test("a material that was never stocked sorts as quantity zero", async () => {
+  ({ admin } = await createTestCompany(server));
+  await createStockedMaterial(admin, await createWarehouse(admin), "1", { name: "Felt" });
+  await createMaterial(admin, { name: "Nails", stock: [] });
+
+  expect(await listNames({ sort: "quantity" })).toEqual(["Nails", "Felt"]);
 });
 
 describe.each([{}, { q: "membrane" }])("pages of %j", (query) => {

@@ -14,6 +14,8 @@ import { setUpTestServer } from "@ridgeboard/test/support/test-server";
 import { createWarehouse } from "@ridgeboard/test/support/warehouse-fixtures";
 import { beforeEach, describe, expect, test } from "vitest";
 
+import { checkConsistency } from "../../consistency/check-consistency";
+
 const server = setUpTestServer();
 let company, manager, yard, truck, felt, nails;
 
@@ -205,4 +207,17 @@ test.each(Object.keys(stockRoutes))("%s needs inventory.edit", async (routeName)
   await expect(member.call(stockRoutes[routeName], { body: {} })).rejects.toMatchObject({
     code: "forbidden",
   });
+});
+
+test("simultaneous receipts in two warehouses keep the material totals consistent", async () => {
+  const lines = [buildLine(felt, "1"), buildLine(nails, "1")];
+
+  await Promise.all(
+    Array.from({ length: 10 }).flatMap(() => [
+      receiveStock(manager, yard, lines),
+      receiveStock(manager, truck, lines.toReversed()),
+    ]),
+  );
+
+  expect(await checkConsistency(server.services)).toEqual([]);
 });

@@ -1,9 +1,10 @@
 import { documentRoutes } from "@ridgeboard/domain/documents/document-routes";
 import { jobRoutes } from "@ridgeboard/domain/jobs/job-routes";
-import { createJob, createStaffedJob } from "@ridgeboard/test/support/job-fixtures";
+import { advanceJob, createJob, createStaffedJob } from "@ridgeboard/test/support/job-fixtures";
+import { createStockedJob, pullMaterial } from "@ridgeboard/test/support/movement-fixtures";
 import { createTestCompany } from "@ridgeboard/test/support/test-company";
 import { setUpTestServer } from "@ridgeboard/test/support/test-server";
-import { beforeAll, expect, test } from "vitest";
+import { beforeAll, describe, expect, test } from "vitest";
 
 const server = setUpTestServer();
 let admin;
@@ -62,4 +63,39 @@ test("a job is listed with the id of its newest activity entry", async () => {
 
   const [newestEntry] = (await admin.call(jobRoutes.listJobActivity, { params: { id } })).items;
   expect(job.lastActivityId).toBe(newestEntry.id);
+});
+
+describe("the sort by cost merges completed and active jobs", () => {
+  let setup;
+
+  beforeAll(async () => {
+    setup = await createStockedJob(await createTestCompany(server));
+    const { company, worker: teamMember, warehouse } = setup;
+    const inspector = await company.addMember("qc");
+    const jobFields = { warehouseIds: [warehouse.id], memberIds: [teamMember.id] };
+    for (const [quantity, status] of [
+      ["3", "completed"],
+      ["2", "created"],
+      ["1", "completed"],
+      ["3", "qc"],
+    ]) {
+      const job = await createJob(setup.admin, jobFields);
+      await pullMaterial(teamMember, { ...setup, job }, quantity);
+      await advanceJob(job, status, { teamMember, inspector });
+    }
+  });
+
+  test.each([
+    [{ order: "asc" }, [1, 4, 3, 2, 5]],
+    [{ order: "desc" }, [5, 2, 3, 4, 1]],
+    [{ order: "desc", limit: 2, page: 2 }, [3, 4]],
+    [{ order: "desc", limit: 1, page: 5 }, [1]],
+    [{ order: "asc", status: "completed" }, [4, 2]],
+  ])("%j lists the jobs %j", async (query, expectedNumbers) => {
+    const { items } = await setup.admin.call(jobRoutes.listJobs, {
+      query: { ...query, sort: "cost" },
+    });
+
+    expect(items.map((job) => job.number)).toEqual(expectedNumbers);
+  });
 });

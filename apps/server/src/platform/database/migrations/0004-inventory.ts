@@ -25,6 +25,8 @@ create index materials_by_name on materials (company_id, search_text, id) where 
 create index materials_by_price on materials (company_id, unit_price, id) where not archived;
 create index materials_search on materials using gin (company_id, search_text gin_trgm_ops)
   where not archived;
+-- Not partial, because the planner ignores the statistics of a partial index's expression.
+create index materials_characters on materials using gin (string_to_array(search_text, null));
 
 -- Only the trigger on ledger_entries writes quantity, and the net of all pulls and returns:
 -- used_quantity and its exact used_cost.
@@ -45,4 +47,24 @@ create table stock_levels (
 create index stock_levels_by_warehouse on stock_levels (warehouse_id, material_id);
 -- The predicate names is_low instead of quantity, so that most pulls stay heap-only updates.
 create index stock_levels_low on stock_levels (company_id, material_id) where is_low;
+
+-- A material's stock over all warehouses, for sorting. It has a table of its own, so that a pull
+-- updates two narrow indexes instead of all those of materials. Only triggers write it.
+create table material_totals (
+  company_id uuid not null,
+  material_id uuid primary key,
+  quantity numeric not null default 0,
+  foreign key (company_id, material_id) references materials (company_id, id)
+);
+create index material_totals_by_quantity on material_totals (company_id, quantity, material_id);
+
+create function create_material_totals() returns trigger language plpgsql as $$
+begin
+  insert into material_totals (company_id, material_id) select company_id, id from new_materials;
+  return null;
+end $$;
+
+create trigger create_material_totals after insert on materials
+  referencing new table as new_materials
+  for each statement execute function create_material_totals();
 `;

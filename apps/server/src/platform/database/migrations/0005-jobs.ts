@@ -17,6 +17,8 @@ create table jobs (
   member_ids uuid[] not null,
   exact_cost numeric not null default 0 constraint jobs_cost_not_negative check (exact_cost >= 0),
   cost numeric not null generated always as (round(exact_cost, 2)) stored,
+  completed_cost numeric
+    generated always as (case when status = 'completed' then round(exact_cost, 2) end) stored,
   version integer not null default 1,
   search_text text collate "C" not null,
   archived boolean not null default false,
@@ -27,7 +29,9 @@ create table jobs (
   unique (company_id, number),
   foreign key (company_id, created_by) references memberships
 ) with (fillfactor = 85);
--- No index covers cost, so that a pull stays a heap-only update.
+-- No index covers cost, and no pull changes completed_cost, so a pull stays a heap-only update.
+create index jobs_by_completed_cost on jobs (company_id, completed_cost, number)
+  where status = 'completed' and not archived;
 create index jobs_by_number on jobs (company_id, number) where not archived;
 create index jobs_by_status on jobs (company_id, status, number) where not archived;
 create index jobs_active on jobs (company_id, number) where status <> 'completed' and not archived;
@@ -39,6 +43,7 @@ create index jobs_in_rework on jobs (company_id, number)
   where status = 'in_progress' and was_rejected and not archived;
 create index jobs_by_creator on jobs (company_id, created_by);
 create index jobs_search on jobs using gin (company_id, search_text gin_trgm_ops) where not archived;
+create index jobs_characters on jobs using gin (string_to_array(search_text, null));
 
 -- These two tables mirror the id arrays, to give each element a foreign key and an index.
 create table job_members (

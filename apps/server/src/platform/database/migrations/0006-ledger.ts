@@ -79,6 +79,21 @@ end $$;
 create trigger apply_ledger_entry before insert on ledger_entries
   for each row execute function apply_ledger_entry();
 
+-- Runs once per statement, so that it locks the totals in the order of their material ids.
+create function update_material_totals() returns trigger language plpgsql as $$
+begin
+  insert into material_totals as totals (company_id, material_id, quantity)
+  select company_id, material_id, sum(quantity_change) from new_entries
+  group by material_id, company_id
+  order by material_id
+  on conflict (material_id) do update set quantity = totals.quantity + excluded.quantity;
+  return null;
+end $$;
+
+create trigger update_material_totals after insert on ledger_entries
+  referencing new table as new_entries
+  for each statement execute function update_material_totals();
+
 create function reject_ledger_change() returns trigger language plpgsql as $$
 begin
   raise exception 'ledger_entries is append-only: % is not allowed', tg_op;

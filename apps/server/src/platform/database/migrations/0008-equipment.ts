@@ -32,6 +32,7 @@ create index equipment_by_holder on equipment (company_id, holder_id, search_tex
 create index equipment_by_warehouse on equipment (warehouse_id) where not archived;
 create index equipment_search on equipment using gin (company_id, search_text gin_trgm_ops)
   where not archived;
+create index equipment_characters on equipment using gin (string_to_array(search_text, null));
 
 create table signatures (
   id uuid not null default gen_random_uuid(),
