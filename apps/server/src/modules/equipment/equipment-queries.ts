@@ -1,11 +1,11 @@
 import { buildPage, getPageOffset, type Page } from "@ridgeboard/domain/api/pagination";
+import { getToday } from "@ridgeboard/domain/dates/calendar-date";
 import type {
   equipmentRoutes,
   EquipmentSortKey,
 } from "@ridgeboard/domain/equipment/equipment-routes";
 import { canViewEquipment } from "@ridgeboard/domain/equipment/equipment-rules";
 import type { Equipment } from "@ridgeboard/domain/equipment/equipment-schemas";
-import { getToday } from "@ridgeboard/domain/dates/calendar-date";
 import { ApiError } from "@ridgeboard/domain/errors/api-error";
 import { type RawBuilder, sql } from "kysely";
 

@@ -1,5 +1,9 @@
 import { ApiError } from "@ridgeboard/domain/errors/api-error";
-import { serializeStockKey, type StockKey } from "@ridgeboard/domain/inventory/ledger";
+import {
+  indexByStockKey,
+  serializeStockKey,
+  type StockKey,
+} from "@ridgeboard/domain/inventory/ledger";
 import { sql } from "kysely";
 
 import { isOneOf } from "../../platform/database/conditions";
@@ -49,7 +53,7 @@ export async function lockStockLevels(
   // After a lock wait only the locked row is current; the rest comes from the earlier snapshot.
   // A receipt that committed during the wait may have changed the price, so read it again.
   if (rows.some((row) => row.wasRestocked)) return lockStockLevels(context, keys);
-  return new Map(rows.map((row) => [serializeStockKey(row), row]));
+  return indexByStockKey(rows);
 }
 
 /** Locks every stock level of one material or one warehouse. */
