@@ -16,7 +16,8 @@ Ridgeboard is starting. Ctrl-C stops everything.
   App         http://localhost:${appPort}
   Mail inbox  ${inboxUrl}
   API         ${apiUrl}/api/openapi.json
-  Phone       Join this computer's network and scan Expo's QR code with Expo Go
+  Phone       Join this computer's network and scan Expo's QR code with Expo Go.
+              Photos and PDFs need PUBLIC_URL=http://<this computer's address>:${appPort}
 
   Test logins, with the password ${SAMPLE_PASSWORD}. Codes appear here and in the inbox.
 ${loginLines.join("\n")}
