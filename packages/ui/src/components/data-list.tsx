@@ -21,6 +21,17 @@ const ESTIMATED_CARD_HEIGHT = 96;
 const ESTIMATED_TABLE_ROW_HEIGHT = 57;
 const LIST_STYLE = { flex: 1 };
 
+// In a browser, LegendList forwards the props that it does not know to a DOM element.
+const LIST_SCROLL_PROPS =
+  Platform.OS === "web"
+    ? { tabIndex: SCROLL_PROPS.tabIndex }
+    : ({
+        ...SCROLL_PROPS,
+        contentInsetAdjustmentBehavior: "automatic",
+        keyboardDismissMode: "on-drag",
+        renderScrollComponent: renderPageScrollView,
+      } as const);
+
 export interface DataListProps<Item> extends RefreshProps, SortProps {
   readonly items: readonly Item[];
   readonly getKey: (item: Item) => string;
@@ -118,11 +129,8 @@ export function DataList<Item>({
           onEndReached={() => onEndReached?.()}
           onEndReachedThreshold={0.3}
           refreshControl={refreshControl}
-          contentInsetAdjustmentBehavior="automatic"
-          keyboardDismissMode="on-drag"
-          {...SCROLL_PROPS}
+          {...LIST_SCROLL_PROPS}
           role={hasTableRows ? "rowgroup" : undefined}
-          renderScrollComponent={Platform.OS === "web" ? undefined : renderPageScrollView}
           style={LIST_STYLE}
         />
       </View>
