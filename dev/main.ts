@@ -15,15 +15,20 @@ import { seedSampleCompany } from "./sample/seed-sample-company";
 import { startServerProcess } from "./server-process";
 
 const SEEDED_COMMENT = "Ridgeboard development data";
+const PARENT_POLL_INTERVAL_MS = 500;
 
 const require = createRequire(import.meta.url);
 const { values: options } = parseArgs({ options: { reset: { type: "boolean" } } });
 const stopCallbacks: (() => Promise<unknown>)[] = [];
 let shutdown: Promise<void> | undefined;
 
-for (const signal of ["SIGINT", "SIGTERM", "SIGHUP"]) {
-  process.on(signal, () => void stopServices().then(() => process.exit(0)));
-}
+for (const signal of ["SIGINT", "SIGTERM", "SIGHUP"]) process.on(signal, stopServicesAndExit);
+
+// npm forwards SIGTERM to the script's shell only, and dash exits without passing it on.
+const initialParentPid = process.ppid;
+setInterval(() => {
+  if (process.ppid !== initialParentPid) stopServicesAndExit();
+}, PARENT_POLL_INTERVAL_MS);
 
 try {
   const expoExitCode = await runServices();
@@ -87,6 +92,10 @@ function startExpo(port: number, apiUrl: string): ChildProcess {
       RIDGEBOARD_DEV_API_URL: apiUrl,
     },
   });
+}
+
+function stopServicesAndExit(): void {
+  void stopServices().then(() => process.exit(0));
 }
 
 /** Stops the services in reverse order of their start. Later calls share the first call's result. */
