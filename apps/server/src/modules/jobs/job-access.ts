@@ -48,7 +48,8 @@ export function isJobHistoryVisibleTo(actor: CompanyViewer): Expression<SqlBool>
 
 /** A condition on the `jobs` table: `member` is on the job's team. */
 export function isJobAssignedTo(member: MemberKey): Expression<SqlBool> {
-  return sql`jobs.id in (${selectAssignedJobIds(member)})`;
+  // With IN, the planner can walk all of the company's jobs and test each one for membership.
+  return sql`jobs.id = any(array(${selectAssignedJobIds(member)}))`;
 }
 
 /** Throws the same `not_found` for a missing, foreign, deleted or hidden job. */
