@@ -11,6 +11,7 @@ import {
   PHONE_VIEWPORT,
   setColorScheme,
 } from "./screen-visitor";
+import { STATE_GROUPS } from "./state-groups";
 
 const OUTPUT_DIRECTORY = "screenshots";
 const DEVICE_OPTIONS_BY_LOCALE = {
@@ -27,7 +28,9 @@ const browser = await chromium.launch(getChromiumLaunchOptions());
 try {
   const sampleData = await seedSampleData(server);
   for (const locale of Object.keys(DEVICE_OPTIONS_BY_LOCALE)) {
-    for (const group of SCREEN_GROUPS) await captureGroup(sampleData, group, locale);
+    for (const group of [...SCREEN_GROUPS, ...STATE_GROUPS]) {
+      await captureGroup(sampleData, group, locale);
+    }
   }
 } finally {
   await browser.close();

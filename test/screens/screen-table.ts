@@ -182,7 +182,7 @@ function openThemeSheet(page, t) {
   return page.getByRole("button", { name: t("settings.theme") }).click();
 }
 
-async function disconnectNetwork(page, t) {
+export async function disconnectNetwork(page, t) {
   await page.context().setOffline(true);
   await page.getByRole("alert").getByText(t("common.offline.title")).first().waitFor();
 }

@@ -47,6 +47,11 @@ export async function createScreenVisitor({ server, sampleData, page, group, loc
     await waitUntilIdle();
   }
 
+  async function reconnectNetwork() {
+    await page.context().setOffline(false);
+    await expect(page.getByText(t("common.offline.title"), { exact: true })).toHaveCount(0);
+  }
+
   async function isIdle() {
     return (
       pendingRequests.size === 0 && (await page.evaluate(isRendered)) && pendingRequests.size === 0
@@ -60,6 +65,7 @@ export async function createScreenVisitor({ server, sampleData, page, group, loc
   return {
     /** Opens `screen` at the phone's size. */
     async openScreen({ path, steps }) {
+      if (group.startsEachScreenOnline) await reconnectNetwork();
       await page.setViewportSize(PHONE_VIEWPORT);
       await openPath(path.replace(/\[(\w+)\]/g, (_match, key) => sampleData.pathValues[key]));
       await waitUntilIdle();
