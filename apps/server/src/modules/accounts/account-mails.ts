@@ -5,6 +5,8 @@ import type { MailMessage } from "../../platform/mail/mail-queue";
 import { renderMail } from "../../platform/mail/render-mail";
 import type { Account } from "./account-queries";
 
+const NOTICE_ACTION_PATHS = { accountExists: "/sign-in", passwordChanged: "/forgot-password" };
+
 type Recipient = Pick<Account, "email" | "locale">;
 
 /** Contains no text from the request, since anyone can have it sent to any address. */
@@ -28,33 +30,19 @@ export function buildCodeMail(
   });
 }
 
-export function buildAccountExistsMail(
+/** Tells the recipient what happened to their account, with a link to the next step. */
+export function buildNoticeMail(
   { email, locale }: Recipient,
+  notice: keyof typeof NOTICE_ACTION_PATHS,
   publicUrl: string,
 ): MailMessage {
   const t = getTranslator(locale);
   return renderMail({
     to: email,
     locale,
-    subject: t("mail.accountExists.subject"),
-    heading: t("mail.accountExists.heading"),
-    paragraphs: [t("mail.accountExists.body")],
-    action: { label: t("mail.accountExists.action"), url: `${publicUrl}/sign-in` },
-    notes: [t("mail.accountExists.warning")],
-  });
-}
-
-export function buildPasswordChangedMail(
-  { email, locale }: Recipient,
-  publicUrl: string,
-): MailMessage {
-  const t = getTranslator(locale);
-  return renderMail({
-    to: email,
-    locale,
-    subject: t("mail.passwordChanged.subject"),
-    heading: t("mail.passwordChanged.heading"),
-    paragraphs: [t("mail.passwordChanged.body"), t("mail.passwordChanged.warning")],
-    action: { label: t("mail.passwordChanged.action"), url: `${publicUrl}/forgot-password` },
+    subject: t(`mail.${notice}.subject`),
+    heading: t(`mail.${notice}.heading`),
+    paragraphs: [t(`mail.${notice}.body`), t(`mail.${notice}.warning`)],
+    action: { label: t(`mail.${notice}.action`), url: publicUrl + NOTICE_ACTION_PATHS[notice] },
   });
 }

@@ -53,7 +53,7 @@ describe("devices", () => {
 
     const [, browserSession] = await listSessions(admin);
 
-    expect(browserSession).toMatchObject({ isBrowser: true, deviceName: "Firefox · Windows" });
+    expect(browserSession).toMatchObject({ isBrowser: true, deviceName: "Firefox (Windows)" });
   });
 
   test("signs one device out", async () => {

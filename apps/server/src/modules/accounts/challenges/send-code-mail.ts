@@ -3,7 +3,7 @@ import { sql } from "kysely";
 import { decryptText } from "../../../platform/cryptography";
 import { sendMail } from "../../../platform/mail/mail-queue";
 import type { BackgroundTask } from "../../../platform/tasks/background-task";
-import { buildAccountExistsMail, buildCodeMail } from "../account-mails";
+import { buildCodeMail, buildNoticeMail } from "../account-mails";
 import { findAccountByEmail } from "../account-queries";
 import { matchesCode } from "./codes";
 
@@ -23,7 +23,7 @@ export const sendCodeMailTask: BackgroundTask<{ challengeId: string; encryptedCo
     const { email, purpose, registration } = challenge;
     const account = await findAccountByEmail(database, email);
     if (registration && account) {
-      await sendMail(settings, buildAccountExistsMail(account, settings.PUBLIC_URL));
+      await sendMail(settings, buildNoticeMail(account, "accountExists", settings.PUBLIC_URL));
       return;
     }
     const recipient = registration ? { email, locale: registration.user.locale } : account;

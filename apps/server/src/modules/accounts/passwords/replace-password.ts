@@ -2,7 +2,7 @@ import type { TransactionContext } from "../../../platform/database/run-transact
 import { queueMail } from "../../../platform/mail/mail-queue";
 import { resetRateLimit } from "../../../platform/rate-limit";
 import type { Settings } from "../../../platform/settings";
-import { buildPasswordChangedMail } from "../account-mails";
+import { buildNoticeMail } from "../account-mails";
 import type { Account } from "../account-queries";
 import { getCodeMailLimit, getWrongCodeLimits, WRONG_PASSWORD_LIMIT } from "../rate-limits";
 import { endAllSessions } from "../sessions/end-sessions";
@@ -38,5 +38,9 @@ export async function replacePassword(
   await transaction.deleteFrom("challenges").where("email", "=", account.email).execute();
   await endAllSessions(context, account.id, retainedSessionId);
   for (const limit of SIGN_IN_LIMITS) await resetRateLimit(transaction, limit, account.email);
-  await queueMail(transaction, settings, buildPasswordChangedMail(account, settings.PUBLIC_URL));
+  await queueMail(
+    transaction,
+    settings,
+    buildNoticeMail(account, "passwordChanged", settings.PUBLIC_URL),
+  );
 }

@@ -23,8 +23,9 @@ export async function startSession(
   return deliverTokens(context, tokens);
 }
 
+/** The name is stored, so it has no words or separator of one language. */
 function describeBrowser(userAgent: string | undefined): string | undefined {
   if (!userAgent) return undefined;
   const { browser, os } = Bowser.parse(userAgent.slice(0, MAX_USER_AGENT_LENGTH));
-  return [browser.name, os.name].filter(Boolean).join(" · ");
+  return browser.name && os.name ? `${browser.name} (${os.name})` : browser.name || os.name;
 }
