@@ -4,7 +4,7 @@ import { createStockedJob, pullMaterial } from "../support/movement-fixtures";
 import { insertMovement, parseCsv } from "../support/report-fixtures";
 import { expect, test } from "./support/fixtures";
 
-test("the phone's link opens the overview once, already signed in", async ({
+test("the phone's link opens the overview once, and a desktop browser offers none", async ({
   page,
   secondPage,
   context,
@@ -25,6 +25,9 @@ test("the phone's link opens the overview once, already signed in", async ({
   const { url } = await (await linkResponse).json();
   await secondPage.goto(url);
   await expect(secondPage.getByText("This link no longer works")).toBeVisible();
+
+  await page.setViewportSize({ width: 1280, height: 800 });
+  await expect(page.getByRole("button", { name: "Open web overview" })).toBeHidden();
 });
 
 test("a role without reports.view gets neither the overview nor an export", async ({

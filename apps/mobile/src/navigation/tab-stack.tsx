@@ -1,4 +1,3 @@
-import { useIsWide } from "@ridgeboard/ui/theme";
 import { Stack, useIsFocused } from "expo-router";
 import { type ReactElement, type ReactNode, useState } from "react";
 import { Platform } from "react-native";
@@ -9,6 +8,7 @@ import { useIsOnline } from "../api/use-is-online";
 import { OfflineBanner } from "../components/offline-banner";
 import { OverlayScope } from "./overlay-scope";
 import { OFFICE_SECTIONS } from "./sections";
+import { useHasSidebar } from "./use-has-sidebar";
 import { useStackOptions } from "./use-stack-options";
 
 /** Puts the tab's first screen under a deep link, as the target of a phone's back gesture. */
@@ -16,7 +16,7 @@ export const TAB_STACK_SETTINGS = Platform.OS === "web" ? {} : { anchor: "index"
 
 /** The layout of every tab. It lists no screens: each sets its own header with ScreenHeader. */
 export function TabStack(): ReactElement {
-  const hasSidebar = useIsWide() && Platform.OS === "web";
+  const hasSidebar = useHasSidebar();
   const startScreenNames = [
     "index",
     ...(hasSidebar ? OFFICE_SECTIONS.map(({ name }) => name) : []),

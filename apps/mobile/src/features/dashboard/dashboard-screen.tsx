@@ -2,11 +2,12 @@ import { Screen } from "@ridgeboard/ui/components/screen";
 import { useIsWide } from "@ridgeboard/ui/theme";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Platform, View } from "react-native";
+import { View } from "react-native";
 
 import { QueryState } from "../../components/query-state";
 import { WriteButton } from "../../components/write-button";
 import { ScreenHeader } from "../../navigation/screen-header";
+import { useHasSidebar } from "../../navigation/use-has-sidebar";
 import { UnsentUploadsBanner } from "../documents";
 import { SendToQcDialog } from "../job-materials";
 import { openNewJob } from "../jobs";
@@ -22,7 +23,7 @@ import { useDashboardController } from "./use-dashboard-controller";
 export function DashboardScreen(): ReactElement {
   const { t } = useTranslation();
   const isWide = useIsWide();
-  const hasSidebar = isWide && Platform.OS === "web";
+  const hasSidebar = useHasSidebar();
   const { companyName, query, canViewJobs, getNextStepButton, jobToSend, closeSendDialog } =
     useDashboardController();
 

@@ -8,6 +8,7 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { ScreenHeader } from "../../navigation/screen-header";
+import { useHasSidebar } from "../../navigation/use-has-sidebar";
 import { useCanCall, useCompany, useProfile, useSession } from "../../state/use-session";
 import { WebOverviewRow } from "../accounts";
 import { useUnsentUploadCount } from "../documents";
@@ -21,6 +22,7 @@ export function SettingsScreen(): ReactElement {
   const { signOut } = useSession();
   const { user } = useProfile();
   const company = useCompany();
+  const hasSidebar = useHasSidebar();
   const canOpenWebOverview = useCanCall(sessionRoutes.createWebLink);
   const unsentUploadCount = useUnsentUploadCount();
   const [isConfirmingSignOut, setIsConfirmingSignOut] = useState(false);
@@ -45,7 +47,7 @@ export function SettingsScreen(): ReactElement {
       <AccountCard user={user} company={company} />
       <SettingsGroup title={t("settings.companyGroup")}>
         {renderLinks("company")}
-        {canOpenWebOverview && <WebOverviewRow />}
+        {canOpenWebOverview && !hasSidebar && <WebOverviewRow />}
       </SettingsGroup>
       <SettingsGroup title={t("settings.settingsGroup")}>
         <LanguageRow />
