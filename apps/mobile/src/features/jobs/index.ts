@@ -5,11 +5,6 @@ export { JobPlaceholder } from "./components/job-placeholder";
 export { NoJobsState } from "./components/no-jobs-state";
 export { RejectionBanner } from "./components/rejection-banner";
 export { openJob, openNewJob, returnToJob } from "./job-navigation";
-export {
-  describeJobSite,
-  describeMemberRole,
-  formatJobNumber,
-  JOB_STATUS_TONES,
-} from "./job-presentation";
+export { describeJobSite, describeMemberRole, formatJobNumber } from "./job-presentation";
 export { type JobActions, useJobActions } from "./use-job-actions";
 export { useJobQuery } from "./use-job-query";

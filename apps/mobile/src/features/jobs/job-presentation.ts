@@ -1,18 +1,9 @@
 import type { Locale } from "@ridgeboard/domain/accounts/preferences";
 import type { JobSummary, TeamMember } from "@ridgeboard/domain/jobs/job-routes";
-import type { JobStatus } from "@ridgeboard/domain/jobs/job-rules";
 import { formatEditableNumber } from "@ridgeboard/locales/format-number";
-import type { Tone } from "@ridgeboard/ui/theme";
 import type { TFunction } from "i18next";
 
 import { getRoleName } from "../../i18n/role-name";
-
-export const JOB_STATUS_TONES: Readonly<Record<JobStatus, Tone>> = {
-  created: "neutral",
-  in_progress: "accent",
-  qc: "warning",
-  completed: "success",
-};
 
 /** A job number is an identifier, so it takes the locale's digits but no group marks. */
 export function formatJobNumber(job: Pick<JobSummary, "number">, locale: Locale): string {

@@ -8,16 +8,19 @@ import type {
 } from "@ridgeboard/domain/notifications/notification-routes";
 import type { IconName } from "@ridgeboard/ui/components/icon";
 import type { Tone } from "@ridgeboard/ui/theme";
+import type { Href } from "expo-router";
 
 interface Appearance {
   readonly icon: IconName;
   readonly tone: Tone;
 }
 
-const TARGETS: Readonly<Record<NotificationTargetType, { path: string; icon: IconName }>> = {
-  job: { path: "/jobs", icon: "clipboard" },
-  equipment: { path: "/equipment", icon: "tool" },
-  material: { path: "/inventory", icon: "package" },
+const TARGET_PATHS = { job: "/jobs", equipment: "/equipment", material: "/inventory" } as const;
+
+const TARGET_ICONS: Readonly<Record<NotificationTargetType, IconName>> = {
+  job: "clipboard",
+  equipment: "tool",
+  material: "package",
 };
 
 const APPEARANCE_BY_EVENT: Readonly<Partial<Record<NotificationEvent, Appearance>>> = {
@@ -33,13 +36,13 @@ const APPEARANCE_BY_EVENT: Readonly<Partial<Record<NotificationEvent, Appearance
   stock_low: { icon: "package", tone: "warning" },
 };
 
-export function getTargetPath({ targetType, targetId }: NotificationLink): string {
-  return `${TARGETS[targetType].path}/${targetId}`;
+export function getTargetPath({ targetType, targetId }: NotificationLink): Href & string {
+  return `${TARGET_PATHS[targetType]}/${targetId}`;
 }
 
 export function getAppearance({ event, targetType, read }: UserNotification): Appearance {
   const appearance = APPEARANCE_BY_EVENT[event] ?? {
-    icon: TARGETS[targetType].icon,
+    icon: TARGET_ICONS[targetType],
     tone: "accent",
   };
   return read ? { ...appearance, tone: "neutral" } : appearance;

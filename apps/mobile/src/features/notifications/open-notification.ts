@@ -2,7 +2,6 @@ import {
   type NotificationLink,
   notificationRoutes,
 } from "@ridgeboard/domain/notifications/notification-routes";
-import type { Href } from "expo-router";
 
 import { openScreen } from "../../navigation/open-screen";
 import type { Services } from "../../state/services";
@@ -15,7 +14,7 @@ export async function openNotification(
 ): Promise<void> {
   const { id, companyId, read } = notification;
   const path = getTargetPath(notification);
-  if (companyId === session.store.getState().company?.id) openScreen(path as Href);
+  if (companyId === session.store.getState().company?.id) openScreen(path);
   else await session.selectCompany(companyId, path);
 
   if (read || !connection.store.getState().isOnline) return;

@@ -1,3 +1,4 @@
+import { JOB_STATUS_TONES } from "@ridgeboard/domain/jobs/job-status-tones";
 import { type ReportJob, reportRoutes } from "@ridgeboard/domain/reports/report-routes";
 import { Badge } from "@ridgeboard/ui/components/badge";
 import type { Column } from "@ridgeboard/ui/components/data-list";
@@ -13,7 +14,7 @@ import { ScreenHeader } from "../../navigation/screen-header";
 import { useUrlFilters } from "../../navigation/use-url-filters";
 import { useUrlSort } from "../../navigation/use-url-sort";
 import { usePreferences } from "../../state/use-preferences";
-import { formatJobNumber, JOB_STATUS_TONES, openJob } from "../jobs";
+import { formatJobNumber, openJob } from "../jobs";
 import { ExportButton } from "./components/export-button";
 import { RowFilters } from "./components/row-filters";
 

@@ -1,18 +1,16 @@
-import { localeSchema } from "@ridgeboard/domain/accounts/preferences";
 import {
   jobReportRoutes,
   type ReportCopy,
   reportCopySchema,
 } from "@ridgeboard/domain/job-report/job-report-routes";
 import type { JobSummary } from "@ridgeboard/domain/jobs/job-routes";
-import { Dialog } from "@ridgeboard/ui/components/dialog";
 import { RadioGroup } from "@ridgeboard/ui/components/radio-group";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { useFileDownload } from "../../../api/use-file-download";
-import { ErrorBanner } from "../../../components/error-banner";
-import { WriteButton } from "../../../components/write-button";
+import type { FileDownload } from "../../../api/use-file-download";
+import { CreatePdfDialog } from "../../../components/create-pdf-dialog";
+import { listLanguageOptions } from "../../../i18n/language-options";
 import { usePreferences } from "../../../state/use-preferences";
 
 interface JobReportDialogProps {
@@ -23,37 +21,26 @@ interface JobReportDialogProps {
 export function JobReportDialog({ job, onClose }: JobReportDialogProps): ReactElement {
   const { t } = useTranslation();
   const preferences = usePreferences();
-  const { downloadFile, isBusy, error } = useFileDownload({ errorDisplay: "inline" });
   // The default is the copy that is safe to send to anyone.
   const [copy, setCopy] = useState<ReportCopy>("customer");
   const [locale, setLocale] = useState(preferences.locale);
 
-  async function downloadReport(): Promise<void> {
+  function downloadReport(downloadFile: FileDownload["downloadFile"]): Promise<boolean> {
     const copyName = t(`jobReport.copies.${copy}`, { lng: locale });
-    const isSaved = await downloadFile(
+    return downloadFile(
       jobReportRoutes.getJobReport,
       { params: { id: job.id }, query: { copy, locale } },
       `${job.number} ${copyName} - ${job.title}.pdf`,
     );
-    if (isSaved) onClose();
   }
 
   return (
-    <Dialog
+    <CreatePdfDialog
       title={t("jobReport.title")}
       subtitle={job.title}
-      isBusy={isBusy}
+      onCreate={downloadReport}
       onClose={onClose}
-      footer={
-        <WriteButton
-          icon="file-text"
-          label={t("common.actions.createPdf")}
-          isBusy={isBusy}
-          onPress={() => void downloadReport()}
-        />
-      }
     >
-      <ErrorBanner error={error} />
       <RadioGroup
         label={t("jobReport.copy")}
         options={reportCopySchema.options.map((value) => ({
@@ -66,13 +53,10 @@ export function JobReportDialog({ job, onClose }: JobReportDialogProps): ReactEl
       />
       <RadioGroup
         label={t("settings.language")}
-        options={localeSchema.options.map((value) => ({
-          value,
-          label: t(`settings.languages.${value}`),
-        }))}
+        options={listLanguageOptions(t)}
         value={locale}
         onChange={setLocale}
       />
-    </Dialog>
+    </CreatePdfDialog>
   );
 }

@@ -1,12 +1,12 @@
 import type { JobSummary } from "@ridgeboard/domain/jobs/job-routes";
 import { isJobLate } from "@ridgeboard/domain/jobs/job-rules";
+import { JOB_STATUS_TONES } from "@ridgeboard/domain/jobs/job-status-tones";
 import { Badge } from "@ridgeboard/ui/components/badge";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { useFormat } from "../../../i18n/use-format";
-import { JOB_STATUS_TONES } from "../job-presentation";
 
 export function JobBadges({ job }: { readonly job: JobSummary }): ReactElement {
   const { t } = useTranslation();

@@ -1,5 +1,6 @@
 import type { Job } from "@ridgeboard/domain/jobs/job-routes";
 import { JOB_STATUSES } from "@ridgeboard/domain/jobs/job-rules";
+import { JOB_STATUS_TONES } from "@ridgeboard/domain/jobs/job-status-tones";
 import { Button } from "@ridgeboard/ui/components/button";
 import { Card } from "@ridgeboard/ui/components/card";
 import { Divider } from "@ridgeboard/ui/components/divider";
@@ -11,7 +12,6 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { useFormat } from "../../../i18n/use-format";
-import { JOB_STATUS_TONES } from "../job-presentation";
 import { JobFacts } from "./job-facts";
 
 interface JobOverviewCardProps {

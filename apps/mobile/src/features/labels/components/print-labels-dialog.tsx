@@ -5,15 +5,13 @@ import {
   paperSizeSchema,
 } from "@ridgeboard/domain/printing/paper-size";
 import { Checkbox } from "@ridgeboard/ui/components/checkbox";
-import { Dialog } from "@ridgeboard/ui/components/dialog";
 import { RadioGroup } from "@ridgeboard/ui/components/radio-group";
 import { Text } from "@ridgeboard/ui/components/text";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { useFileDownload } from "../../../api/use-file-download";
-import { ErrorBanner } from "../../../components/error-banner";
-import { WriteButton } from "../../../components/write-button";
+import type { FileDownload } from "../../../api/use-file-download";
+import { CreatePdfDialog } from "../../../components/create-pdf-dialog";
 import { useCompany } from "../../../state/use-session";
 import { LABEL_SOURCES, type LabelType } from "../label-sources";
 import { StartPositionPicker } from "./start-position-picker";
@@ -27,7 +25,6 @@ interface PrintLabelsDialogProps {
 export function PrintLabelsDialog({ type, ids, onClose }: PrintLabelsDialogProps): ReactElement {
   const { t } = useTranslation();
   const { currency } = useCompany();
-  const { downloadFile, isBusy, error } = useFileDownload({ errorDisplay: "inline" });
   const [paperSize, setPaperSize] = useState(getDefaultPaperSize(currency));
   const [isPartlyUsed, setIsPartlyUsed] = useState(false);
   const [firstFreePosition, setFirstFreePosition] = useState(1);
@@ -38,34 +35,24 @@ export function PrintLabelsDialog({ type, ids, onClose }: PrintLabelsDialogProps
     setFirstFreePosition(1);
   }
 
-  async function downloadLabels(): Promise<void> {
-    const isSaved = await downloadFile(
+  function downloadLabels(downloadFile: FileDownload["downloadFile"]): Promise<boolean> {
+    return downloadFile(
       LABEL_SOURCES[type].printRoute,
       { body: { ids: [...ids], paperSize, startPosition } },
       `${t("labels.documentTitle")}.pdf`,
     );
-    if (isSaved) onClose();
   }
 
   return (
-    <Dialog
+    <CreatePdfDialog
       title={t(ids.length === 1 ? "labels.printOne" : "labels.title")}
       subtitle={t("labels.summary", {
         labelCount: ids.length,
         sheetCount: countSheets(paperSize, startPosition, ids.length),
       })}
-      isBusy={isBusy}
+      onCreate={downloadLabels}
       onClose={onClose}
-      footer={
-        <WriteButton
-          icon="file-text"
-          label={t("common.actions.createPdf")}
-          isBusy={isBusy}
-          onPress={() => void downloadLabels()}
-        />
-      }
     >
-      <ErrorBanner error={error} />
       <RadioGroup
         label={t("labels.sheet")}
         options={paperSizeSchema.options.map((value) => ({
@@ -91,6 +78,6 @@ export function PrintLabelsDialog({ type, ids, onClose }: PrintLabelsDialogProps
       <Text variant="caption" tone="muted">
         {t("labels.printHint")}
       </Text>
-    </Dialog>
+    </CreatePdfDialog>
   );
 }

@@ -1,4 +1,3 @@
-import { localeSchema } from "@ridgeboard/domain/accounts/preferences";
 import { invitationRoutes } from "@ridgeboard/domain/people/invitation-routes";
 import { useToast } from "@ridgeboard/ui/components/toast";
 import type { ReactElement } from "react";
@@ -8,6 +7,7 @@ import { Keyboard } from "react-native";
 import { FormDialog } from "../../../forms/form-dialog";
 import { FormSelectField, FormTextField } from "../../../forms/form-fields";
 import { useApiForm } from "../../../forms/use-api-form";
+import { listLanguageOptions } from "../../../i18n/language-options";
 import { usePreferences } from "../../../state/use-preferences";
 import { RoleField } from "./role-field";
 
@@ -55,10 +55,7 @@ export function InviteDialog({ onSent, onClose }: InviteDialogProps): ReactEleme
         form={form}
         name="locale"
         label={t("people.invitations.language")}
-        options={localeSchema.options.map((value) => ({
-          value,
-          label: t(`settings.languages.${value}`),
-        }))}
+        options={listLanguageOptions(t)}
       />
     </FormDialog>
   );

@@ -1,4 +1,5 @@
 import { QC_OUTCOMES, type QcOutcome } from "@ridgeboard/domain/qc/qc-schemas";
+import { QC_OUTCOME_TONES } from "@ridgeboard/domain/qc/qc-tones";
 import { Icon } from "@ridgeboard/ui/components/icon";
 import { Pressable } from "@ridgeboard/ui/components/pressable";
 import { Text } from "@ridgeboard/ui/components/text";
@@ -6,7 +7,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { OUTCOME_APPEARANCES } from "../qc-presentation";
+import { OUTCOME_ICONS } from "../qc-presentation";
 
 const UNSELECTED_CLASSES = "border-border bg-surface web:hover:border-control";
 const SELECTED_CLASSES: Readonly<Record<QcOutcome, string>> = {
@@ -27,8 +28,7 @@ export function OutcomeChoices({ label, value, onChange }: OutcomeChoicesProps):
 
   function renderChoice(outcome: QcOutcome): ReactElement {
     const isSelected = outcome === value;
-    const { icon, tone } = OUTCOME_APPEARANCES[outcome];
-    const textTone = isSelected ? tone : "neutral";
+    const textTone = isSelected ? QC_OUTCOME_TONES[outcome] : "neutral";
     const stateClasses = isSelected ? SELECTED_CLASSES[outcome] : UNSELECTED_CLASSES;
     return (
       <Pressable
@@ -38,7 +38,7 @@ export function OutcomeChoices({ label, value, onChange }: OutcomeChoicesProps):
         onPress={() => onChange(outcome)}
         className={`min-h-14 flex-1 items-center justify-center rounded-xl border-2 p-1 ${stateClasses}`}
       >
-        <Icon name={icon} size={18} tone={textTone} />
+        <Icon name={OUTCOME_ICONS[outcome]} size={18} tone={textTone} />
         <Text variant="strong" tone={textTone} align="center">
           {t(`qc.outcomes.${outcome}`)}
         </Text>

@@ -1,5 +1,6 @@
 import { isFailure } from "@ridgeboard/domain/qc/qc-rules";
 import type { QcResult, QcReview } from "@ridgeboard/domain/qc/qc-schemas";
+import { QC_DECISION_TONES, QC_OUTCOME_TONES } from "@ridgeboard/domain/qc/qc-tones";
 import { Avatar } from "@ridgeboard/ui/components/avatar";
 import { Badge } from "@ridgeboard/ui/components/badge";
 import { Button } from "@ridgeboard/ui/components/button";
@@ -11,7 +12,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { useFormat } from "../../../i18n/use-format";
-import { OUTCOME_APPEARANCES } from "../qc-presentation";
+import { OUTCOME_ICONS } from "../qc-presentation";
 import { ResultDetails } from "./result-details";
 
 /** A past review. Only its failed results show until it is expanded. */
@@ -33,7 +34,7 @@ export function ReviewCard({ review }: { readonly review: QcReview }): ReactElem
             {formatDateTime(at)}
           </Text>
         </View>
-        <Badge tone={decision === "approved" ? "success" : "danger"} label={decisionLabel} />
+        <Badge tone={QC_DECISION_TONES[decision]} label={decisionLabel} />
       </View>
       {notes !== "" && <Text selectable>{notes}</Text>}
       {visibleResults.map((result) => (
@@ -59,7 +60,11 @@ function ResultRow({ result }: { readonly result: QcResult }): ReactElement {
       <Divider />
       <View className="flex-row items-center justify-between gap-2">
         <Text variant="strong">{title}</Text>
-        <Badge {...OUTCOME_APPEARANCES[outcome]} label={t(`qc.outcomes.${outcome}`)} />
+        <Badge
+          icon={OUTCOME_ICONS[outcome]}
+          tone={QC_OUTCOME_TONES[outcome]}
+          label={t(`qc.outcomes.${outcome}`)}
+        />
       </View>
       <ResultDetails result={result} />
     </View>

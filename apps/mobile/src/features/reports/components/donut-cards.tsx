@@ -1,3 +1,4 @@
+import { JOB_STATUS_TONES } from "@ridgeboard/domain/jobs/job-status-tones";
 import { hasPermission } from "@ridgeboard/domain/permissions/permissions";
 import type { Tone } from "@ridgeboard/ui/theme";
 import type { Href } from "expo-router";
@@ -7,7 +8,6 @@ import { useTranslation } from "react-i18next";
 import { useFormat } from "../../../i18n/use-format";
 import { openScreen } from "../../../navigation/open-screen";
 import { useViewer } from "../../../state/use-session";
-import { JOB_STATUS_TONES } from "../../jobs";
 import { DonutChart, type DonutFigure } from "../charts/donut-chart";
 import { openReportJobs } from "../report-navigation";
 import { type OverviewProps, type RangedOverviewProps, ReportCard } from "./report-card";

@@ -1,4 +1,4 @@
-import { localeSchema, themeSchema } from "@ridgeboard/domain/accounts/preferences";
+import { themeSchema } from "@ridgeboard/domain/accounts/preferences";
 import type { IconName } from "@ridgeboard/ui/components/icon";
 import { RadioGroup, type RadioOption } from "@ridgeboard/ui/components/radio-group";
 import { SettingsRow } from "@ridgeboard/ui/components/settings-row";
@@ -6,6 +6,7 @@ import { Sheet } from "@ridgeboard/ui/components/sheet";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { listLanguageOptions } from "../../../i18n/language-options";
 import { usePreferences } from "../../../state/use-preferences";
 
 export function LanguageRow(): ReactElement {
@@ -15,10 +16,7 @@ export function LanguageRow(): ReactElement {
     <PreferenceRow
       icon="globe"
       title={t("settings.language")}
-      options={localeSchema.options.map((value) => ({
-        value,
-        label: t(`settings.languages.${value}`),
-      }))}
+      options={listLanguageOptions(t)}
       value={locale}
       onChange={(value) => changePreferences({ locale: value })}
     />

@@ -1,5 +1,6 @@
 import { View } from "@react-pdf/renderer";
-import type { QcOutcome, QcResult } from "@ridgeboard/domain/qc/qc-schemas";
+import type { QcResult } from "@ridgeboard/domain/qc/qc-schemas";
+import { QC_OUTCOME_TONES } from "@ridgeboard/domain/qc/qc-tones";
 import { type ReactElement, type ReactNode, use } from "react";
 
 import { COLORS, type Tone, TONES } from "../../../platform/pdf/pdf-theme";
@@ -10,11 +11,6 @@ import { Paragraphs } from "./report-components";
 import type { ReportProps } from "./report-format";
 
 const STATUS_WIDTH = 60;
-const OUTCOME_TONES: Readonly<Record<QcOutcome, Tone>> = {
-  pass: "success",
-  fail: "danger",
-  not_applicable: "neutral",
-};
 
 /** One checklist item of a review, followed by the crew's fix if there is one. */
 export function ChecklistResult({
@@ -25,7 +21,7 @@ export function ChecklistResult({
   const { outcome, fix } = result;
   return (
     <>
-      <StatusRow tone={OUTCOME_TONES[outcome]} status={t(`qc.outcomes.${outcome}`)}>
+      <StatusRow tone={QC_OUTCOME_TONES[outcome]} status={t(`qc.outcomes.${outcome}`)}>
         <Text style={{ flex: 1 }}>{result.title}</Text>
       </StatusRow>
       <Details {...props} note={result.note} photos={result.photos} />

@@ -1,3 +1,4 @@
+import { QC_DECISION_TONES } from "@ridgeboard/domain/qc/qc-tones";
 import { Fragment, type ReactElement } from "react";
 
 import { COLORS } from "../../../platform/pdf/pdf-theme";
@@ -18,7 +19,7 @@ export function ReviewsSection({ report, format }: ReportProps): ReactElement {
           <EntryHeader
             badge={
               <Badge
-                tone={review.decision === "approved" ? "success" : "danger"}
+                tone={QC_DECISION_TONES[review.decision]}
                 label={t(`qc.decisions.${review.decision}`)}
               />
             }

@@ -1,20 +1,13 @@
 import { View } from "@react-pdf/renderer";
-import type { JobStatus } from "@ridgeboard/domain/jobs/job-rules";
+import { JOB_STATUS_TONES } from "@ridgeboard/domain/jobs/job-status-tones";
 import type { ReactElement } from "react";
 
 import { Grid } from "../../../platform/pdf/grid";
-import { COLORS, type Tone } from "../../../platform/pdf/pdf-theme";
+import { COLORS } from "../../../platform/pdf/pdf-theme";
 import { Row } from "../../../platform/pdf/row";
 import { Text } from "../../../platform/pdf/text";
 import { Badge, SectionTitle } from "./report-components";
 import type { ReportProps } from "./report-format";
-
-const STATUS_TONES: Readonly<Record<JobStatus, Tone>> = {
-  created: "neutral",
-  in_progress: "accent",
-  qc: "warning",
-  completed: "success",
-};
 
 export function SummarySection({
   report,
@@ -58,7 +51,7 @@ export function SummarySection({
         <Text font="title" size={20} style={{ flex: 1 }}>
           {job.title}
         </Text>
-        <Badge tone={STATUS_TONES[job.status]} label={t(`jobs.statuses.${job.status}`)} />
+        <Badge tone={JOB_STATUS_TONES[job.status]} label={t(`jobs.statuses.${job.status}`)} />
       </Row>
       <View
         style={{ backgroundColor: COLORS.surface, borderRadius: 10, padding: 14, paddingBottom: 4 }}
