@@ -26,7 +26,7 @@ export function Checkbox({
       aria-checked={isChecked}
       accessibilityHint={description}
       onPress={() => onChange(!isChecked)}
-      className="flex-row items-center justify-center gap-3 rounded-lg p-1"
+      className="flex-row items-center gap-3 rounded-lg p-1"
     >
       <ChoiceIndicator kind="checkbox" isSelected={isChecked} />
       <RowLabel label={label} description={description} />

@@ -1,5 +1,6 @@
 import { tva } from "@gluestack-ui/utils/nativewind-utils";
 import type { ReactElement, ReactNode } from "react";
+import { View } from "react-native";
 
 import { ChoiceIndicator, type ChoiceIndicatorProps } from "../internal/fields/choice-indicator";
 import { RowLabel } from "../internal/row-label";
@@ -40,7 +41,9 @@ export function ChoiceRow({
       className={getChoiceRowClasses({ isSelected })}
     >
       {leading}
-      <RowLabel label={label} description={description} />
+      <View className="flex-1">
+        <RowLabel label={label} description={description} />
+      </View>
       <ChoiceIndicator kind={kind} isSelected={isSelected} />
     </Pressable>
   );

@@ -9,9 +9,10 @@ interface RowLabelProps {
   readonly tone?: TextTone;
 }
 
+/** Sized by its content: on phones, `flex-1` has no width inside a row that is itself unsized. */
 export function RowLabel({ label, description, tone }: RowLabelProps): ReactElement {
   return (
-    <View className="flex-1">
+    <View className="shrink">
       <Text variant="strong" tone={tone}>
         {label}
       </Text>
