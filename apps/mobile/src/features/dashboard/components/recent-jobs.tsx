@@ -52,7 +52,7 @@ function RecentJobCard({ job, nextStepButton }: RecentJobCardProps): ReactElemen
   return (
     <Card role="group" aria-label={job.title} className="flex-row flex-wrap gap-0 py-1 px-0">
       <Pressable
-        className="shrink grow basis-[16rem] gap-0.5 rounded-2xl px-4 py-2"
+        className="max-w-full grow basis-[16rem] gap-0.5 rounded-2xl px-4 py-2"
         onPress={() => openJob(job.id)}
       >
         <Text variant="rowTitle" numberOfLines={2}>
@@ -62,7 +62,7 @@ function RecentJobCard({ job, nextStepButton }: RecentJobCardProps): ReactElemen
           {describeJobSite(t, job, locale)}
         </Text>
       </Pressable>
-      <View className="shrink grow basis-[19.5rem] flex-row flex-wrap content-center items-center gap-1 py-1 pe-2 ps-4">
+      <View className="max-w-full grow basis-[19.5rem] flex-row flex-wrap content-center items-center gap-1 py-1 pe-2 ps-4">
         <JobBadges job={job} />
         <View className="grow flex-row flex-wrap justify-end gap-1">
           <Button

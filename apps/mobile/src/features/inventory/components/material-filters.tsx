@@ -29,7 +29,7 @@ export function MaterialFilters({
         />
       </View>
       <View className="flex-row flex-wrap items-center gap-x-3">
-        <View className={isWide ? "w-56" : "shrink grow basis-36"}>
+        <View className={isWide ? "w-56" : "max-w-full grow basis-36"}>
           <SelectField
             label={t("common.fields.warehouse")}
             isLabelHidden

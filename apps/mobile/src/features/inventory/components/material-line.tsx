@@ -51,7 +51,7 @@ export function MaterialLine<Values extends FieldValues>({
   return (
     <Card role="group" aria-label={material.name} className="flex-row flex-wrap items-center gap-3">
       <View
-        className={`shrink grow flex-row items-start gap-2 ${isSingleRow ? "basis-40" : "basis-full"}`}
+        className={`max-w-full grow flex-row items-start gap-2 ${isSingleRow ? "basis-40" : "basis-full"}`}
       >
         <View className="flex-1 gap-0.5">
           <Text variant="rowTitle">{material.name}</Text>
@@ -66,7 +66,7 @@ export function MaterialLine<Values extends FieldValues>({
         </View>
         {!isSingleRow && removeButton}
       </View>
-      <View className={isSingleRow ? "w-68" : "shrink grow basis-64"}>
+      <View className={isSingleRow ? "w-68" : "max-w-full grow basis-64"}>
         {/* Enter must not submit the form while other lines are still to be typed. */}
         <FormNumberField
           {...fieldProps}
@@ -76,7 +76,7 @@ export function MaterialLine<Values extends FieldValues>({
           onSubmitEditing={undefined}
         />
       </View>
-      {children ? <View className="shrink grow basis-64">{children}</View> : null}
+      {children ? <View className="max-w-full grow basis-64">{children}</View> : null}
       {isSingleRow && removeButton}
     </Card>
   );

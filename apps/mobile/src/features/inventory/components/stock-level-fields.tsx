@@ -55,7 +55,7 @@ export function StockLevelFields({
             )}
           </View>
           <View className="flex-row flex-wrap gap-3">
-            <View className="shrink grow basis-36">
+            <View className="max-w-full grow basis-36">
               <FormNumberField
                 form={form}
                 name={`stock.${index}.quantity`}
@@ -63,7 +63,7 @@ export function StockLevelFields({
                 unit={unit}
               />
             </View>
-            <View className="shrink grow basis-24">
+            <View className="max-w-full grow basis-24">
               <FormNumberField
                 form={form}
                 name={`stock.${index}.minimumQuantity`}
