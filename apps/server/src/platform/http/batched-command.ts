@@ -5,9 +5,9 @@ import { ApiError } from "@ridgeboard/domain/errors/api-error";
 import { type Batch, createBatcher } from "../create-batcher";
 import { isConstraintViolation } from "../database/database-errors";
 import { runTransaction, type TransactionContext } from "../database/run-transaction";
-import { describeChange, executeCommand } from "./command";
+import { executeCommand, recordResults } from "./command";
 import type { RequestContext } from "./endpoint";
-import { readIdempotentRequest, storeResponses } from "./idempotency";
+import { readIdempotentRequest } from "./idempotency";
 
 type CompanyRoute = RouteDefinition & { readonly access: CompanyAccess };
 
@@ -28,6 +28,7 @@ export function createBatchedCommand<Route extends CompanyRoute>(
     canShareBatch: (first, second) =>
       first.services === second.services && first.actor.companyId === second.actor.companyId,
     async executeBatch(requests) {
+      if (requests.length === 1) return [await executeAlone(requests[0])];
       try {
         return await commitBatch(requests, handle);
       } catch (error) {
@@ -52,16 +53,14 @@ function commitBatch<Route extends CompanyRoute>(
   requests: Batch<RequestContext<Route>>,
   handle: BatchHandler<Route>,
 ): Promise<RouteOutput<Route>[]> {
-  return runTransaction(requests[0].services, async (context) => {
-    const responses = await handle(context, requests);
-    const storedResponses = requests.flatMap(({ route, request, actor }, index) => {
-      const idempotentRequest = readIdempotentRequest(route, request, actor);
-      return idempotentRequest ? [{ ...idempotentRequest, response: responses[index] }] : [];
-    });
-    await storeResponses(context.transaction, storedResponses);
-    for (const [index, { route, request, actor }] of requests.entries()) {
-      context.publishChange(describeChange(route, actor, request.params, responses[index]));
-    }
+  return runTransaction(requests[0].services, async (transactionContext) => {
+    const responses = await handle(transactionContext, requests);
+    const results = requests.map((context, index) => ({
+      context,
+      idempotentRequest: readIdempotentRequest(context.route, context.request, context.actor),
+      response: responses[index],
+    }));
+    await recordResults(transactionContext, results);
     return responses;
   });
 }

@@ -5,7 +5,12 @@ import { runTransaction, type TransactionContext } from "../database/run-transac
 import type { Change } from "../events/change-bus";
 import type { AccountActor, CompanyActor } from "./authenticate";
 import { type Endpoint, implementRoute, type RequestContext } from "./endpoint";
-import { readIdempotentRequest, replayResponseOrThrow, storeResponses } from "./idempotency";
+import {
+  type IdempotentRequest,
+  readIdempotentRequest,
+  replayResponseOrThrow,
+  storeResponses,
+} from "./idempotency";
 
 /** It has no `database`: a second connection taken inside a transaction can exhaust the pool. */
 export type CommandContext<Route extends RouteDefinition> = TransactionContext &
@@ -20,6 +25,12 @@ type CommandHandler<Route extends RouteDefinition> = (
   context: CommandContext<Route>,
 ) => Promise<RouteOutput<Route>>;
 
+interface CommandResult<Route extends RouteDefinition> {
+  readonly context: RequestContext<Route>;
+  readonly idempotentRequest: IdempotentRequest | null;
+  readonly response: unknown;
+}
+
 export function implementCommand<Route extends RouteDefinition>(
   route: Route,
   handle: CommandHandler<NoInfer<Route>>,
@@ -30,8 +41,8 @@ export function implementCommand<Route extends RouteDefinition>(
 }
 
 /**
- * Runs `handle` in one transaction that also stores the response under the Idempotency-Key, then
- * publishes the route's topics. An upload calls this after reading its file, with `fileHash`.
+ * Runs `handle` in one transaction, or replays the response stored under the Idempotency-Key.
+ * An upload calls this after reading its file, with `fileHash`.
  */
 export async function executeCommand<Route extends RouteDefinition>(
   context: RequestContext<Route>,
@@ -41,12 +52,9 @@ export async function executeCommand<Route extends RouteDefinition>(
   const { route, actor, request, services } = context;
   const idempotentRequest = readIdempotentRequest(route, request, actor, fileHash);
   try {
-    return await runTransaction(services, async ({ transaction, publishChange }) => {
-      const response = await handle({ ...context, transaction, publishChange });
-      if (idempotentRequest) {
-        await storeResponses(transaction, [{ ...idempotentRequest, response }]);
-      }
-      if (actor) publishChange(describeChange(route, actor, request.params, response));
+    return await runTransaction(services, async (transactionContext) => {
+      const response = await handle({ ...context, ...transactionContext });
+      await recordResults(transactionContext, [{ context, idempotentRequest, response }]);
       return response;
     });
   } catch (error) {
@@ -57,7 +65,25 @@ export async function executeCommand<Route extends RouteDefinition>(
   }
 }
 
-export function describeChange(
+/** Stores each response under its Idempotency-Key, and publishes its route's topics on commit. */
+export async function recordResults<Route extends RouteDefinition>(
+  { transaction, publishChange }: TransactionContext,
+  results: readonly CommandResult<Route>[],
+): Promise<void> {
+  await storeResponses(
+    transaction,
+    results.flatMap(({ idempotentRequest, response }) =>
+      idempotentRequest ? [{ ...idempotentRequest, response }] : [],
+    ),
+  );
+  for (const { context, response } of results) {
+    const { route, actor, request } = context;
+    if (actor) publishChange(describeChange(route, actor, request.params, response));
+  }
+}
+
+/** The audience follows from the path, so that no new job route can announce a hidden job. */
+function describeChange(
   { path, topics }: RouteDefinition,
   actor: AccountActor | CompanyActor,
   params: unknown,
