@@ -54,7 +54,7 @@ const config: ExpoConfig = {
     "./plugins/disable-remote-push.ts",
     "./plugins/block-unused-permissions.ts",
     "./plugins/disable-scanner-metrics.ts",
-    "./plugins/require-server-url.ts",
+    ["./plugins/require-server-url.ts", { allowsHttp: isDevelopment }],
     ["expo-router", { asyncRoutes: { web: "production" }, sitemap: false }],
     ["expo-secure-store", { faceIDPermission: false }],
     [

@@ -28,8 +28,8 @@ test("the server address comes from the environment", async () => {
   expect(extra.serverUrl).toBe(`https://${HOST}`);
 });
 
-test("a prebuild without a server address fails", async () => {
-  await expect(generateNativeProject({ PUBLIC_URL: "" })).rejects.toThrow("PUBLIC_URL must be");
+test.each(["", `http://${HOST}`])('a prebuild with the server address "%s" fails', async (url) => {
+  await expect(generateNativeProject({ PUBLIC_URL: url })).rejects.toThrow("PUBLIC_URL must be");
 });
 
 describe("iOS", () => {
