@@ -14,6 +14,7 @@ import { PagedList } from "../../components/paged-list";
 import { useFormat } from "../../i18n/use-format";
 import { ScreenHeader } from "../../navigation/screen-header";
 import { useUrlFilters } from "../../navigation/use-url-filters";
+import { useUrlSort } from "../../navigation/use-url-sort";
 import { AuditEntryCard, AuditEntryDescription } from "./components/audit-entry-card";
 
 const CATEGORY_FILTERS = ["all", ...AUDIT_CATEGORIES] as const;
@@ -21,6 +22,7 @@ const CATEGORY_FILTERS = ["all", ...AUDIT_CATEGORIES] as const;
 export function AuditLogScreen(): ReactElement {
   const { t } = useTranslation();
   const { filters, setFilters } = useUrlFilters(auditRoutes.listAuditEntries.query);
+  const { sort, setSort } = useUrlSort(auditRoutes.listAuditEntries.query);
   const list = useApiList(auditRoutes.listAuditEntries, { query: filters });
   const { formatDateTime } = useFormat();
 
@@ -34,6 +36,7 @@ export function AuditLogScreen(): ReactElement {
       key: "at",
       title: t("movements.log.when"),
       width: 220,
+      isSortable: true,
       render: ({ at }) => formatDateTime(at),
     },
   ];
@@ -55,6 +58,8 @@ export function AuditLogScreen(): ReactElement {
           />
         }
         columns={columns}
+        sort={sort}
+        onSortChange={setSort}
         renderCard={(entry) => <AuditEntryCard entry={entry} />}
         empty={
           <EmptyState

@@ -13,14 +13,17 @@ import { AddButton } from "../../components/add-button";
 import { PagedList } from "../../components/paged-list";
 import { getRoleName } from "../../i18n/role-name";
 import { ScreenHeader } from "../../navigation/screen-header";
+import { useUrlSort } from "../../navigation/use-url-sort";
 import { useCanCall } from "../../state/use-session";
 import { AddRoleDialog } from "./components/role-dialogs";
 import { describeRole, ROLE_ICONS } from "./role-presentation";
+import { ROLE_SORT_FIELDS, sortRoles } from "./sort-roles";
 import { useRoles } from "./use-roles";
 
 export function RoleListScreen(): ReactElement {
   const { t } = useTranslation();
   const list = useRoles();
+  const { sort, setSort, sortQuery } = useUrlSort({ shape: ROLE_SORT_FIELDS });
   const canAdd = useCanCall(roleRoutes.createRole);
   const [isAdding, setIsAdding] = useState(false);
 
@@ -28,6 +31,7 @@ export function RoleListScreen(): ReactElement {
     {
       key: "name",
       title: t("people.members.role"),
+      isSortable: true,
       render: (role) => (
         <>
           <Text variant="strong">{getRoleName(t, role)}</Text>
@@ -42,6 +46,7 @@ export function RoleListScreen(): ReactElement {
       title: t("common.navigation.people"),
       width: 200,
       align: "end",
+      isSortable: true,
       render: (role) => t("people.roles.memberCount", { count: role.memberCount }),
     },
   ];
@@ -55,9 +60,11 @@ export function RoleListScreen(): ReactElement {
         }
       />
       <PagedList
-        list={list}
+        list={{ ...list, data: list.data && sortRoles(t, list.data, sortQuery) }}
         empty={null}
         columns={columns}
+        sort={sort}
+        onSortChange={setSort}
         onRowPress={openRole}
         renderCard={(role) => (
           <ListRow

@@ -21,7 +21,7 @@ export function listAuditEntries({
       "at",
     ])
     .where("companyId", "=", actor.companyId)
-    .orderBy("auditEntries.id", "desc");
+    .orderBy("auditEntries.id", query.order);
   if (query.category) entries = entries.where("category", "=", query.category);
   return fetchPage(entries.$castTo<AuditEntry>(), query);
 }

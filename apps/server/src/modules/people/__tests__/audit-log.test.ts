@@ -34,6 +34,16 @@ test("lists entries newest first, with their actor", async () => {
   ]);
 });
 
+test("lists entries oldest first in ascending order", async () => {
+  await updateMember(admin, worker.id, { active: false });
+  await updateMember(admin, worker.id, { active: true });
+
+  expect(await listEntries({ order: "asc" })).toMatchObject([
+    { kind: "member_deactivated" },
+    { kind: "member_reactivated" },
+  ]);
+});
+
 test("a grid change records what was granted and revoked", async () => {
   await updateRole(admin, worker.roleId, {
     permissions: { jobs: { create: true }, equipment: { view: false } },
