@@ -9,6 +9,9 @@ import type { Section } from "./sections";
 const LINK_CLASSES =
   "flex min-h-12 items-center rounded-xl outline-accent-text -outline-offset-2 focus-visible:outline-2 active:bg-pressed";
 
+/** The largest scales at which five labels fit across a phone, and one across the sidebar. */
+const MAX_FONT_SCALES = { bottomBar: 1.15, sidebar: 1.75 };
+
 interface SectionLinkProps {
   readonly section: Section;
   readonly isCurrent: boolean;
@@ -38,7 +41,12 @@ export function SectionLink({ section, isCurrent, onOpen }: SectionLinkProps): R
       onClick={handleClick}
     >
       <Icon name={section.icon} size={isWide ? 20 : 22} tone={tone} />
-      <Text variant={isWide ? "strong" : "badge"} tone={tone} numberOfLines={1}>
+      <Text
+        variant={isWide ? "strong" : "badge"}
+        tone={tone}
+        numberOfLines={1}
+        maxFontSizeMultiplier={isWide ? MAX_FONT_SCALES.sidebar : MAX_FONT_SCALES.bottomBar}
+      >
         {t(`common.navigation.${section.name}`)}
       </Text>
     </a>

@@ -2,7 +2,7 @@ import { Divider } from "@ridgeboard/ui/components/divider";
 import { Logo } from "@ridgeboard/ui/components/logo";
 import { Text } from "@ridgeboard/ui/components/text";
 import { useIsWide } from "@ridgeboard/ui/theme";
-import { type Href, router, usePathname } from "expo-router";
+import { router, usePathname } from "expo-router";
 import type { BottomTabBarProps } from "expo-router/js-tabs";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -32,8 +32,8 @@ export function WebTabBar({ state, navigation }: BottomTabBarProps): ReactElemen
     const openRoute = stack?.routes.find(({ name }) =>
       [screenName, `${screenName}/index`].includes(name),
     );
-    if (!openRoute) router.navigate(path as Href);
-    else if (pathname.startsWith(`/${tabName}`)) router.dismissTo(path as Href);
+    if (!openRoute) router.navigate(path);
+    else if (pathname.startsWith(`/${tabName}`)) router.dismissTo(path);
     else navigation.navigate(tabName, { screen: openRoute.name, pop: true });
   }
 
@@ -68,7 +68,7 @@ export function WebTabBar({ state, navigation }: BottomTabBarProps): ReactElemen
       <ScrollView contentContainerClassName="gap-1 px-3 py-2">
         <View className="flex-row items-center gap-2 ps-2">
           <Logo size={36} />
-          <Text variant="rowTitle" className="flex-1">
+          <Text variant="rowTitle" maxFontSizeMultiplier={1} className="flex-1">
             {t("common.appName")}
           </Text>
           <NotificationBell />

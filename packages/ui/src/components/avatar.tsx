@@ -29,7 +29,7 @@ export function Avatar({ name, size = "medium", tone = "accent" }: AvatarProps):
         variant={TEXT_VARIANTS[size]}
         tone={tone}
         align="center"
-        allowFontScaling={false}
+        maxFontSizeMultiplier={1}
       >
         {getInitials(name)}
       </Text>

@@ -45,8 +45,8 @@ export function IconButton({
             variant="badge"
             tone="onFill"
             align="center"
-            maxFontSizeMultiplier={1.2}
-            className="shrink-0 web:text-[12px]"
+            maxFontSizeMultiplier={1.1}
+            className="shrink-0"
           >
             {badge}
           </Text>

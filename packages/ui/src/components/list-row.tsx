@@ -10,7 +10,7 @@ import { Text, type TextTone } from "./text";
 interface ListRowProps {
   readonly title: string;
   readonly subtitle?: string;
-  /** An Avatar, IconTile or thumbnail. */
+  /** An Avatar, IconTile or thumbnail. With large text it sits above the title. */
   readonly leading?: ReactNode;
   readonly badges?: ReactNode;
   /** A formatted figure at the end of the row. */
@@ -45,9 +45,10 @@ export function ListRow({
         onPress={onPress}
         className={`min-h-16 shrink grow flex-row items-center gap-3 rounded-2xl px-4 py-3 ${hasLargeText ? "basis-full" : "basis-[13rem]"}`}
       >
-        {leading}
+        {!hasLargeText && leading}
         <View className="flex-1 flex-row flex-wrap items-center gap-x-3 gap-y-1">
           <View className={`shrink grow gap-0.5 ${hasLargeText ? "basis-full" : "basis-[7rem]"}`}>
+            {hasLargeText && leading ? <View className="self-start">{leading}</View> : null}
             <Text variant="rowTitle" numberOfLines={3}>
               {title}
             </Text>

@@ -21,7 +21,6 @@ interface StatTileProps {
   /** Fits three tiles in a phone's row instead of two. */
   readonly isCompact?: boolean;
   readonly onPress?: () => void;
-  readonly testID?: string;
 }
 
 /** A headline figure. Put tiles in a StatGrid. */
@@ -32,7 +31,6 @@ export function StatTile({
   tone,
   isCompact = false,
   onPress,
-  testID,
 }: StatTileProps): ReactElement {
   const isWide = useIsWide();
   const isRtl = useIsRtl();
@@ -70,7 +68,6 @@ export function StatTile({
     <View
       role="group"
       aria-label={label}
-      testID={testID}
       className={`grow web:min-w-min ${isWide ? "basis-[8rem]" : phoneBasis}`}
     >
       <Card onPress={onPress} className={`grow gap-0.5 ${isWide ? "" : "p-2.5"}`}>

@@ -3,6 +3,7 @@ import { View } from "react-native";
 
 import { FILL_CLASSES, TINT_CLASSES } from "../internal/tones";
 import type { Tone } from "../theme/colors";
+import { useHasLargeText } from "../theme/layout";
 import { Icon } from "./icon";
 import { Text } from "./text";
 
@@ -19,6 +20,7 @@ interface StepTrackProps {
   readonly tone?: Tone;
 }
 
+/** With large text only the current step shows its name, because a row of names would not fit. */
 export function StepTrack({
   label,
   steps,
@@ -26,6 +28,8 @@ export function StepTrack({
   isComplete = false,
   tone = "accent",
 }: StepTrackProps): ReactElement {
+  const hasLargeText = useHasLargeText();
+
   function getStepState(index: number): StepState {
     if (index > currentIndex) return "upcoming";
     return index < currentIndex || isComplete ? "done" : "current";
@@ -38,32 +42,41 @@ export function StepTrack({
   }
 
   return (
-    <View role="list" aria-label={label} className="flex-row">
-      {steps.map((step, index) => (
-        <View
-          key={step}
-          accessible
-          role="listitem"
-          aria-current={index === currentIndex ? "step" : undefined}
-          accessibilityState={{ selected: index === currentIndex }}
-          className="flex-1 gap-1"
-        >
-          <View className="flex-row items-center">
-            <View className={getLineClasses(index)} />
-            <StepMarker state={getStepState(index)} tone={tone} />
-            <View className={getLineClasses(index + 1)} />
-          </View>
-          <Text
-            variant="badge"
-            tone={index === currentIndex ? tone : "muted"}
-            align="center"
-            maxFontSizeMultiplier={1.25}
-            className="web:text-[min(0.75rem,15px)]"
+    <View className="gap-1">
+      <View role="list" aria-label={label} className="flex-row">
+        {steps.map((step, index) => (
+          <View
+            key={step}
+            accessible
+            role="listitem"
+            aria-label={step}
+            aria-current={index === currentIndex ? "step" : undefined}
+            accessibilityState={{ selected: index === currentIndex }}
+            className="flex-1 gap-1"
           >
-            {step}
-          </Text>
-        </View>
-      ))}
+            <View className="flex-row items-center">
+              <View className={getLineClasses(index)} />
+              <StepMarker state={getStepState(index)} tone={tone} />
+              <View className={getLineClasses(index + 1)} />
+            </View>
+            {!hasLargeText && (
+              <Text
+                variant="badge"
+                tone={index === currentIndex ? tone : "muted"}
+                align="center"
+                maxFontSizeMultiplier={1}
+              >
+                {step}
+              </Text>
+            )}
+          </View>
+        ))}
+      </View>
+      {hasLargeText && (
+        <Text aria-hidden variant="badge" tone={tone} align="center">
+          {steps[currentIndex]}
+        </Text>
+      )}
     </View>
   );
 }

@@ -4,7 +4,7 @@ import { Platform, Text as NativeText, type TextProps as NativeTextProps } from 
 
 import { containsArabic, getWritingDirection } from "../internal/text-direction";
 import { TEXT_TONE_CLASSES, type TextTone } from "../internal/tones";
-import { useIsRtl } from "../theme/layout";
+import { useFontScale, useHasLargeText, useIsRtl } from "../theme/layout";
 
 export type { TextTone };
 
@@ -24,6 +24,9 @@ const VARIANT_CLASSES = {
 export type TextVariant = keyof typeof VARIANT_CLASSES;
 
 const HEADING_LEVELS: Partial<Record<TextVariant, number>> = { heading: 1, title: 2 };
+
+/** These are large already, so they grow at half the rate of other text. */
+const DISPLAY_VARIANTS: readonly TextVariant[] = ["figure", "heading"];
 
 const getTextClasses = tva({
   base: "min-w-0 shrink",
@@ -51,6 +54,9 @@ interface TextProps extends Omit<NativeTextProps, "style"> {
   readonly align?: "start" | "center" | "end";
   /** Gives digits equal widths, for quantities and money. */
   readonly isTabular?: boolean;
+  /** Ignored with large text, unless `adjustsFontSizeToFit` is set. */
+  readonly numberOfLines?: number;
+  readonly maxFontSizeMultiplier?: number;
 }
 
 export function Text({
@@ -58,21 +64,30 @@ export function Text({
   tone = "neutral",
   align = "start",
   isTabular = false,
+  numberOfLines,
+  maxFontSizeMultiplier,
   className,
   children,
   ...props
 }: TextProps): ReactElement {
   const isRtl = useIsRtl();
+  const fontScale = useFontScale();
+  const hasLargeText = useHasLargeText();
   const text = extractText(children);
   const isArabic = isRtl || containsArabic(text);
   // React Native swaps left and right text alignment in a right-to-left layout; browsers do not.
   const isMirrored = isRtl && Platform.OS === "web";
   const headingLevel = props.role === undefined ? HEADING_LEVELS[variant] : undefined;
+  const maxFontScale = maxFontSizeMultiplier ?? getDefaultMaxFontScale(variant, fontScale);
+  // A line limit that suits the default size would cut off most of a large text.
+  const hasLineLimit = !hasLargeText || props.adjustsFontSizeToFit;
 
   return (
     <NativeText
       {...(headingLevel !== undefined && { role: "heading", "aria-level": headingLevel })}
       {...props}
+      numberOfLines={hasLineLimit ? numberOfLines : undefined}
+      maxFontSizeMultiplier={maxFontScale}
       className={getTextClasses({
         variant,
         tone,
@@ -82,11 +97,24 @@ export function Text({
         isMirrored,
         className,
       })}
-      style={{ writingDirection: getWritingDirection(text, isRtl) }}
+      style={{
+        writingDirection: getWritingDirection(text, isRtl),
+        ...getWebScaleStyle(fontScale, maxFontScale),
+      }}
     >
       {children}
     </NativeText>
   );
+}
+
+function getDefaultMaxFontScale(variant: TextVariant, fontScale: number): number | undefined {
+  return fontScale > 1 && DISPLAY_VARIANTS.includes(variant) ? (1 + fontScale) / 2 : undefined;
+}
+
+/** React Native Web ignores `maxFontSizeMultiplier`. */
+function getWebScaleStyle(fontScale: number, maxFontScale = Infinity): { zoom: number } | null {
+  const isOverLimit = Platform.OS === "web" && fontScale > maxFontScale;
+  return isOverLimit ? { zoom: maxFontScale / fontScale } : null;
 }
 
 function extractText(children: ReactNode): string {

@@ -7,7 +7,8 @@ import { LabelsContext, type UiLabels } from "../internal/labels";
 import { OverlayStackProvider, useHasOpenOverlay } from "../internal/overlays/overlay-stack";
 import { PortalHost } from "../internal/overlays/portal";
 import { ToastProvider, ToastViewport } from "../internal/overlays/toast-host";
-import { DirectionContext, type Direction } from "../theme/layout";
+import { DirectionContext, FontScaleContext, type Direction } from "../theme/layout";
+import { useSystemFontScale } from "../theme/use-system-font-scale";
 
 interface UiProviderProps {
   readonly theme: "system" | "light" | "dark";
@@ -21,22 +22,25 @@ interface UiProviderProps {
  * SafeAreaProvider and every data provider must be ancestors of this component.
  */
 export function UiProvider({ theme, direction, labels, children }: UiProviderProps): ReactElement {
+  const fontScale = useSystemFontScale();
   useLayoutEffect(() => Uniwind.setTheme(theme), [theme]);
 
   return (
     <GestureHandlerRootView>
       <KeyboardProvider>
         <DirectionContext value={direction}>
-          <LabelsContext value={labels}>
-            <LayoutDirection rtl={direction === "rtl"}>
-              <ToastProvider>
-                <OverlayStackProvider>
-                  <PortalHost>{children}</PortalHost>
-                  <PageToast />
-                </OverlayStackProvider>
-              </ToastProvider>
-            </LayoutDirection>
-          </LabelsContext>
+          <FontScaleContext value={fontScale}>
+            <LabelsContext value={labels}>
+              <LayoutDirection rtl={direction === "rtl"}>
+                <ToastProvider>
+                  <OverlayStackProvider>
+                    <PortalHost>{children}</PortalHost>
+                    <PageToast />
+                  </OverlayStackProvider>
+                </ToastProvider>
+              </LayoutDirection>
+            </LabelsContext>
+          </FontScaleContext>
         </DirectionContext>
       </KeyboardProvider>
     </GestureHandlerRootView>

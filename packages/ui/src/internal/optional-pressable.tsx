@@ -4,9 +4,7 @@ import { View, type ViewProps } from "react-native";
 import { Pressable, type PressStateProps } from "../components/pressable";
 
 export interface OptionalPressableProps
-  extends
-    PressStateProps,
-    Pick<ViewProps, "aria-label" | "children" | "className" | "role" | "testID"> {
+  extends PressStateProps, Pick<ViewProps, "aria-label" | "children" | "className" | "role"> {
   readonly onPress?: () => void;
 }
 

@@ -7,6 +7,7 @@ const WIDE_MIN_WIDTH = 900;
 const LARGE_TEXT_MIN_SCALE = 1.2;
 
 export const DirectionContext = createContext<Direction>("ltr");
+export const FontScaleContext = createContext(1);
 
 export function useIsRtl(): boolean {
   return useContext(DirectionContext) === "rtl";
@@ -17,13 +18,14 @@ export function useIsWide(): boolean {
   return useSyncExternalStore(subscribeToDimensions, isWindowWide);
 }
 
-/** Returns true when the phone's text size is large enough that rows should stack their parts. */
-export function useHasLargeText(): boolean {
-  return useSyncExternalStore(subscribeToDimensions, isFontScaleLarge);
+/** Returns the text size of the phone or browser, where 1 is the default. */
+export function useFontScale(): number {
+  return useContext(FontScaleContext);
 }
 
-function isFontScaleLarge(): boolean {
-  return Dimensions.get("window").fontScale >= LARGE_TEXT_MIN_SCALE;
+/** Returns true when text is large enough that rows should stack their parts. */
+export function useHasLargeText(): boolean {
+  return useFontScale() >= LARGE_TEXT_MIN_SCALE;
 }
 
 function subscribeToDimensions(listener: () => void): () => void {

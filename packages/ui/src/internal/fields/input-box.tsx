@@ -4,16 +4,17 @@ import { View, type TextInput, type TextInputProps } from "react-native";
 
 import type { FieldTextProps } from "../../components/field";
 import { Text } from "../../components/text";
-import { useIsRtl } from "../../theme/layout";
+import { useHasLargeText, useIsRtl } from "../../theme/layout";
 import { containsArabic } from "../text-direction";
 import { getFieldBoxClasses } from "./field-box";
 import { PlatformInput } from "./platform-input";
 
 // Unlike Text, TextInput treats left and right as physical sides on every platform.
 const getInputClasses = tva({
-  base: "min-h-12 min-w-0 flex-1 px-3 py-2 text-left font-body text-[1rem] text-foreground web:outline-none",
+  base: "min-h-12 min-w-0 px-3 py-2 text-left font-body text-[1rem] text-foreground web:outline-none",
   variants: {
     isArabic: { true: "font-arabic-body" },
+    isUnitBelow: { true: "w-full pb-0", false: "flex-1" },
     isRtl: { true: "text-right" },
     isMultiline: { true: "min-h-28 py-3 web:resize-none" },
     appearance: {
@@ -63,6 +64,7 @@ export function InputBox({
   ...props
 }: InputBoxProps): ReactElement {
   const isRtl = useIsRtl();
+  const isUnitBelow = useHasLargeText() && appearance === "quantity";
   const [isFocused, setIsFocused] = useState(false);
   const isArabic = isRtl || containsArabic(props.value);
   const isInvalid = Boolean(error);
@@ -71,7 +73,12 @@ export function InputBox({
   return (
     <View
       aria-disabled={isDisabled}
-      className={getFieldBoxClasses({ isFocused, isInvalid, isDisabled })}
+      className={getFieldBoxClasses({
+        isFocused,
+        isInvalid,
+        isDisabled,
+        className: isUnitBelow ? "flex-wrap" : undefined,
+      })}
     >
       {leading}
       <PlatformInput
@@ -85,7 +92,7 @@ export function InputBox({
         textAlignVertical={isMultiline ? "top" : "center"}
         placeholderTextColorClassName="accent-muted"
         cursorColorClassName="accent-accent-text"
-        className={getInputClasses({ isArabic, isRtl, isMultiline, appearance })}
+        className={getInputClasses({ isArabic, isRtl, isMultiline, isUnitBelow, appearance })}
         style={isLtr || appearance !== "text" ? { writingDirection: "ltr" } : undefined}
         onFocus={(event) => {
           setIsFocused(true);
@@ -97,8 +104,13 @@ export function InputBox({
         }}
       />
       {suffix ? (
-        <View className="max-w-[45%] pe-3">
-          <Text tone="muted" numberOfLines={1}>
+        <View className={isUnitBelow ? "w-full px-1 pb-1" : "max-w-[45%] pe-3"}>
+          <Text
+            variant={isUnitBelow ? "caption" : "body"}
+            align={isUnitBelow ? "center" : "start"}
+            tone="muted"
+            numberOfLines={1}
+          >
             {suffix}
           </Text>
         </View>

@@ -5,6 +5,9 @@ import { IconButton } from "../../components/icon-button";
 import { Text } from "../../components/text";
 import { useLabels } from "../labels";
 
+/** The header does not scroll, so larger text would leave no room for the body. */
+const MAX_FONT_SCALE = 1.5;
+
 export interface OverlayHeaderProps {
   readonly title: string;
   readonly subtitle?: string;
@@ -29,11 +32,16 @@ export function OverlayHeader({
     <View>
       <View className="flex-row items-start gap-2 pe-2 ps-4 pt-2">
         <View className="min-h-12 flex-1 justify-center py-2">
-          <Text variant="title" numberOfLines={3}>
+          <Text variant="title" numberOfLines={3} maxFontSizeMultiplier={MAX_FONT_SCALE}>
             {title}
           </Text>
           {subtitle ? (
-            <Text variant="caption" tone="muted" numberOfLines={2}>
+            <Text
+              variant="caption"
+              tone="muted"
+              numberOfLines={2}
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
+            >
               {subtitle}
             </Text>
           ) : null}

@@ -3,7 +3,7 @@ import { Icon } from "@ridgeboard/ui/components/icon";
 import { IconButton } from "@ridgeboard/ui/components/icon-button";
 import { Pressable } from "@ridgeboard/ui/components/pressable";
 import { Text } from "@ridgeboard/ui/components/text";
-import { useIsWide } from "@ridgeboard/ui/theme";
+import { useHasLargeText, useIsWide } from "@ridgeboard/ui/theme";
 import { Image } from "expo-image";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
@@ -24,12 +24,15 @@ interface PhotoGridProps {
 export function PhotoGrid({ photos, onRemove }: PhotoGridProps): ReactElement | null {
   const { t } = useTranslation();
   const isWide = useIsWide();
+  const hasLargeText = useHasLargeText();
   if (photos.length === 0) return null;
+  const largeTextWidth = isWide ? "w-76" : "w-full";
+  const defaultWidth = isWide ? "w-38" : "w-1/3";
 
   return (
     <View className="-m-1 flex-row flex-wrap">
       {photos.map((photo) => (
-        <View key={photo.id} className={isWide ? "w-38 p-1" : "w-1/3 p-1"}>
+        <View key={photo.id} className={`p-1 ${hasLargeText ? largeTextWidth : defaultWidth}`}>
           <Thumbnail photo={photo} />
           {onRemove && (
             <View className="absolute end-1 top-1 rounded-xl bg-card">
