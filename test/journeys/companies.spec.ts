@@ -30,6 +30,19 @@ test("a company switch leaves no record of the earlier company on screen or in s
   expect(await readStorage(page)).not.toContain("Quarry Lane Yard");
 });
 
+test("the company picker leads back while a company is active", async ({
+  page,
+  company,
+  signIn,
+}) => {
+  await signIn(company.admin, "/settings");
+  await page.getByRole("button", { name: "Switch or add company" }).click();
+
+  await page.getByRole("button", { name: "Back" }).click();
+
+  await expect(page).toHaveURL("/settings");
+});
+
 test.describe("on a device in Riyadh", () => {
   test.use({ timezoneId: "Asia/Riyadh" });
 

@@ -6,6 +6,7 @@ import type { ReactElement } from "react";
 import { OwnJobsPrefetcher } from "../features/jobs/own-jobs-prefetcher";
 import { PushListener } from "../features/notifications/push-listener";
 import { useLayoutDirection } from "../i18n/use-layout-direction";
+import { useSessionState } from "../state/use-session";
 import { CrashScreen } from "./crash-screen";
 import { OverlayScope } from "./overlay-scope";
 import { RouteGuard } from "./route-guard";
@@ -15,7 +16,10 @@ export function RootStack(): ReactElement {
   useLayoutDirection();
   const colors = useThemeColors();
   const isDark = useIsDark();
-  const getStackOptions = useStackOptions((routeName) => /sign-in|companies/.test(routeName));
+  const hasCompany = useSessionState((state) => state.company !== null);
+  const getStackOptions = useStackOptions(
+    (routeName) => routeName.includes("sign-in") || (routeName === "companies" && !hasCompany),
+  );
   const theme: Theme = {
     dark: isDark,
     fonts: DefaultTheme.fonts,
