@@ -15,6 +15,7 @@ test("a link to a screen that the role may not view says so", async ({ page, com
   await signIn(await company.addMember("worker"), "/settings/warehouses");
 
   await expect(page.getByText("Not permitted")).toBeVisible();
+  await expect(page.getByRole("searchbox")).toBeHidden();
 });
 
 test("the sidebar opens each section and the browser's Back retraces it", async ({

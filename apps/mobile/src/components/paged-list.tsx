@@ -1,3 +1,4 @@
+import { hasErrorCode } from "@ridgeboard/domain/errors/api-error";
 import { DataList, type DataListProps } from "@ridgeboard/ui/components/data-list";
 import { EmptyState } from "@ridgeboard/ui/components/empty-state";
 import type { ReactElement, ReactNode } from "react";
@@ -9,7 +10,7 @@ import { QueryPlaceholder, StaleDataBanner } from "./query-state";
 
 type ManagedProp = "items" | "getKey" | "listEnd" | "onEndReached" | "isLoadingMore" | "onRefresh";
 
-interface PagedListProps<Item> extends Omit<DataListProps<Item>, ManagedProp> {
+export interface PagedListProps<Item> extends Omit<DataListProps<Item>, ManagedProp> {
   readonly list: ApiList<Item>;
   /** Shown when there are no records at all. */
   readonly empty: ReactNode;
@@ -30,6 +31,7 @@ export function PagedList<Item extends { readonly id: string }>({
 }: PagedListProps<Item>): ReactElement {
   const { t } = useTranslation();
   const hasStaleRows = list.data !== undefined && list.error !== null && !list.isLoadMoreError;
+  const isForbidden = list.data === undefined && hasErrorCode(list.error, "forbidden");
 
   function renderEmptyState(): ReactNode {
     if (list.data === undefined) return <QueryPlaceholder query={list} unavailable={unavailable} />;
@@ -50,6 +52,7 @@ export function PagedList<Item extends { readonly id: string }>({
       items={list.data ?? []}
       getKey={(item) => item.id}
       header={
+        !isForbidden &&
         (header || hasStaleRows) && (
           <>
             {header}
