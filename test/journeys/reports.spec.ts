@@ -53,6 +53,22 @@ test("the inventory menu exports the materials as XLSX", async ({ page, company,
   expect(await readFile(await download.path(), "latin1")).toContain("xl/worksheets/sheet1.xml");
 });
 
+test("a phone's chart pages back to a month that does not fit", async ({
+  page,
+  server,
+  company,
+  signIn,
+}) => {
+  const target = await createStockedJob(company);
+  await insertMovement(server, target, "40", "2026-01-20T12:00:00Z");
+  await signIn(company.admin, "/settings/reports?from=2026-01-01&to=2026-10-31");
+  await expect(page.getByRole("button", { name: "October 2026: $0.00" })).toBeVisible();
+
+  await page.getByRole("button", { name: "Show earlier months" }).click();
+
+  await expect(page.getByRole("button", { name: "January 2026: $500.00" })).toBeVisible();
+});
+
 test.describe("at a desk", () => {
   test.use({ viewport: { width: 1280, height: 800 } });
 

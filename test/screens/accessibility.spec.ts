@@ -1,5 +1,10 @@
 import { expect, test as journeyTest } from "../journeys/support/fixtures";
-import { findAxeViolations, findOverflowingTexts, findSmallTargets } from "./page-checks";
+import {
+  findAxeViolations,
+  findOverflowingTexts,
+  findSmallTargets,
+  findTruncatedTexts,
+} from "./page-checks";
 import { seedSampleData } from "./sample-data";
 import { SCREEN_GROUPS } from "./screen-table";
 import { createScreenVisitor, DESKTOP_VIEWPORT, setColorScheme } from "./screen-visitor";
@@ -37,7 +42,7 @@ for (const group of SCREEN_GROUPS) {
         await visitor.openScreen(screen);
         await expectAccessiblePage(page);
         if (!MAIN_SCREEN_NAMES.includes(screen.name)) return;
-        await expectLargeTextToFit(page);
+        await expectLargeTextToFit(page, visitor);
         await visitor.setViewport(DESKTOP_VIEWPORT);
         await expectAccessiblePage(page);
       });
@@ -55,12 +60,9 @@ async function expectAccessiblePage(page) {
   await setColorScheme(page, "light");
 }
 
-async function expectLargeTextToFit(page) {
-  await setRootFontSize(page, "200%");
+async function expectLargeTextToFit(page, visitor) {
+  await visitor.setRootFontSize("200%");
   expect.soft(await findOverflowingTexts(page), "text outside the window at 200%").toEqual([]);
-  await setRootFontSize(page, "");
-}
-
-function setRootFontSize(page, fontSize) {
-  return page.evaluate((value) => (document.documentElement.style.fontSize = value), fontSize);
+  expect.soft(await findTruncatedTexts(page), "truncated text at 200%").toEqual([]);
+  await visitor.setRootFontSize("");
 }

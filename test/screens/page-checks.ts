@@ -1,14 +1,9 @@
 import AxeBuilder from "@axe-core/playwright";
-import { getTranslator } from "@ridgeboard/locales/create-i18n";
 
 const BLOCKING_IMPACTS = ["serious", "critical"];
 const MIN_TARGET_SIZE = 48;
 const CONTROL_SELECTOR =
   "a, button, input, textarea, [role=button], [role=link], [role=tab], [role=radio], [role=checkbox], [role=switch]";
-
-/** A chart's columns share the page's width. Its table view has the same links at full size. */
-const COLUMN_CHART_SELECTOR = `[aria-label="${getTranslator("en")("reports.months.title")}"]`;
-const EXEMPT_TARGET_SELECTOR = `[aria-hidden=true], [inert], ${COLUMN_CHART_SELECTOR}`;
 
 /** Describes each serious or critical axe finding. `ruleIds` defaults to all of axe's rules. */
 export async function findAxeViolations(page, ruleIds = undefined) {
@@ -31,15 +26,15 @@ export function findSmallTargets(page) {
     .locator(CONTROL_SELECTOR)
     .filter({ visible: true })
     .evaluateAll(
-      (controls, { minSize, exemptSelector }) =>
+      (controls, minSize) =>
         controls
-          .filter((control) => !control.closest(exemptSelector))
+          .filter((control) => !control.closest("[aria-hidden=true], [inert]"))
           .filter((control) => Math.min(control.offsetWidth, control.offsetHeight) < minSize)
           .map(
             (control) =>
               `${control.ariaLabel ?? control.textContent}: ${control.offsetWidth} x ${control.offsetHeight}`,
           ),
-      { minSize: MIN_TARGET_SIZE, exemptSelector: EXEMPT_TARGET_SELECTOR },
+      MIN_TARGET_SIZE,
     );
 }
 
@@ -57,6 +52,24 @@ export function findOverflowingTexts(page) {
           const { left, right } = element.getBoundingClientRect();
           return left < 0 || right > window.innerWidth;
         })
+        .map((element) => element.textContent),
+    );
+}
+
+/** Lists each text that is cut short by an ellipsis or a line limit. */
+export function findTruncatedTexts(page) {
+  return page
+    .getByText(/\p{L}|\p{N}/u)
+    .filter({ visible: true })
+    .evaluateAll((elements) =>
+      elements
+        .filter((element) => !element.closest("[aria-hidden=true]"))
+        .filter((element) => getComputedStyle(element).overflow !== "visible")
+        .filter(
+          (element) =>
+            element.scrollWidth > element.clientWidth ||
+            element.scrollHeight > element.clientHeight,
+        )
         .map((element) => element.textContent),
     );
 }

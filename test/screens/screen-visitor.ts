@@ -82,6 +82,11 @@ export async function createScreenVisitor({ server, sampleData, page, group, loc
       await page.setViewportSize(viewport);
       await waitUntilIdle();
     },
+
+    async setRootFontSize(fontSize) {
+      await page.evaluate((value) => (document.documentElement.style.fontSize = value), fontSize);
+      await waitUntilIdle();
+    },
   };
 }
 

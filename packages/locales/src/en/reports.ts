@@ -25,6 +25,8 @@ export const reports = {
     total: "Total",
     showTable: "Show as a table",
     showChart: "Show as a chart",
+    showEarlier: "Show earlier months",
+    showLater: "Show later months",
   },
   statuses: {
     title: "Jobs by status",
@@ -53,6 +55,7 @@ export const reports = {
     noJobs: "No jobs in this period",
     noMovements: "No movements in this period",
     emptyMessage: "Choose a wider date range to see more.",
+    nothingRecorded: "They appear here as your crew records its work.",
     selectedMaterial: "One material",
     removeFilter: "Remove the filter {{name, isolate}}",
   },

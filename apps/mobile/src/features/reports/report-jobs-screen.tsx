@@ -2,21 +2,17 @@ import { JOB_STATUS_TONES } from "@ridgeboard/domain/jobs/job-status-tones";
 import { type ReportJob, reportRoutes } from "@ridgeboard/domain/reports/report-routes";
 import { Badge } from "@ridgeboard/ui/components/badge";
 import type { Column } from "@ridgeboard/ui/components/data-list";
-import { EmptyState } from "@ridgeboard/ui/components/empty-state";
 import { ListRow } from "@ridgeboard/ui/components/list-row";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useApiList } from "../../api/use-api-list";
-import { PagedList } from "../../components/paged-list";
 import { useFormat } from "../../i18n/use-format";
-import { ScreenHeader } from "../../navigation/screen-header";
 import { useUrlFilters } from "../../navigation/use-url-filters";
 import { useUrlSort } from "../../navigation/use-url-sort";
 import { usePreferences } from "../../state/use-preferences";
 import { formatJobNumber, openJob } from "../jobs";
-import { ExportButton } from "./components/export-button";
-import { RowFilters } from "./components/row-filters";
+import { ReportRows } from "./components/report-rows";
 
 export function ReportJobsScreen(): ReactElement {
   const { t } = useTranslation();
@@ -25,7 +21,6 @@ export function ReportJobsScreen(): ReactElement {
   const { filters, setFilters } = useUrlFilters(reportRoutes.listJobs.query);
   const { sort, setSort } = useUrlSort(reportRoutes.listJobs.query);
   const list = useApiList(reportRoutes.listJobs, { query: filters });
-  const range = { from: filters.from, to: filters.to };
 
   function getFilterLabel(): string | undefined {
     if (filters.firstReview) return t(`reports.quality.${filters.firstReview}`);
@@ -70,42 +65,29 @@ export function ReportJobsScreen(): ReactElement {
   ];
 
   return (
-    <>
-      <ScreenHeader
-        title={t("reports.rows.jobsTitle")}
-        actions={getFilterLabel() === undefined && <ExportButton dataset="jobs" range={range} />}
-      />
-      <PagedList
-        list={list}
-        header={
-          <RowFilters
-            range={range}
-            onRangeChange={setFilters}
-            filterLabel={getFilterLabel()}
-            onFilterRemove={() => setFilters({ status: undefined, firstReview: undefined })}
-          />
-        }
-        columns={columns}
-        sort={sort}
-        onSortChange={setSort}
-        onRowPress={(job) => openJob(job.id)}
-        renderCard={(job) => (
-          <ListRow
-            title={job.title}
-            subtitle={job.customerName}
-            value={formatMoney(job.cost)}
-            badges={renderStatus(job)}
-            onPress={() => openJob(job.id)}
-          />
-        )}
-        empty={
-          <EmptyState
-            icon="clipboard"
-            title={t("reports.rows.noJobs")}
-            message={t("reports.rows.emptyMessage")}
-          />
-        }
-      />
-    </>
+    <ReportRows
+      title={t("reports.rows.jobsTitle")}
+      dataset="jobs"
+      list={list}
+      range={{ from: filters.from, to: filters.to }}
+      onRangeChange={setFilters}
+      filterLabel={getFilterLabel()}
+      onFilterRemove={() => setFilters({ status: undefined, firstReview: undefined })}
+      emptyIcon="clipboard"
+      emptyTitle={t("reports.rows.noJobs")}
+      columns={columns}
+      sort={sort}
+      onSortChange={setSort}
+      onRowPress={(job) => openJob(job.id)}
+      renderCard={(job) => (
+        <ListRow
+          title={job.title}
+          subtitle={job.customerName}
+          value={formatMoney(job.cost)}
+          badges={renderStatus(job)}
+          onPress={() => openJob(job.id)}
+        />
+      )}
+    />
   );
 }

@@ -16,6 +16,27 @@ export function buildValueAxis(values: readonly number[], top: number, bottom: n
   return { ticks: scale.ticks(TICK_COUNT), getY: scale };
 }
 
+export interface ColumnPage<Column> {
+  readonly columns: readonly Column[];
+  readonly hasEarlier: boolean;
+  readonly hasLater: boolean;
+}
+
+/** Page 0 holds the last `pageSize` columns. The earliest page overlaps the next, so it is full too. */
+export function getColumnPage<Column>(
+  columns: readonly Column[],
+  pageSize: number,
+  pageIndex: number,
+): ColumnPage<Column> {
+  const start = Math.max(0, columns.length - (pageIndex + 1) * pageSize);
+  const end = start + pageSize;
+  return {
+    columns: columns.slice(start, end),
+    hasEarlier: start > 0,
+    hasLater: end < columns.length,
+  };
+}
+
 /** One arc per value around the origin. They start at the top and follow the reading direction. */
 export function buildDonutPaths(
   values: readonly number[],

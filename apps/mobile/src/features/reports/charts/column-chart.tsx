@@ -1,26 +1,30 @@
+import { IconButton } from "@ridgeboard/ui/components/icon-button";
 import { Pressable } from "@ridgeboard/ui/components/pressable";
-import { Text } from "@ridgeboard/ui/components/text";
-import { useIsRtl, useThemeColors } from "@ridgeboard/ui/theme";
+import { Text, type TextTone } from "@ridgeboard/ui/components/text";
+import { useFontScale, useIsRtl, useIsWide, useThemeColors } from "@ridgeboard/ui/theme";
 import { scaleBand } from "d3-scale";
 import { type ReactElement, useState } from "react";
-import { View } from "react-native";
+import { useTranslation } from "react-i18next";
+import { type LayoutChangeEvent, View } from "react-native";
 import Svg, { Line, Rect } from "react-native-svg";
 
 import { useFormat } from "../../../i18n/use-format";
 import type { Figure } from "../components/figure-table";
-import { buildValueAxis, type ValueAxis } from "./chart-geometry";
+import { buildValueAxis, getColumnPage, type ValueAxis } from "./chart-geometry";
 import { useMarkColors } from "./use-mark-colors";
 
-const PLOT_TOP = 24;
+const PLOT_TOP = 32;
 const PLOT_BOTTOM = 216;
 const PLOT_HEIGHT = PLOT_BOTTOM + 8;
 const MAX_COLUMN_WIDTH = 56;
 const COLUMN_WIDTH_RATIO = 0.64;
-const AXIS_LABEL_WIDTH = 56;
+const MIN_BAND_WIDTH = 48;
 const VALUE_CHARACTER_WIDTH = 7;
+/** The table view has the same figures at any text size. */
+const MAX_FONT_SCALE = 1.5;
 
 export interface ColumnFigure extends Figure {
-  /** A rounded form of `text`, shown above the column where it fits. */
+  /** A rounded form of `text`, shown above the column. */
   readonly shortText: string;
   readonly axisLabel: string;
   /** Shown under `axisLabel` where it changes, such as the year. */
@@ -37,26 +41,70 @@ interface PlotProps extends ColumnChartProps {
   readonly width: number;
 }
 
-/** Labels are Text and not SVG text, which does not join Arabic letters on Android. */
+/**
+ * Shows the latest columns that fit at a full target size, and pages to earlier ones on the same
+ * axis. Labels are Text and not SVG text, which does not join Arabic letters on Android.
+ */
 export function ColumnChart({ figures }: ColumnChartProps): ReactElement {
+  const { t } = useTranslation();
+  const isWide = useIsWide();
+  const labelScale = Math.min(useFontScale(), MAX_FONT_SCALE);
   const [width, setWidth] = useState(0);
+  const [pageIndex, setPageIndex] = useState(0);
   const axis = buildValueAxis(
     figures.map(({ magnitude }) => magnitude),
     PLOT_TOP,
     PLOT_BOTTOM,
   );
+  const pageSize = Math.max(1, Math.floor(width / getMinBandWidth(figures, labelScale)));
+  const { columns, hasEarlier, hasLater } = getColumnPage(figures, pageSize, pageIndex);
+
+  function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    if (layout.width === width || layout.width === 0) return;
+    setWidth(layout.width);
+    setPageIndex(0);
+  }
 
   return (
-    <View className="flex-row gap-2">
-      <TickLabels axis={axis} />
-      <View className="flex-1" onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
-        <ColumnButtons figures={figures} axis={axis} width={width} />
-        <View aria-hidden pointerEvents="none" className="absolute inset-0">
-          <Columns figures={figures} axis={axis} width={width} />
+    <View className="gap-2">
+      <View className="flex-row gap-2">
+        {isWide && <TickLabels axis={axis} />}
+        <View className="flex-1" style={{ minHeight: PLOT_HEIGHT }} onLayout={handleLayout}>
+          {width > 0 && (
+            <>
+              <ColumnButtons figures={columns} axis={axis} />
+              <View aria-hidden pointerEvents="none" className="absolute inset-0">
+                <Columns figures={columns} axis={axis} width={width} />
+              </View>
+            </>
+          )}
         </View>
       </View>
+      {width > 0 && (hasEarlier || hasLater) && (
+        <View className="flex-row justify-between">
+          <IconButton
+            variant="secondary"
+            icon="chevron-left"
+            label={t("reports.months.showEarlier")}
+            isDisabled={!hasEarlier}
+            onPress={() => setPageIndex(pageIndex + 1)}
+          />
+          <IconButton
+            variant="secondary"
+            icon="chevron-right"
+            label={t("reports.months.showLater")}
+            isDisabled={!hasLater}
+            onPress={() => setPageIndex(pageIndex - 1)}
+          />
+        </View>
+      )}
     </View>
   );
+}
+
+function getMinBandWidth(figures: readonly ColumnFigure[], labelScale: number): number {
+  const valueWidths = figures.map(({ shortText }) => shortText.length * VALUE_CHARACTER_WIDTH);
+  return Math.max(MIN_BAND_WIDTH, ...valueWidths) * Math.max(1, labelScale);
 }
 
 function TickLabels({ axis }: Pick<PlotProps, "axis">): ReactElement {
@@ -70,7 +118,13 @@ function TickLabels({ axis }: Pick<PlotProps, "axis">): ReactElement {
     >
       {axis.ticks.map((tick) => (
         <View key={tick} className="justify-center" style={{ height: tickSpacing }}>
-          <Text variant="badge" tone="muted" align="end" isTabular>
+          <Text
+            variant="badge"
+            tone="muted"
+            align="end"
+            isTabular
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+          >
             {formatQuantity(String(tick))}
           </Text>
         </View>
@@ -116,21 +170,15 @@ function Columns({ figures, axis, width }: PlotProps): ReactElement {
   );
 }
 
-/** One full-height button per column, with as many of the labels as fit. */
-function ColumnButtons({ figures, axis, width }: PlotProps): ReactElement {
-  const bandWidth = width / figures.length;
-  const labelStep = width > 0 ? Math.ceil(AXIS_LABEL_WIDTH / bandWidth) : figures.length;
-  const showsValues = figures.every(
-    ({ shortText }) => shortText.length * VALUE_CHARACTER_WIDTH <= bandWidth,
-  );
-
+/** One full-height button per column, with its value and labels. */
+function ColumnButtons({ figures, axis }: Omit<PlotProps, "width">): ReactElement {
   return (
     <View className="flex-row">
       {figures.map((figure, index) => (
         <Pressable
           key={figure.key}
           aria-label={`${figure.label}: ${figure.text}`}
-          className="min-w-0 flex-1 items-center rounded-lg web:hover:bg-surface"
+          className="flex-1 rounded-lg web:hover:bg-surface"
           onPress={figure.onPress}
         >
           <View style={{ height: PLOT_HEIGHT }}>
@@ -138,33 +186,37 @@ function ColumnButtons({ figures, axis, width }: PlotProps): ReactElement {
               className="justify-end"
               style={{ height: axis.getY(Math.max(figure.magnitude, 0)) }}
             >
-              {showsValues && figure.magnitude !== 0 && (
-                <Text variant="badge" isTabular>
-                  {figure.shortText}
-                </Text>
-              )}
+              {figure.magnitude !== 0 && <ChartLabel text={figure.shortText} />}
             </View>
           </View>
-          {index % labelStep === 0 && (
-            <View style={{ width: AXIS_LABEL_WIDTH }}>
-              <Text
-                variant="badge"
-                tone="muted"
-                align="center"
-                adjustsFontSizeToFit
-                numberOfLines={1}
-              >
-                {figure.axisLabel}
-              </Text>
-              {figure.axisGroup !== figures[index - labelStep]?.axisGroup && (
-                <Text variant="badge" align="center" adjustsFontSizeToFit numberOfLines={1}>
-                  {figure.axisGroup}
-                </Text>
-              )}
-            </View>
+          <ChartLabel text={figure.axisLabel} tone="muted" />
+          {figure.axisGroup !== figures[index - 1]?.axisGroup && (
+            <ChartLabel text={figure.axisGroup} />
           )}
         </Pressable>
       ))}
     </View>
+  );
+}
+
+function ChartLabel({
+  text,
+  tone,
+}: {
+  readonly text: string;
+  readonly tone?: TextTone;
+}): ReactElement {
+  return (
+    <Text
+      variant="badge"
+      tone={tone}
+      align="center"
+      isTabular
+      adjustsFontSizeToFit
+      numberOfLines={1}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+    >
+      {text}
+    </Text>
   );
 }

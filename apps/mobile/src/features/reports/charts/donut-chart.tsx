@@ -11,6 +11,8 @@ import { useMarkColors } from "./use-mark-colors";
 const DIAMETER = 168;
 const RING_WIDTH = 16;
 const RADIUS = (DIAMETER - RING_WIDTH) / 2;
+/** The text in the centre has to fit inside the ring. */
+const MAX_FONT_SCALE = 1.25;
 const VIEW_BOX = [-DIAMETER / 2, -DIAMETER / 2, DIAMETER, DIAMETER].join(" ");
 
 export interface DonutFigure extends Figure {
@@ -55,11 +57,23 @@ export function DonutChart({ figures, headline, caption }: DonutChartProps): Rea
         </Svg>
         <View className="absolute inset-6 items-center justify-center">
           {headline !== undefined && (
-            <Text variant="figure" align="center" isTabular adjustsFontSizeToFit numberOfLines={1}>
+            <Text
+              variant="figure"
+              align="center"
+              isTabular
+              adjustsFontSizeToFit
+              numberOfLines={1}
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
+            >
               {headline}
             </Text>
           )}
-          <Text variant="caption" tone="muted" align="center">
+          <Text
+            variant="caption"
+            tone="muted"
+            align="center"
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+          >
             {caption}
           </Text>
         </View>

@@ -27,11 +27,13 @@ export function ExportDialog({ defaults, onClose }: ExportDialogProps): ReactEle
     defaults,
     onClose,
   );
+  const canChooseDataset = defaults.dataset === undefined;
+  const datasetHint = t(`reports.export.datasetHints.${values.dataset}`);
 
   return (
     <Dialog
       title={t("reports.export.title")}
-      subtitle={t(`reports.export.datasetHints.${values.dataset}`)}
+      subtitle={canChooseDataset ? undefined : datasetHint}
       isBusy={isBusy}
       onClose={onClose}
       footer={
@@ -52,9 +54,10 @@ export function ExportDialog({ defaults, onClose }: ExportDialogProps): ReactEle
       }
     >
       <ErrorBanner error={error} onRetry={startExport} />
-      {defaults.dataset === undefined && (
+      {canChooseDataset && (
         <SelectField
           label={t("reports.export.dataset")}
+          hint={datasetHint}
           options={EXPORT_DATASETS.map((dataset) => ({
             value: dataset,
             label: t(`reports.datasets.${dataset}`),

@@ -1,6 +1,7 @@
 import { Icon } from "@ridgeboard/ui/components/icon";
 import { Pressable } from "@ridgeboard/ui/components/pressable";
 import { Text } from "@ridgeboard/ui/components/text";
+import { useHasLargeText } from "@ridgeboard/ui/theme";
 import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 
@@ -32,6 +33,10 @@ export function FigureTable<Item extends Figure>({
   renderMarker,
   renderBar,
 }: FigureTableProps<Item>): ReactElement {
+  // With large text, a figure that does not fit beside the whole label moves under it.
+  const hasLargeText = useHasLargeText();
+  const labelClasses = hasLargeText ? "grow" : "flex-1";
+
   function renderCells(figure: Item): ReactElement {
     const hasCaption = figure.caption !== undefined;
     return (
@@ -40,13 +45,13 @@ export function FigureTable<Item extends Figure>({
         <View className="flex-1 gap-1.5">
           <View>
             {hasCaption && <Text numberOfLines={2}>{figure.label}</Text>}
-            <View className="flex-row items-center gap-3">
+            <View className={`flex-row items-center gap-x-3 ${hasLargeText ? "flex-wrap" : ""}`}>
               {hasCaption ? (
-                <Text variant="caption" tone="muted" numberOfLines={1} className="flex-1">
+                <Text variant="caption" tone="muted" numberOfLines={1} className={labelClasses}>
                   {figure.caption}
                 </Text>
               ) : (
-                <Text numberOfLines={2} className="flex-1">
+                <Text numberOfLines={2} className={labelClasses}>
                   {figure.label}
                 </Text>
               )}

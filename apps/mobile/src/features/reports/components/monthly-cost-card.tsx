@@ -58,7 +58,7 @@ export function MonthlyCostCard({ overview, range }: RangedOverviewProps): React
       {isTable ? (
         <>
           <FigureTable figures={figures} />
-          <View className="flex-row justify-between border-t border-border pe-6 pt-4">
+          <View className="flex-row flex-wrap justify-between gap-x-3 border-t border-border pe-6 pt-4">
             <Text variant="strong">{t("reports.months.total")}</Text>
             <Text variant="strong" isTabular>
               {formatMoney(overview.overallCost)}
@@ -66,7 +66,7 @@ export function MonthlyCostCard({ overview, range }: RangedOverviewProps): React
           </View>
         </>
       ) : (
-        <ColumnChart figures={figures} />
+        <ColumnChart key={figures.map(({ key }) => key).join()} figures={figures} />
       )}
     </ReportCard>
   );
