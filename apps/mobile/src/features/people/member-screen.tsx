@@ -1,9 +1,11 @@
 import type { Member } from "@ridgeboard/domain/people/member-routes";
 import { Avatar } from "@ridgeboard/ui/components/avatar";
 import { ButtonRow } from "@ridgeboard/ui/components/button-row";
+import { Columns } from "@ridgeboard/ui/components/columns";
 import { ListRow } from "@ridgeboard/ui/components/list-row";
 import { Screen } from "@ridgeboard/ui/components/screen";
 import { Text } from "@ridgeboard/ui/components/text";
+import { useIsWide } from "@ridgeboard/ui/theme";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -20,11 +22,13 @@ import { useMemberController } from "./use-member-controller";
 export function MemberScreen({ memberId }: { readonly memberId: string }): ReactElement {
   const { t } = useTranslation();
   const { formatDate } = useFormat();
+  const isWide = useIsWide();
   const controller = useMemberController(memberId);
   const { jobList, equipmentList, canChangeRole, canChangeStatus, dialog, setDialog } = controller;
   const closeDialog = (): void => setDialog(null);
 
-  function renderActions(member: Member): ReactElement {
+  function renderActions(member: Member): ReactElement | null {
+    if (!canChangeRole && !canChangeStatus) return null;
     const statusAction = member.active ? "deactivate" : "reactivate";
     return (
       <ButtonRow>
@@ -47,7 +51,7 @@ export function MemberScreen({ memberId }: { readonly memberId: string }): React
   }
 
   return (
-    <Screen onRefresh={controller.refreshData}>
+    <Screen width="full" onRefresh={controller.refreshData}>
       <ScreenHeader title={controller.query.data?.displayName ?? t("people.members.detailTitle")} />
       <QueryState query={controller.query}>
         {(member) => (
@@ -58,15 +62,18 @@ export function MemberScreen({ memberId }: { readonly memberId: string }): React
                 subtitle={member.email}
                 leading={<Avatar name={member.displayName} size="large" />}
                 badges={<MemberBadges member={member} />}
+                actions={isWide && <View className="pe-2">{renderActions(member)}</View>}
               >
                 <Text variant="caption" tone="muted">
                   {t("people.members.joinedOn", { date: formatDate(member.joinedAt) })}
                 </Text>
               </ListRow>
-              {(canChangeRole || canChangeStatus) && renderActions(member)}
+              {!isWide && renderActions(member)}
             </View>
-            {equipmentList && <MemberEquipment list={equipmentList} />}
-            {jobList && <MemberJobs list={jobList} />}
+            <Columns
+              start={equipmentList && <MemberEquipment list={equipmentList} />}
+              end={jobList && <MemberJobs list={jobList} />}
+            />
             {dialog === "changeRole" && <ChangeRoleDialog member={member} onClose={closeDialog} />}
             {(dialog === "deactivate" || dialog === "reactivate") && (
               <MemberStatusDialog

@@ -25,6 +25,7 @@ export function RoleScreen({ roleId }: { readonly roleId: string }): ReactElemen
 
   return (
     <Screen
+      width="full"
       onRefresh={() => query.refetch()}
       footer={
         canEditGrid && (
@@ -69,15 +70,17 @@ export function RoleScreen({ roleId }: { readonly roleId: string }): ReactElemen
                 message={t(kind === "admin" ? "errors.admin_role_locked" : "people.roles.readOnly")}
               />
             )}
-            {PERMISSION_MODULES.map((module) => (
-              <PermissionRow
-                key={module}
-                module={module}
-                rights={{ kind, permissions: grid }}
-                isEditable={canEditGrid}
-                onChange={controller.changePermission}
-              />
-            ))}
+            <View className="gap-2">
+              {PERMISSION_MODULES.map((module) => (
+                <PermissionRow
+                  key={module}
+                  module={module}
+                  rights={{ kind, permissions: grid }}
+                  isEditable={canEditGrid}
+                  onChange={controller.changePermission}
+                />
+              ))}
+            </View>
           </View>
         )}
       </QueryState>

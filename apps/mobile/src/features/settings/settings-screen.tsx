@@ -1,4 +1,5 @@
 import { sessionRoutes } from "@ridgeboard/domain/accounts/session-routes";
+import { Columns } from "@ridgeboard/ui/components/columns";
 import { ConfirmDialog } from "@ridgeboard/ui/components/confirm-dialog";
 import { Screen } from "@ridgeboard/ui/components/screen";
 import { SettingsGroup } from "@ridgeboard/ui/components/settings-group";
@@ -42,27 +43,35 @@ export function SettingsScreen(): ReactElement {
   }
 
   return (
-    <Screen>
+    <Screen width="full">
       <ScreenHeader title={t("common.navigation.settings")} />
       <AccountCard user={user} company={company} />
-      <SettingsGroup title={t("settings.companyGroup")}>
-        {renderLinks("company")}
-        {canOpenWebOverview && !hasSidebar && <WebOverviewRow />}
-      </SettingsGroup>
-      <SettingsGroup title={t("settings.settingsGroup")}>
-        <LanguageRow />
-        <ThemeRow />
-      </SettingsGroup>
-      <PushPermissionHint />
-      <SettingsGroup title={t("settings.accountGroup")}>
-        {renderLinks("account")}
-        <SettingsRow
-          icon="log-out"
-          tone="danger"
-          title={t("settings.signOut")}
-          onPress={() => setIsConfirmingSignOut(true)}
-        />
-      </SettingsGroup>
+      <Columns
+        start={
+          <SettingsGroup title={t("settings.companyGroup")}>
+            {renderLinks("company")}
+            {canOpenWebOverview && !hasSidebar && <WebOverviewRow />}
+          </SettingsGroup>
+        }
+        end={
+          <>
+            <SettingsGroup title={t("settings.settingsGroup")}>
+              <LanguageRow />
+              <ThemeRow />
+            </SettingsGroup>
+            <PushPermissionHint />
+            <SettingsGroup title={t("settings.accountGroup")}>
+              {renderLinks("account")}
+              <SettingsRow
+                icon="log-out"
+                tone="danger"
+                title={t("settings.signOut")}
+                onPress={() => setIsConfirmingSignOut(true)}
+              />
+            </SettingsGroup>
+          </>
+        }
+      />
       {isConfirmingSignOut && (
         <ConfirmDialog
           title={t("settings.signOutTitle")}

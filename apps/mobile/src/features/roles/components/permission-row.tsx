@@ -9,7 +9,7 @@ import {
 import { Card } from "@ridgeboard/ui/components/card";
 import { Checkbox } from "@ridgeboard/ui/components/checkbox";
 import { Text } from "@ridgeboard/ui/components/text";
-import { useIsWide } from "@ridgeboard/ui/theme";
+import { useHasLargeText, useIsWide } from "@ridgeboard/ui/theme";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -32,21 +32,23 @@ export function PermissionRow({
 }: PermissionRowProps): ReactElement {
   const { t } = useTranslation();
   const isWide = useIsWide();
+  const hasLargeText = useHasLargeText();
+  const hasColumns = isWide && !hasLargeText;
   const title = t(`people.roles.modules.${module}.title`);
 
   function renderCell(action: PermissionAction): ReactElement {
     const permission = { module, action };
     const description = describePermission(t, rights, permission);
     return (
-      <View key={action} className={isWide ? "flex-1" : undefined}>
+      <View key={action} className={hasColumns ? "flex-1" : undefined}>
         <Checkbox
           label={t(`people.roles.actions.${action}`)}
-          description={isWide ? undefined : description}
+          description={hasColumns ? undefined : description}
           isChecked={isGrantable(permission) && hasPermission(rights, module, action)}
           isDisabled={!isEditable || !isGrantable(permission)}
           onChange={(isChecked) => onChange(permission, isChecked)}
         />
-        {isWide && description !== undefined && (
+        {hasColumns && description !== undefined && (
           <Text variant="caption" tone="muted" className="px-1">
             {description}
           </Text>
@@ -56,9 +58,11 @@ export function PermissionRow({
   }
 
   return (
-    <Card role="group" aria-label={title}>
-      <Text variant="title">{title}</Text>
-      <View className={isWide ? "flex-row gap-4" : "gap-2"}>
+    <Card role="group" aria-label={title} className={hasColumns ? "flex-row pb-3 pt-1" : undefined}>
+      <View className={hasColumns ? "h-12 w-32 justify-center" : undefined}>
+        <Text variant="title">{title}</Text>
+      </View>
+      <View className={hasColumns ? "flex-1 flex-row gap-4" : "gap-2"}>
         {PERMISSION_ACTIONS.map(renderCell)}
       </View>
     </Card>
