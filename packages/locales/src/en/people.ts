@@ -38,12 +38,12 @@ export const people = {
     jobs: "Assigned jobs",
     noJobs: "Not on any job that you can see.",
     equipment: "Equipment held",
-    noEquipment: "Holds no equipment.",
+    noEquipment: "Not holding any equipment.",
     roleRequired: "Choose a role.",
   },
   invitations: {
     invite: "Invite someone",
-    subtitle: "We email them a link that works for 7 days.",
+    subtitle: "The emailed link works for 7 days.",
     language: "Language of the email",
     send: "Send invitation",
     sent: "Invitation sent to {{email, isolate}}",
@@ -71,7 +71,7 @@ export const people = {
     joinedSignIn: "You joined {{companyName, isolate}}. Sign in to continue.",
     otherAccount: "You are signed in as {{email, isolate}}. Sign out to accept this invitation.",
     invalidMessage:
-      "It has expired, was replaced or revoked, or was already used. If you haven't joined yet, ask for a new invitation.",
+      "It has expired, or was already used, replaced or revoked. If you haven't joined yet, ask for a new invitation.",
     openApp: "Continue to Ridgeboard",
   },
   mail: {
@@ -99,7 +99,7 @@ export const people = {
     readOnly: "Only an admin can change permissions.",
     permission: "{{module}}: {{action}}",
     kinds: {
-      worker: "Works on the jobs they are assigned to.",
+      worker: "Works on their assigned jobs.",
       qc: "The only role that approves or rejects finished work.",
       warehouse_manager: "Looks after stock, warehouses and equipment.",
       admin: "Runs the company, its people and their roles.",
@@ -113,7 +113,7 @@ export const people = {
     },
     jobVisibility: {
       none: "See jobs and their cost.",
-      assigned: "See only the jobs they are assigned to, with their cost.",
+      assigned: "See only their assigned jobs and what they cost.",
       assigned_or_created: "See the jobs they are on or created. With Edit or Reports, every job.",
       all: "See every job and its cost.",
     },
@@ -230,8 +230,9 @@ export const people = {
     member_deactivated: "This person was deactivated. Reactivate them from the People list.",
     duplicate_role_name: "Another role already has this name.",
     role_in_use:
-      "This role is in use. Give its people another role, deactivated people too, and revoke its invitations.",
-    too_many_roles: "A company can have {{max, integer}} roles. Delete one that is not in use.",
+      "This role is in use. Move everyone to another role, including deactivated people, and revoke its invitations.",
+    too_many_roles:
+      "A company can have at most {{max, integer}} roles. Delete one that is not in use.",
     role_built_in: "Built-in roles can't be renamed or deleted.",
     admin_role_locked: "Admins always have every permission.",
     last_admin: "{{companyName, isolate}} needs an active admin. Make someone else an admin first.",
