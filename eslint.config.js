@@ -62,6 +62,13 @@ function buildStringSelector(pattern) {
   return `:matches(Literal[raw=/^["']/][value=${pattern}], TemplateLiteral:has(> TemplateElement[value.cooked=${pattern}]))`;
 }
 
+/** Expo's TypeScript rules match only .ts and .tsx, which would leave .mts files unlinted. */
+function includeMtsFiles(config) {
+  return config.files?.includes("**/*.ts")
+    ? { ...config, files: [...config.files, "**/*.mts"] }
+    : config;
+}
+
 function restrictImports(files, patterns) {
   return {
     files,
@@ -88,7 +95,7 @@ module.exports = defineConfig([
     "playwright-report/",
     "test-results/",
   ]),
-  expoConfig,
+  expoConfig.map(includeMtsFiles),
   prettierConfig,
   {
     // tsc and the bundlers resolve imports; these rules would parse every dependency again.
@@ -103,7 +110,7 @@ module.exports = defineConfig([
   },
   { files: ["**/*.{js,cjs,mjs}"], languageOptions: { globals: globals.node } },
   {
-    files: ["**/*.{ts,tsx}"],
+    files: ["**/*.{ts,tsx,mts}"],
     ignores: TEST_FILES,
     rules: {
       "@typescript-eslint/explicit-function-return-type": ["error", { allowExpressions: true }],
