@@ -7,6 +7,7 @@ export default defineConfig({
       "test/{access,contract,faults,lint,operations,release}/**/*.test.ts",
     ],
     exclude: ["**/node_modules/**", "dev/app/**"],
+    globalSetup: ["test/support/create-template-database.ts"],
     setupFiles: ["test/support/configure-property-tests.ts"],
     // Each file has its own server and database, so files can share the loaded modules.
     isolate: false,

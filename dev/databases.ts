@@ -5,14 +5,18 @@ import pg from "pg";
 /** Development, tests and benchmarks create databases of their own on this server. */
 const POSTGRES_URL = process.env.DATABASE_URL || "postgres://127.0.0.1:5432";
 
-/** Creates the database unless it exists, and returns its URL. */
-export async function ensureDatabase(databaseName: string): Promise<string> {
+/** Creates the database from `templateName` unless it exists, and returns its URL. */
+export async function ensureDatabase(
+  databaseName: string,
+  templateName = "template0",
+): Promise<string> {
   const { rowCount } = await executeStatement("select from pg_database where datname = $1", [
     databaseName,
   ]);
   if (rowCount === 0) {
     await executeStatement(
-      `create database ${pg.escapeIdentifier(databaseName)} template template0 encoding 'UTF8'`,
+      `create database ${pg.escapeIdentifier(databaseName)}
+        template ${pg.escapeIdentifier(templateName)} encoding 'UTF8'`,
     );
   }
   return buildDatabaseUrl(databaseName);

@@ -25,6 +25,12 @@ const COMPILED_FILE_PATTERNS = [
   "/node_modules/react-native/Libraries/Renderer/implementations/",
 ];
 
+/** Their code is the same on both platforms, and routes.test.tsx renders their screens on Android. */
+const PLATFORM_INDEPENDENT_TEST_PATTERNS = [
+  "/src/(api|forms|state)/",
+  "/src/features/(accounts|inventory|job-materials|jobs|qc|roles|stock|warehouses)/",
+];
+
 function createTransformer(platform, presetOptions) {
   return [
     "babel-jest",
@@ -46,6 +52,10 @@ function createProject(platform) {
       "<rootDir>/../../packages/push",
       "<rootDir>/../../dev/app",
       "<rootDir>/../../test/app",
+    ],
+    testPathIgnorePatterns: [
+      "/node_modules/",
+      ...(platform === "android" ? PLATFORM_INDEPENDENT_TEST_PATTERNS : []),
     ],
     resolver: "react-native-worklets/jest/resolver.js",
     transform: {

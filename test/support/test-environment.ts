@@ -9,10 +9,17 @@ import { createDatabase } from "@ridgeboard/server/platform/database/create-data
 
 import { startTestInbox } from "./test-inbox";
 
-/** Creates what one server needs: an empty database, an SMTP server, a directory and a port. */
-export async function createTestEnvironment(settingOverrides = {}) {
-  const databaseName = `ridgeboard_test_${randomBytes(6).toString("hex")}`;
-  const databaseUrl = await ensureDatabase(databaseName);
+export function generateDatabaseName() {
+  return `ridgeboard_test_${randomBytes(6).toString("hex")}`;
+}
+
+/**
+ * Creates what one server needs: a database, an SMTP server, a directory and a port. The database
+ * is a copy of `templateName`, or else empty.
+ */
+export async function createTestEnvironment(settingOverrides = {}, templateName = undefined) {
+  const databaseName = generateDatabaseName();
+  const databaseUrl = await ensureDatabase(databaseName, templateName);
   const database = createDatabase(databaseUrl, 4);
   const inbox = await startTestInbox();
   const filesDirectory = await mkdtemp(join(tmpdir(), "ridgeboard-files-"));
