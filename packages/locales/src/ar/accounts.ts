@@ -8,6 +8,12 @@ export const accounts: ArabicCatalog<typeof english> = {
   newPassword: "كلمة المرور الجديدة",
   passwordHint: "٨ أحرف على الأقل، بينها رقم.",
   displayName: "اسمك",
+  minutes_zero: "لحظات",
+  minutes_one: "دقيقة",
+  minutes_two: "دقيقتين",
+  minutes_few: "{{count, integer}} دقائق",
+  minutes_many: "{{count, integer}} دقيقة",
+  minutes_other: "{{count, integer}} دقيقة",
   signIn: {
     title: "تسجيل الدخول",
     tagline: "مشاريع الأسطح وموادها ومعداتها بين يديك.",
@@ -21,7 +27,7 @@ export const accounts: ArabicCatalog<typeof english> = {
   },
   register: {
     title: "إنشاء شركة",
-    introduction: "ستكون إدارة الشركة بيدك، ثم يمكنك دعوة فريقك.",
+    introduction: "تتولى إدارة الشركة بعد إنشائها، ويمكنك دعوة فريقك إليها.",
     companySection: "شركتك",
     accountSection: "حسابك",
     emailHint: "سنرسل إليه رمز التحقق لتأكيده.",
@@ -52,7 +58,7 @@ export const accounts: ArabicCatalog<typeof english> = {
   },
   changePassword: {
     title: "تغيير كلمة المرور",
-    introduction: "يبقى دخولك قائمًا هنا، ويُسجَّل خروجك من أجهزتك الأخرى.",
+    introduction: "سيُسجَّل خروجك من جميع أجهزتك عدا هذا الجهاز.",
     done: "تغيّرت كلمة المرور",
   },
   profile: {
@@ -62,7 +68,7 @@ export const accounts: ArabicCatalog<typeof english> = {
   },
   deletion: {
     action: "حذف حسابي",
-    summary: "يزيل بيانات دخولك نهائيًا",
+    summary: "حذف نهائي لا رجعة فيه",
     title: "حذف حسابك؟",
     consequence:
       "ينتهي وصولك إلى جميع شركاتك ويبقى اسمك في سجلاتها، ويُسجَّل خروجك من كل الأجهزة. لا يمكن التراجع عن ذلك.",
@@ -80,14 +86,14 @@ export const accounts: ArabicCatalog<typeof english> = {
     lastActiveAt: "آخر نشاط: {{date}}",
     signOutNamed: "تسجيل الخروج من {{name, isolate}}",
     signOutTitle: "تسجيل الخروج من {{name, isolate}}؟",
-    signOutMessage: "يفقد الجهاز الوصول فورًا، وتُمسح بياناته المحفوظة عند اتصاله التالي.",
+    signOutMessage: "تنتهي جلسة الجهاز فورًا، وتُمسح بياناته المحفوظة عند اتصاله التالي.",
     signedOut: "سُجّل الخروج من الجهاز",
   },
   webLink: {
-    open: "فتح النظرة العامة على الويب",
-    description: "في متصفحك، دون تسجيل دخول جديد",
+    open: "فتح التقارير في المتصفح",
+    description: "دون الحاجة إلى تسجيل الدخول من جديد",
     browserBlocked: "تعذّر فتح المتصفح. إن كانت النوافذ المنبثقة محظورة فاسمح بها ثم أعد المحاولة.",
-    title: "النظرة العامة على الويب",
+    title: "التقارير في المتصفح",
     signingIn: "جارٍ تسجيل دخولك…",
     expiredMessage:
       "سبق استخدامه أو مضت عليه أكثر من دقيقة. افتح رابطًا جديدًا من التطبيق أو سجّل الدخول هنا.",
@@ -107,6 +113,6 @@ export const accounts: ArabicCatalog<typeof english> = {
     account_exists: "لهذا البريد حساب بالفعل. سجّل الدخول ثم أضف الشركة.",
     code_locked: "أُقفل هذا الرمز لكثرة المحاولات الخاطئة. اطلب رمزًا جديدًا للمتابعة.",
     account_locked:
-      "أُقفل الدخول مؤقتًا لكثرة المحاولات الخاطئة. الدقائق المتبقية: {{minutes, integer}}.",
+      'أُقفل الدخول مؤقتًا لكثرة المحاولات الخاطئة. أعد المحاولة بعد $t(accounts.minutes, { "count": {{minutes}} }).',
   },
 };

@@ -14,10 +14,10 @@ export const dashboard: ArabicCatalog<typeof english> = {
     rejectedJobs: "مرفوضة في فحص الجودة",
     jobsToInspect: "جاهزة للفحص",
     todayJobs: "مشاريع اليوم",
-    equipmentRequests: "طلبات استلام للاعتماد",
+    equipmentRequests: "طلبات استلام المعدات",
     overdueEquipment: "معدات متأخرة",
     heldEquipment: "عهدتك ومواعيد إرجاعها",
-    lateJobs: "تأخر بدؤها",
+    lateJobs: "مشاريع تأخر بدؤها",
     lowStock: "مخزون منخفض",
   },
   setup: {

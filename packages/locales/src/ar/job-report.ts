@@ -13,7 +13,7 @@ export const jobReport: ArabicCatalog<typeof english> = {
   pdf: {
     page: "صفحة {{pageNumber, integer}} من {{pageCount, integer}}",
     customer: "العميل",
-    started: "تاريخ البدء",
+    started: "تاريخ البدء الفعلي",
     completed: "تاريخ الاكتمال",
     materials: "المواد",
     noMaterials: "لم تُستخدم أي مواد في هذا المشروع.",
@@ -23,13 +23,13 @@ export const jobReport: ArabicCatalog<typeof english> = {
     roundingNote: "يُقرَّب الإجمالي مرة واحدة، لذا يختلف قليلًا عن مجموع البنود.",
     noReviews: "لم يُفحص هذا المشروع بعد.",
     notes: "الملاحظات",
-    omittedNotes: "عدد الملاحظات الأقدم غير المعروضة في هذا التقرير: {{noteCount, integer}}",
+    omittedNotes: "ملاحظات أقدم لم يتسع لها التقرير: {{noteCount, integer}}",
     photos: {
       before: "صور قبل التنفيذ",
       during: "صور أثناء التنفيذ",
       after: "صور بعد التنفيذ",
       none: "صور أخرى",
     },
-    omittedPhotos: "عدد الصور غير المعروضة في هذا التقرير: {{photoCount, integer}}",
+    omittedPhotos: "صور لم تُدرج في التقرير: {{photoCount, integer}}",
   },
 };

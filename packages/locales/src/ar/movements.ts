@@ -28,10 +28,10 @@ export const movements: ArabicCatalog<typeof english> = {
   },
   return: {
     submit: "إرجاع",
-    part: "إرجاع جزء",
+    part: "إرجاع جزئي",
     to: "إرجاع إلى {{name, isolate}}",
     out: "المصروف حاليًا",
-    kept: "يبقى في المشروع",
+    kept: "المتبقي في المشروع",
   },
   confirmations: {
     pull: "سُجّل صرف {{quantity}} من {{name, isolate}}",
@@ -59,7 +59,7 @@ export const movements: ArabicCatalog<typeof english> = {
     copy: "نسخ من مشروع آخر",
     nothingToCopy: "ليس في {{name, isolate}} خطة أو مواد لنسخها.",
     keepOwn: "إبقاء تعديلاتي",
-    takeSaved: "استخدام المحفوظة",
+    takeSaved: "استخدام الخطة المحفوظة",
   },
   load: {
     title: "تحميل الشاحنة",
@@ -89,7 +89,7 @@ export const movements: ArabicCatalog<typeof english> = {
   outstanding: {
     title: "مواد لم تُرجَع",
     message: "تُحسب هذه المواد مستهلكة عند اكتمال المشروع.",
-    none: "لا مواد مصروفة لهذا المشروع.",
+    none: "لا توجد مواد مصروفة لهذا المشروع.",
   },
   outdated: {
     message: "تغيّر المشروع أو مواده أثناء تعديلك.",

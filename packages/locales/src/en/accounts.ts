@@ -5,6 +5,8 @@ export const accounts = {
   newPassword: "New password",
   passwordHint: "At least 8 characters, including a digit.",
   displayName: "Your name",
+  minutes_one: "{{count, integer}} minute",
+  minutes_other: "{{count, integer}} minutes",
   signIn: {
     title: "Sign in",
     tagline: "Your roofing jobs, materials and equipment.",
@@ -19,7 +21,7 @@ export const accounts = {
   },
   register: {
     title: "Create company",
-    introduction: "You'll be its admin. Invite your team next.",
+    introduction: "You'll be the company's admin, and can invite your team next.",
     companySection: "Your company",
     accountSection: "Your account",
     emailHint: "We'll send a code here to confirm it.",
@@ -46,7 +48,7 @@ export const accounts = {
   },
   changePassword: {
     title: "Change password",
-    introduction: "You stay signed in here. Your other devices are signed out.",
+    introduction: "You stay signed in here. Your other devices will be signed out.",
     done: "Password changed",
   },
   profile: {
@@ -102,6 +104,7 @@ export const accounts = {
     sign_up_closed: "New companies can't be created here. Ask your admin for an invitation.",
     account_exists: "This email already has an account. Sign in, then add the company.",
     code_locked: "This code is locked after too many wrong tries. Send a new code to continue.",
-    account_locked: "Locked after too many wrong tries. Try again in {{minutes, integer}} min.",
+    account_locked:
+      'Locked after too many wrong tries. Try again in $t(accounts.minutes, { "count": {{minutes}} }).',
   },
 };

@@ -1,6 +1,7 @@
 export const mail = {
   footer: "Ridgeboard keeps a roofing company's jobs, materials and equipment in one place.",
-  codeExpiry: "The code works once, for {{minutes, integer}} minutes. Don't share it with anyone.",
+  codeExpiry:
+    "The code works once and expires in {{minutes, integer}} minutes. Don't share it with anyone.",
   codes: {
     sign_in: {
       subject: "Your Ridgeboard sign-in code",

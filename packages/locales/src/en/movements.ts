@@ -39,7 +39,7 @@ export const movements = {
     emptyTitle: "No movements yet",
     emptyMessage: "Every pull and return on this job is listed here.",
     when: "When",
-    type: "Movement",
+    type: "Type",
     material: "Material",
     who: "By",
     cost: "Cost",

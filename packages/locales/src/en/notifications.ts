@@ -4,8 +4,9 @@ export const notifications = {
   bellLabel_other: "Notifications, {{count, integer}} unread",
   badgeOverflow: "{{limit, integer}}+",
   unread: "Unread",
+  columns: { subject: "About", message: "Update", at: "When" },
   markAllRead: "Mark all as read",
-  emptyTitle: "Nothing new",
+  emptyTitle: "No notifications yet",
   emptyMessage: "Updates about your jobs, QC and equipment will appear here.",
   permission: {
     title: "Notifications are off on this device",

@@ -56,7 +56,7 @@ export function JobOverviewCard({ job, isWaitingForOthers }: JobOverviewCardProp
             variant="ghost"
             size="compact"
             icon={isExpanded ? "chevron-up" : "chevron-down"}
-            label={t("jobs.wizard.details.name")}
+            label={t("jobs.detail.facts")}
             aria-expanded={isExpanded}
             className="-me-2"
             onPress={() => setIsExpanded(!isExpanded)}
