@@ -119,6 +119,12 @@ describe("materials", () => {
     expect(await readReportText(admin, job)).toContain("30 40 m² $500.00 Planned cost $375.00");
   });
 
+  test("inflects the unit for the used quantity", async () => {
+    const setup = await createStockedJob(company, "100", { unit: "bundle" });
+    await pullMaterial(company.admin, setup, "4");
+    expect(await readReportText(company.admin, setup.job)).toContain("4 bundles");
+  });
+
   test("rounds the total once and explains the difference from the lines", async () => {
     const job = await createJobWithLines(2, "0.5", "0.01");
     expect(await readReportText(company.admin, job)).toContain(

@@ -1,5 +1,6 @@
 import { View } from "@react-pdf/renderer";
 import { compareDecimals, sumDecimals } from "@ridgeboard/domain/numbers/decimal";
+import { inflectUnit } from "@ridgeboard/locales/inflect-unit";
 import type { ReactElement } from "react";
 
 import { COLORS, TONES } from "../../../platform/pdf/pdf-theme";
@@ -43,7 +44,11 @@ function MaterialsTable({ report: { materials }, format }: ReportProps): ReactEl
       align: "end",
       getText: (line) => formatQuantity(line.netQuantity),
     },
-    { title: t("inventory.unit"), flex: 3, getText: (line) => line.unit },
+    {
+      title: t("inventory.unit"),
+      flex: 3,
+      getText: (line) => inflectUnit(line.unit, line.netQuantity),
+    },
   ];
   if (!("cost" in materials)) {
     return <Table columns={[...itemColumns, ...usageColumns]} items={materials.items} />;
