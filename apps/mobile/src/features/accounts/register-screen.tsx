@@ -1,5 +1,4 @@
 import { signInRoutes } from "@ridgeboard/domain/accounts/sign-in-routes";
-import { Screen } from "@ridgeboard/ui/components/screen";
 import { Text } from "@ridgeboard/ui/components/text";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
@@ -12,9 +11,9 @@ import { FormTextField } from "../../forms/form-fields";
 import { SubmitButton } from "../../forms/submit-button";
 import { UnsavedChangesGuard } from "../../forms/unsaved-changes-guard";
 import { useApiForm } from "../../forms/use-api-form";
-import { ScreenHeader } from "../../navigation/screen-header";
 import { usePreferences } from "../../state/use-preferences";
 import { EmailField, NewPasswordField } from "./components/credential-fields";
+import { SignedOutFrame } from "./components/signed-out-frame";
 import { setPendingEmail } from "./pending-email";
 
 export function RegisterScreen(): ReactElement {
@@ -36,8 +35,7 @@ export function RegisterScreen(): ReactElement {
   });
 
   return (
-    <Screen width="narrow">
-      <ScreenHeader title={t("accounts.register.title")} />
+    <SignedOutFrame title={t("accounts.register.title")}>
       <Text tone="muted">{t("accounts.register.introduction")}</Text>
       <View className="gap-4">
         <Text variant="title">{t("accounts.register.accountSection")}</Text>
@@ -76,6 +74,6 @@ export function RegisterScreen(): ReactElement {
       <FormErrorBanner form={form} />
       <SubmitButton form={form} label={t("accounts.register.title")} />
       <UnsavedChangesGuard isDirty={form.isDirty} />
-    </Screen>
+    </SignedOutFrame>
   );
 }

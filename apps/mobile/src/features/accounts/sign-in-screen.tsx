@@ -1,9 +1,8 @@
 import { Banner } from "@ridgeboard/ui/components/banner";
 import { Button } from "@ridgeboard/ui/components/button";
 import { Divider } from "@ridgeboard/ui/components/divider";
-import { Logo } from "@ridgeboard/ui/components/logo";
-import { Screen } from "@ridgeboard/ui/components/screen";
 import { Text } from "@ridgeboard/ui/components/text";
+import { useIsWide } from "@ridgeboard/ui/theme";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -11,30 +10,27 @@ import { View } from "react-native";
 
 import { FormErrorBanner } from "../../forms/form-error-banner";
 import { SubmitButton } from "../../forms/submit-button";
-import { ScreenHeader } from "../../navigation/screen-header";
 import { useSession } from "../../state/use-session";
+import { BrandMark } from "./components/brand-mark";
 import { CurrentPasswordField, EmailField } from "./components/credential-fields";
 import { LanguageSwitch } from "./components/language-switch";
+import { SignedOutFrame } from "./components/signed-out-frame";
 import { useSignInController } from "./use-sign-in-controller";
 
 export function SignInScreen(): ReactElement {
   const { t } = useTranslation();
+  const isWide = useIsWide();
   const { signOutReason } = useSession();
   const { form, isSignUpAllowed, openPasswordReset } = useSignInController();
 
   return (
-    <Screen width="narrow" hasHeader={false}>
-      <ScreenHeader title={t("accounts.signIn.title")} isHidden />
-      <View className="items-center gap-1">
-        <LanguageSwitch />
-        <Logo size={72} />
-        <Text variant="heading" align="center">
-          {t("common.appName")}
-        </Text>
-        <Text tone="muted" align="center">
-          {t("accounts.signIn.tagline")}
-        </Text>
-      </View>
+    <SignedOutFrame title={t("accounts.signIn.title")} isStartScreen>
+      {!isWide && (
+        <View className="gap-1">
+          <LanguageSwitch />
+          <BrandMark />
+        </View>
+      )}
       {signOutReason && (
         <Banner tone="warning" message={t(`accounts.signIn.signOutReasons.${signOutReason}`)} />
       )}
@@ -69,6 +65,6 @@ export function SignInScreen(): ReactElement {
           {t("accounts.signIn.invitationHint")}
         </Text>
       </View>
-    </Screen>
+    </SignedOutFrame>
   );
 }

@@ -31,7 +31,6 @@ export function DeviceRow({ session, name, onSignOut }: DeviceRowProps): ReactEl
           <WriteIconButton
             icon="log-out"
             tone="danger"
-
             label={t("accounts.devices.signOutNamed", { name })}
             onPress={onSignOut}
           />

@@ -1,11 +1,11 @@
 import type { IconName } from "@ridgeboard/ui/components/icon";
 import { IconTile } from "@ridgeboard/ui/components/icon-tile";
-import { Screen } from "@ridgeboard/ui/components/screen";
 import { Text } from "@ridgeboard/ui/components/text";
+import { useIsWide } from "@ridgeboard/ui/theme";
 import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 
-import { ScreenHeader } from "../../../navigation/screen-header";
+import { SignedOutFrame } from "./signed-out-frame";
 
 interface SignedOutPageProps {
   readonly title: string;
@@ -20,14 +20,18 @@ export function SignedOutPage({
   introduction,
   children,
 }: SignedOutPageProps): ReactElement {
+  const isWide = useIsWide();
   return (
-    <Screen width="narrow">
-      <ScreenHeader title={title} />
-      <View className="items-center gap-4">
-        <IconTile icon={icon} size="large" />
-        <Text align="center">{introduction}</Text>
-      </View>
+    <SignedOutFrame title={title}>
+      {isWide ? (
+        <Text tone="muted">{introduction}</Text>
+      ) : (
+        <View className="items-center gap-4">
+          <IconTile icon={icon} size="large" />
+          <Text align="center">{introduction}</Text>
+        </View>
+      )}
       {children}
-    </Screen>
+    </SignedOutFrame>
   );
 }
