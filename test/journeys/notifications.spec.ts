@@ -45,7 +45,7 @@ test("starting a job raises the worker's badge, and the notification opens the j
   await expect(getButton(page, "Notifications, 1 unread")).toBeVisible();
 });
 
-test("the centre pages through older notifications and marks all as read", async ({
+test("the centre pages through older notifications, marks all as read, and is a table when wide", async ({
   page,
   company,
   signIn,
@@ -65,6 +65,10 @@ test("the centre pages through older notifications and marks all as read", async
   await getButton(page, "Mark all as read").click();
 
   await expect(page.getByText("Unread", { exact: true })).toHaveCount(0);
+
+  await page.setViewportSize({ width: 1280, height: 800 });
+  await page.getByRole("row", { name: "Roof 21" }).click();
+  await expect(getJobHeading(page)).toContainText("Roof 21");
 });
 
 test("a checkout request arrives in the centre and opens the tool", async ({
@@ -74,7 +78,7 @@ test("a checkout request arrives in the centre and opens the tool", async ({
 }) => {
   const equipment = await createEquipment(company.admin);
   await signIn(company.admin, "/dashboard/notifications");
-  await expect(page.getByText("Nothing new")).toBeVisible();
+  await expect(page.getByText("No notifications yet")).toBeVisible();
 
   await requestCheckout(await company.addMember("worker"), equipment);
   await page.getByRole("group", { name: equipment.name }).click();

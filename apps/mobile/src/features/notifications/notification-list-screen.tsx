@@ -1,4 +1,5 @@
 import { EmptyState } from "@ridgeboard/ui/components/empty-state";
+import { useIsWide } from "@ridgeboard/ui/theme";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -6,18 +7,32 @@ import { PagedList } from "../../components/paged-list";
 import { WriteButton } from "../../components/write-button";
 import { ScreenHeader } from "../../navigation/screen-header";
 import { NotificationRow } from "./components/notification-row";
+import { useNotificationColumns } from "./use-notification-columns";
 import { useNotificationListController } from "./use-notification-list-controller";
 
 export function NotificationListScreen(): ReactElement {
   const { t } = useTranslation();
   const { list, hasUnread, isMarkingAllRead, markAllRead, openItem } =
     useNotificationListController();
+  const isWide = useIsWide();
+  const columns = useNotificationColumns();
+  const markAllButton = hasUnread && (
+    <WriteButton
+      variant={isWide ? "ghost" : "secondary"}
+      icon="check"
+      label={t("notifications.markAllRead")}
+      isBusy={isMarkingAllRead}
+      onPress={markAllRead}
+    />
+  );
 
   return (
     <>
-      <ScreenHeader title={t("notifications.title")} />
+      <ScreenHeader title={t("notifications.title")} actions={isWide && markAllButton} />
       <PagedList
         list={list}
+        columns={columns}
+        onRowPress={openItem}
         renderCard={(notification) => (
           <NotificationRow notification={notification} onPress={() => openItem(notification)} />
         )}
@@ -28,17 +43,7 @@ export function NotificationListScreen(): ReactElement {
             message={t("notifications.emptyMessage")}
           />
         }
-        footer={
-          hasUnread && (
-            <WriteButton
-              variant="secondary"
-              icon="check"
-              label={t("notifications.markAllRead")}
-              isBusy={isMarkingAllRead}
-              onPress={markAllRead}
-            />
-          )
-        }
+        footer={!isWide && markAllButton}
       />
     </>
   );
