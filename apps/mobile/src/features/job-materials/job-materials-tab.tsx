@@ -1,7 +1,6 @@
 import { serializeStockKey } from "@ridgeboard/domain/inventory/ledger";
 import type { Job } from "@ridgeboard/domain/jobs/job-routes";
 import type { JobLine, JobMaterials } from "@ridgeboard/domain/movements/movement-schemas";
-import { Button } from "@ridgeboard/ui/components/button";
 import { ButtonRow } from "@ridgeboard/ui/components/button-row";
 import { EmptyState } from "@ridgeboard/ui/components/empty-state";
 import { useIsWide } from "@ridgeboard/ui/theme";
@@ -15,6 +14,7 @@ import { WriteButton } from "../../components/write-button";
 import { JobLineActions } from "./components/job-line-actions";
 import { JobLineRow } from "./components/job-line-row";
 import { JobMaterialPicker } from "./components/job-material-picker";
+import { MaterialLinks } from "./components/material-links";
 import { PlanSummary } from "./components/plan-summary";
 import { PullSheet } from "./components/pull-sheet";
 import { ReturnPartSheet } from "./components/return-part-sheet";
@@ -64,41 +64,31 @@ export function JobMaterialsTab({ job }: { readonly job: Job }): ReactElement {
     );
   }
 
+  const links = <MaterialLinks jobId={job.id} canPlan={controller.canPlan} />;
+
   return (
     <View className="gap-4">
-      {canMove && (
+      {(canMove || isWide) && (
         <ButtonRow>
-          <WriteButton
-            variant="secondary"
-            label={t("movements.load.title")}
-            onPress={() => router.navigate(`/jobs/${job.id}/load`)}
-          />
-          <WriteButton
-            variant="tonal"
-            label={t("movements.pull.title")}
-            onPress={() => openSheet({ kind: "pick" })}
-          />
+          {isWide && <View className="grow flex-row">{links}</View>}
+          {canMove && (
+            <>
+              <WriteButton
+                variant="secondary"
+                label={t("movements.load.title")}
+                onPress={() => router.navigate(`/jobs/${job.id}/load`)}
+              />
+              <WriteButton
+                variant="tonal"
+                label={t("movements.pull.title")}
+                onPress={() => openSheet({ kind: "pick" })}
+              />
+            </>
+          )}
         </ButtonRow>
       )}
       <QueryState query={materials}>{renderMaterials}</QueryState>
-      <ButtonRow>
-        {controller.canPlan && (
-          <WriteButton
-            variant="ghost"
-            size="compact"
-            icon="clipboard"
-            label={t("movements.plan.title")}
-            onPress={() => router.navigate(`/jobs/${job.id}/plan`)}
-          />
-        )}
-        <Button
-          variant="ghost"
-          size="compact"
-          icon="clock"
-          label={t("movements.log.title")}
-          onPress={() => router.navigate(`/jobs/${job.id}/movements`)}
-        />
-      </ButtonRow>
+      {!isWide && <ButtonRow>{links}</ButtonRow>}
       <JobMaterialPicker
         job={job}
         isOpen={sheet?.kind === "pick"}

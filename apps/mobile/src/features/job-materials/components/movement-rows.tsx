@@ -53,19 +53,19 @@ export function MovementCard({ movement, jobTitle, onPress }: MovementCardProps)
 
 export function useMovementColumns(): Column<Movement>[] {
   const { t } = useTranslation();
-  const { formatDateTime, formatMoney, formatQuantity } = useFormat();
+  const { formatDate, formatTime, formatMoney, formatQuantity } = useFormat();
   const { width } = useWindowDimensions();
   const columns: Column<Movement>[] = [
     {
       key: "material",
       title: t("movements.log.material"),
       flex: 1.7,
-      render: (row) => row.materialName,
+      render: (row) => <Text variant="strong">{row.materialName}</Text>,
     },
     {
       key: "type",
       title: t("movements.log.type"),
-      flex: 1.25,
+      flex: 1.05,
       render: (row) => <MovementTypeBadge movement={row} />,
     },
     {
@@ -83,27 +83,35 @@ export function useMovementColumns(): Column<Movement>[] {
     {
       key: "at",
       title: t("movements.log.when"),
-      width: 168,
-      render: (row) => formatDateTime(row.at),
+      flex: 1.35,
+      render: (row) => (
+        <>
+          <Text isTabular>{formatDate(row.at)}</Text>
+          <Text variant="caption" tone="muted" isTabular>
+            {formatTime(row.at)}
+          </Text>
+        </>
+      ),
     },
     {
       key: "quantity",
       title: t("inventory.quantity"),
       align: "end",
-      flex: 1.1,
+      flex: 1,
       render: (row) => formatQuantity(row.quantity, row.unit),
     },
     {
       key: "unitPrice",
       title: t("inventory.unitPrice"),
       align: "end",
-      flex: 1.1,
+      width: 128,
       render: (row) => formatMoney(row.unitPrice),
     },
     {
       key: "cost",
       title: t("movements.log.cost"),
       align: "end",
+      width: 136,
       render: (row) => formatMoney(computeCostChange(row)),
     },
   ];

@@ -91,6 +91,7 @@ function LeftoversDialog({
   return (
     <FormDialog
       form={form}
+      size={lines.length > 0 ? "large" : "medium"}
       title={t("jobs.actions.send_to_qc")}
       subtitle={job.title}
       submitLabel={t("jobs.actions.send_to_qc")}

@@ -6,6 +6,7 @@ import { Field } from "@ridgeboard/ui/components/field";
 import { IconButton } from "@ridgeboard/ui/components/icon-button";
 import { Text } from "@ridgeboard/ui/components/text";
 import { TextField } from "@ridgeboard/ui/components/text-field";
+import { useIsWide } from "@ridgeboard/ui/theme";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -32,11 +33,22 @@ export function ReviewItemCard({ job, row, error, onChange }: ReviewItemCardProp
   const [isExpanded, setIsExpanded] = useState(false);
   const showsDetails =
     isExpanded || hasUnsentPhotos || (result !== undefined && needsDetails(result));
+  // An earlier failure is read before the item is marked, so its choices stay below it.
+  const isSingleRow = useIsWide() && !previousFailure;
+  const choices = (
+    <OutcomeChoices
+      label={title}
+      value={result?.outcome}
+      onChange={(outcome) => onChange(buildResult(row, outcome))}
+    />
+  );
 
   return (
-    <Card role="group" aria-label={title} className="pt-3">
+    <Card role="group" aria-label={title} className={isSingleRow ? "py-3" : "pt-3"}>
       <View className="min-h-12 flex-row items-center justify-between gap-2">
-        <Text variant="rowTitle">{title}</Text>
+        <Text variant="rowTitle" className="flex-1">
+          {title}
+        </Text>
         {!showsDetails && (
           <IconButton
             icon="edit-3"
@@ -46,14 +58,11 @@ export function ReviewItemCard({ job, row, error, onChange }: ReviewItemCardProp
             onPress={() => setIsExpanded(true)}
           />
         )}
+        {isSingleRow && <View className="w-80">{choices}</View>}
       </View>
       {previousFailure?.fix === null && <Badge tone="warning" label={t("qc.punchList.notFixed")} />}
       {previousFailure && <ResultDetails result={previousFailure} />}
-      <OutcomeChoices
-        label={title}
-        value={result?.outcome}
-        onChange={(outcome) => onChange(buildResult(row, outcome))}
-      />
+      {!isSingleRow && choices}
       {result && (
         // PhotoField stays mounted while hidden, to receive uploads that finished on another screen.
         <View className={showsDetails ? "gap-3 pt-2" : "hidden"}>
