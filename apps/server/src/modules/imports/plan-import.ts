@@ -23,6 +23,8 @@ const MONTH_NAME = [
   "يناير|فبراير|مارس|أبريل|مايو|يوني[وه]|يولي[وه]|أغسطس|سبتمبر|أكتوبر|نوفمبر|ديسمبر",
 ].join("|");
 const SHORT_DATE = new RegExp(`^(\\d{1,2}(-|\\. )(${MONTH_NAME})|(${MONTH_NAME})[- ]\\d{2})$`);
+/** What LibreOffice saves for the code 3-15. */
+const NUMERIC_DATE = /^[0-3]\d\/[0-3]\d\/(20)?\d\d$/;
 
 export interface RowPlan {
   readonly name: string;
@@ -108,7 +110,7 @@ function detectDamagedKey(
   records: RecordIndex<ExistingRecord>,
 ): CellError | undefined {
   if (SCIENTIFIC_NOTATION.test(key)) return { code: "scientific_notation" };
-  if (SHORT_DATE.test(key)) return { code: "date_cell" };
+  if (SHORT_DATE.test(key) || NUMERIC_DATE.test(key)) return { code: "date_cell" };
   const original = records
     .findSimilarRecords(key)
     .find((record) => name === undefined || name.toLowerCase() === record.name.toLowerCase());

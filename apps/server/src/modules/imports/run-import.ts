@@ -3,6 +3,7 @@ import { readFile } from "node:fs/promises";
 import type { IMPORT_ROUTE_BY_KIND } from "@ridgeboard/domain/imports/import-routes";
 import { type ImportKind, MAX_IMPORT_BYTES } from "@ridgeboard/domain/imports/import-rules";
 import type { ImportOptions, ImportReport } from "@ridgeboard/domain/imports/import-schemas";
+import { getTranslator } from "@ridgeboard/locales/create-i18n";
 import { sql } from "kysely";
 
 import type { Database } from "../../platform/database/create-database";
@@ -41,7 +42,12 @@ export function runImport(
   const { database, services, actor, query: options } = context;
   return receiveUpload(context.request, MAX_IMPORT_BYTES, async (upload) => {
     const bytes = await readFile(upload.path);
-    const file = await services.workerPool.runTask("parseImportFile", { bytes, kind, options });
+    const file = await services.workerPool.runTask("parseImportFile", {
+      bytes,
+      kind,
+      options,
+      excerptSeparator: getTranslator(actor.locale)("common.separator"),
+    });
     const request: ImportRequest = {
       database,
       actor,

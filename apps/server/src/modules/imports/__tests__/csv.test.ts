@@ -45,9 +45,17 @@ test.each([
   ["Nails,N1,box,1,-3", "negative_number"],
   ["#N/A,N1,box,1,3", "formula_error"],
   ["????? ???,N1,box,1,3", "garbled_text"],
+  ["Nails,N1,???,1,3", "garbled_text"],
+  ["Nails,N1,?²,1,3", "garbled_text"],
+  ["??? PVC,N1,box,1,3", "garbled_text"],
   ["Nails,004410,box,1,3", "duplicate_row"],
 ])("the row %s is reported as %s", async (line, code) => {
   expect(await readRows(HEADER + FELT_LINE + line)).toEqual([FELT, [code]]);
+});
+
+test("a name that ends in a question mark is kept", async () => {
+  const rows = await readRows(`${HEADER}Grey tarp??,T1,roll,9,1`);
+  expect(rows).toMatchObject([{ name: "Grey tarp??" }]);
 });
 
 test("an item named Total is an item", async () => {

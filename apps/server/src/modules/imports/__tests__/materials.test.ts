@@ -70,11 +70,28 @@ describe("a preview", () => {
     ["Tape,Mar-25,roll,1,1", "date_cell"],
     ["Tape,04. Mrz,roll,1,1", "date_cell"],
     ["Tape,04-مارس,roll,1,1", "date_cell"],
+    ["Tape,03/15/27,roll,1,1", "date_cell"],
+    ["Tape,15/03/2027,roll,1,1", "date_cell"],
     ["Felt,4410,roll,12.50,1", "leading_zeros_lost"],
     ["Tape,T-1,roll,,1", "required"],
     ["Tape,T-1,,1,1\nGlue,G-1,,1,1", "default_unit_required"],
   ])("reports %j as %s", async (lines, code) => {
     expect((await importLines(lines, { preview: true })).errors).toMatchObject([{ code }]);
+  });
+
+  test("accepts a size such as 3/4 as a new SKU", async () => {
+    const { created } = await importLines("Tape,3/4,roll,1,1", { preview: true });
+    expect(created).toMatchObject([{ key: "3/4" }]);
+  });
+
+  test.each([
+    ["en", "Total · 40"],
+    ["ar", "Total، 40"],
+  ])("quotes a skipped row with the separator of the locale %s", async (locale, text) => {
+    const member = await company.addMember("warehouse_manager", { locale });
+    const lines = `${NAILS_LINE}Total,,,,40`;
+    const { skipped } = await importLines(lines, { preview: true }, { member });
+    expect(skipped).toEqual([{ row: 3, text }]);
   });
 });
 

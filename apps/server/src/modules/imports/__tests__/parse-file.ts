@@ -1,7 +1,7 @@
 import { parseImportFile } from "../parsing/parse-import-file";
 
 export function parseFile(content, options = {}, kind = "materials") {
-  return parseImportFile({ bytes: Buffer.from(content), kind, options });
+  return parseImportFile({ bytes: Buffer.from(content), kind, options, excerptSeparator: " · " });
 }
 
 /** Resolves with each row's values, or with its error codes when it has errors. */

@@ -14,8 +14,10 @@ import { type NumberFormat, parseNumberCell } from "./parse-numbers";
 import type { Cell } from "./table";
 import { matchCondition } from "./vocabulary";
 
-/** U+FFFD, Arabic saved in a Western code page, or UTF-8 that was opened as one and saved again. */
-const GARBLED_TEXT = /\ufffd|\?{4}|[ÂÃ][\u00a0-\u00bf]|â€|Ø[\u00a1-\u00ba][ØÙ]/;
+/** A code page saves each letter that it lacks as "?", which makes the units لفة and م² "???" and "?²". */
+const REPLACED_LETTERS = /\ufffd|\?{4}|(^|\s)\?{3}(\s|$)|\?[²³]|^\?\?$/;
+/** UTF-8 that was opened as a Western code page and saved again. */
+const MOJIBAKE = /[ÂÃ][\u00a0-\u00bf]|â€|Ø[\u00a1-\u00ba][ØÙ]/;
 
 /** Returns the value of a filled cell in the form that the API takes, or the reason it is invalid. */
 export function parseCell(
@@ -25,7 +27,7 @@ export function parseCell(
   numberFormat: NumberFormat,
 ): string | FieldError {
   if (cell.error) return { code: cell.error };
-  if (GARBLED_TEXT.test(cell.text)) return { code: "garbled_text" };
+  if (REPLACED_LETTERS.test(cell.text) || MOJIBAKE.test(cell.text)) return { code: "garbled_text" };
   switch (field) {
     case "name":
       return validateValue(

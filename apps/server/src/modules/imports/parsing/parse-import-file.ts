@@ -37,6 +37,8 @@ interface ParseRequest {
   readonly bytes: Uint8Array;
   readonly kind: ImportKind;
   readonly options: ImportOptions;
+  /** Joins the cells of a row that the report quotes. */
+  readonly excerptSeparator: string;
 }
 
 /** Reads a CSV or XLSX file into validated rows. Uses no database, and runs in a worker thread. */
@@ -76,7 +78,7 @@ function findOnlyTable(
 function parseTable(
   rows: readonly TableRow[],
   source: ImportLayout,
-  { kind, options }: ParseRequest,
+  { kind, options, excerptSeparator }: ParseRequest,
 ): ParsedFile {
   const foundHeader = options.hasHeader === false ? undefined : findHeader(rows, kind);
   const header = foundHeader?.row;
@@ -108,13 +110,14 @@ function parseTable(
   if (questions.length > 0) return createUnreadFile(layout, questions);
 
   const isDelimited = source.sheet === null;
+  const { decimalMark } = options;
   return {
     layout,
     questions,
-    rows: parseItemRows(itemRows, { ...structure, isDelimited, decimalMark: options.decimalMark }),
+    rows: parseItemRows(itemRows, { ...structure, isDelimited, decimalMark, excerptSeparator }),
     skipped: [...titleRows, ...skippedRows].map((row) => ({
       row: row.rowNumber,
-      text: describeRow(row),
+      text: describeRow(row, excerptSeparator),
     })),
   };
 }

@@ -19,6 +19,7 @@ interface RowFormat {
   /** In delimited text, a stray or missing delimiter shifts the cells after it. */
   readonly isDelimited: boolean;
   readonly decimalMark: DecimalMark | undefined;
+  readonly excerptSeparator: string;
 }
 
 export function parseItemRows(rows: readonly TableRow[], format: RowFormat): ParsedRow[] {
@@ -34,10 +35,10 @@ export function parseItemRows(rows: readonly TableRow[], format: RowFormat): Par
 
   const parsedRows = rows.map((row) => {
     if (format.isDelimited && isMisaligned(row, mapping, headerWidth, medianWidth)) {
-      return rejectRow(row, "cell_count_mismatch");
+      return rejectRow(row, "cell_count_mismatch", format);
     }
     if (row.cells.every(({ text }) => text === "" || titles.has(text.toLowerCase()))) {
-      return rejectRow(row, "header_changed");
+      return rejectRow(row, "header_changed", format);
     }
     return parseRow(row, format, numberFormat);
   });
@@ -75,12 +76,16 @@ function getMedianWidth(rows: readonly TableRow[]): number {
   return widths[Math.floor((widths.length - 1) / 2)] ?? 0;
 }
 
-function rejectRow(row: TableRow, code: "cell_count_mismatch" | "header_changed"): ParsedRow {
+function rejectRow(
+  row: TableRow,
+  code: "cell_count_mismatch" | "header_changed",
+  { excerptSeparator }: RowFormat,
+): ParsedRow {
   return {
     rowNumber: row.rowNumber,
     key: "",
     values: {},
-    errors: [{ code, value: describeRow(row) }],
+    errors: [{ code, value: describeRow(row, excerptSeparator) }],
   };
 }
 

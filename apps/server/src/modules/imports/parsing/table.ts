@@ -39,11 +39,11 @@ export function createTooManyRowsError(): ApiError {
   return new ApiError("import_too_many_rows", { values: { max: MAX_IMPORT_ROWS } });
 }
 
-export function describeRow({ cells }: TableRow): string {
+export function describeRow({ cells }: TableRow, separator: string): string {
   return createExcerpt(
     cells
       .filter(isFilled)
       .map((cell) => cell.text)
-      .join(" · "),
+      .join(separator),
   );
 }
