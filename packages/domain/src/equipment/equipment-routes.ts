@@ -35,6 +35,10 @@ const EQUIPMENT_SORT_KEYS = [
 
 export type EquipmentSortKey = (typeof EQUIPMENT_SORT_KEYS)[number];
 
+const REQUEST_SORT_KEYS = ["equipment", "requestedAt", "expectedReturn"] as const;
+
+export type RequestSortKey = (typeof REQUEST_SORT_KEYS)[number];
+
 /** Every role passes, because the handlers decide per record. */
 const VIEWER_OR_HOLDER_ACCESS = requireRole("equipment.view, or the holder", () => true);
 const EDITOR_ACCESS = requirePermission("equipment", "edit");
@@ -160,10 +164,10 @@ export const equipmentRoutes = {
   listCheckoutRequests: defineRoute({
     method: "GET",
     path: "/equipment-requests",
-    summary: "List the open requests, oldest first",
+    summary: "List the open requests, by default oldest first",
     access: EDITOR_ACCESS,
     topics: ["equipment"],
-    query: pageQuery,
+    query: pageQuery.extend(createSortFields(REQUEST_SORT_KEYS, "requestedAt", "asc")),
     response: createPageSchema(checkoutRequestSchema),
   }),
   approveRequest: defineRoute({

@@ -6,12 +6,14 @@ import { useTranslation } from "react-i18next";
 import { useApiList } from "../../api/use-api-list";
 import { PagedList } from "../../components/paged-list";
 import { ScreenHeader } from "../../navigation/screen-header";
+import { useUrlSort } from "../../navigation/use-url-sort";
 import { RequestCard } from "./components/request-card";
 import { useRequestColumns } from "./components/use-request-columns";
 
 export function RequestQueueScreen(): ReactElement {
   const { t } = useTranslation();
-  const list = useApiList(equipmentRoutes.listCheckoutRequests, { query: {} });
+  const { sort, setSort, sortQuery } = useUrlSort(equipmentRoutes.listCheckoutRequests.query);
+  const list = useApiList(equipmentRoutes.listCheckoutRequests, { query: sortQuery });
   const columns = useRequestColumns();
   return (
     <>
@@ -19,6 +21,8 @@ export function RequestQueueScreen(): ReactElement {
       <PagedList
         list={list}
         columns={columns}
+        sort={sort}
+        onSortChange={setSort}
         renderCard={(request) => <RequestCard request={request} />}
         empty={
           <EmptyState

@@ -1,5 +1,8 @@
 import type { Page } from "@ridgeboard/domain/api/pagination";
-import type { equipmentRoutes } from "@ridgeboard/domain/equipment/equipment-routes";
+import type {
+  equipmentRoutes,
+  RequestSortKey,
+} from "@ridgeboard/domain/equipment/equipment-routes";
 import type { CheckoutRequest, Usage } from "@ridgeboard/domain/equipment/equipment-schemas";
 import { hasPermission } from "@ridgeboard/domain/permissions/permissions";
 import { type RawBuilder, type SelectQueryBuilder, sql } from "kysely";
@@ -9,6 +12,12 @@ import { fetchMatchingPage, fetchPage } from "../../platform/database/fetch-page
 import type { RequestContext } from "../../platform/http/endpoint";
 import type { DatabaseSchema } from "../database-schema";
 import { getEquipment } from "./equipment-queries";
+
+const REQUEST_SORT_EXPRESSIONS: Readonly<Record<RequestSortKey, RawBuilder<unknown>>> = {
+  equipment: sql`equipment.search_text`,
+  requestedAt: sql`requested_at`,
+  expectedReturn: sql`expected_return`,
+};
 
 export async function listUsages({
   database,
@@ -44,6 +53,7 @@ export function listCheckoutRequests({
     ])
     .where("equipmentUsages.companyId", "=", actor.companyId)
     .where("state", "=", sql.lit("requested"))
+    .orderBy(REQUEST_SORT_EXPRESSIONS[query.sort], query.order)
     .orderBy("requestedAt")
     .orderBy("equipmentUsages.id");
   return fetchPage(requests, query);

@@ -3,6 +3,7 @@ import { equipmentRoutes } from "@ridgeboard/domain/equipment/equipment-routes";
 import {
   approveRequest,
   assignEquipment,
+  createEquipment,
   getEquipment,
   listUsages,
   requestCheckout,
@@ -102,6 +103,25 @@ test("the queue lists the oldest request first", async () => {
     { requesterName: coworker.displayName, equipmentName: welder.name, openRequestCount: 2 },
     { requesterName: worker.displayName },
   ]);
+});
+
+test.each([
+  ["requestedAt", "desc", ["Ladder", "Compressor", "Saw"]],
+  ["equipment", "asc", ["Compressor", "Ladder", "Saw"]],
+  ["expectedReturn", "asc", ["Compressor", "Saw", "Ladder"]],
+])("the queue sorts by %s %s", async (sort, order, expectedNames) => {
+  const { manager, worker, welder } = await createCrew(server);
+  for (const [name, dayCount] of Object.entries({ Saw: 3, Compressor: 2, Ladder: 4 })) {
+    const equipment = await createEquipment(manager, { name, warehouseId: welder.warehouseId });
+    const expectedReturn = addDays(getToday("UTC"), dayCount);
+    await requestCheckout(worker, equipment, { expectedReturn });
+  }
+
+  const { items } = await manager.call(equipmentRoutes.listCheckoutRequests, {
+    query: { sort, order },
+  });
+
+  expect(items.map(({ equipmentName }) => equipmentName)).toEqual(expectedNames);
 });
 
 test("a second open request by the same person is refused", async () => {
