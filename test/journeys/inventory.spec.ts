@@ -145,12 +145,14 @@ test("only an item without stock can be deleted", async ({ page, company, signIn
   await signIn(company.admin, "/inventory");
 
   await page.getByRole("group", { name: "Nails" }).click();
+  await getButton(page, "More actions").click();
   await page.getByRole("button", { name: "Delete item" }).click();
   await getButton(page, "Delete").click();
   await expect(page).toHaveURL("/inventory");
   await expect(page.getByRole("group", { name: "Nails" })).toBeHidden();
 
   await page.getByRole("group", { name: "Felt" }).click();
+  await getButton(page, "More actions").click();
   await page.getByRole("button", { name: "Delete item" }).click();
   await expect(page.getByText("Only an item with no stock can be deleted.")).toBeVisible();
 });
@@ -168,7 +170,13 @@ test("a worker's item page names only the worker's jobs", async ({ page, company
   await expect(page.getByRole("group", { name: "Other jobs" })).toContainText("5");
   await expect(page.getByText("Balance 55")).toBeVisible();
   await expect(page.getByText("Harbor depot")).toHaveCount(0);
-  await expect(page.getByRole("button", { name: /Edit item|Delete item|Receive/ })).toHaveCount(0);
+  await expect(page.getByRole("button", { name: /Edit item|More actions|Receive/ })).toHaveCount(0);
+
+  await page.setViewportSize({ width: 1280, height: 800 });
+  const pulls = page.getByRole("row", { name: "Pulled for a job" });
+  await expect(pulls).toHaveText([/-5 .*55$/, /Maple Street reroof.*-40 .*60$/]);
+  await pulls.getByRole("link").click();
+  await expect(page).toHaveURL(`/jobs/${stockedJob.job.id}`);
 });
 
 test("the table's sort and filters survive a reload", async ({ page, company, signIn }) => {

@@ -19,12 +19,12 @@ test("a manager prints labels for all matches of a search on a partly used sheet
     ),
   );
   await signIn(manager, "/inventory");
-  await page.getByRole("button", { name: "Actions" }).click();
+  await page.getByRole("button", { name: "More actions" }).click();
   await page.getByRole("button", { name: "Print labels" }).click();
 
   await page.getByRole("searchbox", { name: "Find items to label" }).fill("nail");
   await page.getByRole("button", { name: "Select all" }).click();
-  await expect(page.getByText("Selected: 25")).toBeVisible();
+  await expect(page.getByText("25 labels selected")).toBeVisible();
   await page.getByRole("checkbox", { name: "Nail 10 mm" }).click();
   await getButton(page, "Print labels").click();
   await page.getByRole("radio", { name: "A4, 21 labels" }).click();

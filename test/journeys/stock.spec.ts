@@ -27,7 +27,7 @@ test("a half-entered delivery survives a restart and sets a new price", async ({
   const nails = await createMaterial(admin, { name: "Nails" });
   const feltLine = page.getByRole("group", { name: "Felt" });
   await signIn(admin, "/inventory");
-  await page.getByRole("button", { name: "Actions" }).click();
+  await page.getByRole("button", { name: "More actions" }).click();
   await page.getByRole("button", { name: "Receive a delivery" }).click();
   await page.getByRole("textbox", { name: "Supplier reference" }).fill("DN 7731");
   await addItems(page, ["Felt", "Nails"]);

@@ -1,4 +1,3 @@
-import { Button } from "@ridgeboard/ui/components/button";
 import type { IconName } from "@ridgeboard/ui/components/icon";
 import { IconButton } from "@ridgeboard/ui/components/icon-button";
 import { SettingsGroup } from "@ridgeboard/ui/components/settings-group";
@@ -20,12 +19,10 @@ export interface MenuAction {
 
 interface ActionsMenuProps {
   readonly actions: readonly MenuAction[];
-  /** Shown instead of the overflow icon, for a menu that holds everyday actions. */
-  readonly title?: string;
 }
 
 /** A header button that lists a screen's less frequent actions in a sheet. */
-export function ActionsMenu({ actions, title }: ActionsMenuProps): ReactElement | null {
+export function ActionsMenu({ actions }: ActionsMenuProps): ReactElement | null {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
   const visibleActions = actions.filter((action) => action.isVisible);
@@ -33,18 +30,14 @@ export function ActionsMenu({ actions, title }: ActionsMenuProps): ReactElement 
 
   return (
     <>
-      {title ? (
-        <Button variant="ghost" size="compact" label={title} onPress={() => setIsOpen(true)} />
-      ) : (
-        <IconButton
-          icon="more-vertical"
-          label={t("common.actions.moreActions")}
-          onPress={() => setIsOpen(true)}
-        />
-      )}
+      <IconButton
+        icon="more-vertical"
+        label={t("common.actions.moreActions")}
+        onPress={() => setIsOpen(true)}
+      />
       <Sheet
         isOpen={isOpen}
-        title={title ?? t("common.actions.moreActions")}
+        title={t("common.actions.moreActions")}
         onClose={() => setIsOpen(false)}
       >
         <SettingsGroup>

@@ -3,14 +3,14 @@ import type { imports as english } from "../en/imports";
 
 export const imports: ArabicCatalog<typeof english> = {
   open: "استيراد من ملف",
-  openDescription: "أضف أو حدّث دفعة واحدة من Excel أو CSV",
+  openDescription: "إضافة وتحديث من Excel أو CSV",
   materials: {
     title: "استيراد الأصناف",
-    introTitle: "أدخل قائمة أسعارك دفعة واحدة",
+    introTitle: "استورد قائمة أسعارك دفعة واحدة",
     introMessage:
       "تُضاف الأصناف الجديدة وتُحدَّث الموجودة بحسب رمز الصنف، ويمكنك مراجعة كل شيء قبل الحفظ.",
     templateName: "قالب الأصناف",
-    warehouse: "مستودع الكميات",
+    warehouse: "المستودع الذي تُسجَّل فيه الكميات",
     submit_zero: "استيراد",
     submit_one: "استيراد صنف واحد",
     submit_two: "استيراد صنفين",
@@ -21,7 +21,7 @@ export const imports: ArabicCatalog<typeof english> = {
   },
   equipment: {
     title: "استيراد المعدات",
-    introTitle: "أدخل قائمة معداتك دفعة واحدة",
+    introTitle: "استورد قائمة معداتك دفعة واحدة",
     introMessage:
       "تُضاف المعدات الجديدة وتُحدَّث الموجودة بحسب الرقم التسلسلي، ويمكنك مراجعة كل شيء قبل الحفظ.",
     templateName: "قالب المعدات",
@@ -50,8 +50,8 @@ export const imports: ArabicCatalog<typeof english> = {
     chooseAgain: "اختيار الملف المصحَّح",
     replace: "استبدال",
     template: "تنزيل القالب",
-    columnsTitle: "الأعمدة التي نقرؤها",
-    limits: "ملف Excel أو CSV، حتى {{megabytes, integer}} ميغابايت و{{rows, integer}} صف.",
+    columnsTitle: "الأعمدة المعتمدة",
+    limits: "ملف Excel أو CSV لا يتجاوز {{megabytes, integer}} ميغابايت ولا {{rows, integer}} صف.",
   },
   options: {
     choose: "اختر",
@@ -74,7 +74,7 @@ export const imports: ArabicCatalog<typeof english> = {
     defaultUnit: "وحدة الأصناف التي لم تُذكر وحدتها",
     defaultCondition: "حالة المعدات التي لم تُذكر حالتها",
     countExisting: "تعديل مخزون الأصناف الموجودة أيضًا",
-    countExistingOn: "يُسجَّل جردًا. استخدمه فقط إذا كانت كميات الملف حديثة.",
+    countExistingOn: "يُسجَّل التعديل جردًا، فلا تختره إلا إذا كانت كميات الملف حديثة.",
     countExistingOff: "يبقى مخزونها كما هو، وتُسجَّل كمية الملف للأصناف الجديدة فقط.",
     missingWarehouse: "أضف مستودعًا لتستورد إليه.",
   },
@@ -105,6 +105,7 @@ export const imports: ArabicCatalog<typeof english> = {
     skippedHint: "تبدو هذه الصفوف عناوين أو مجاميع أو ملاحظات، فلن تُستورد.",
     row: "الصف {{row, integer}}",
     cell: "الصف {{row, integer}}، العمود {{column}}",
+    columns: { record: "البيان", location: "الموضع", value: "القيمة", message: "الخطأ" },
     change: "من {{previous}} إلى {{value}}",
     truncated: "يظهر أول {{shown, integer}} من أصل {{total, integer}}.",
   },
@@ -137,7 +138,7 @@ export const imports: ArabicCatalog<typeof english> = {
       "في الصف {{row, integer}} علامة تنصيص غير مغلقة. صحّحها أو احفظ الملف بصيغة XLSX.",
     cell_count_mismatch: "خلايا هذا الصف لا تطابق الأعمدة. ابحث عن فاصلة زائدة أو ناقصة.",
     header_changed: "يتغيّر ترتيب الأعمدة هنا. استورد هذا الجزء في ملف مستقل.",
-    date_cell: "حوّل Excel هذه القيمة إلى تاريخ. اجعل تنسيق العمود نصًا ثم أعد كتابتها.",
+    date_cell: "حوّل برنامج الجداول هذه القيمة إلى تاريخ. اجعل تنسيق العمود نصًا ثم أعد كتابتها.",
     formula_error: "هذه المعادلة بلا نتيجة. صحّحها في Excel ثم احفظ الملف.",
     garbled_text: "ضاعت بعض الحروف عند حفظ الملف. احفظ الأصل بصيغة XLSX.",
     scientific_notation: "اختصر Excel هذا الرمز. اجعل تنسيق العمود نصًا ثم أعد كتابته.",
@@ -147,7 +148,7 @@ export const imports: ArabicCatalog<typeof english> = {
     duplicate_row: "مكرر في الصف {{firstRow, integer}}. أبقِ واحدًا منهما.",
     condition_unknown: "اكتب: ممتازة أو جيدة أو عادية أو مقبولة أو تالفة.",
     warehouse_unknown:
-      "هذا الاسم لا يطابق مستودعًا بعينه من مستودعاتك. صحّحه، أو استبعد العمود من «تغيير الأعمدة».",
+      "لا يطابق هذا الاسم أيًا من مستودعاتك. صحّحه، أو استبعد العمود من «تغيير الأعمدة».",
     create_forbidden: "هذا سجل جديد، ودورك لا يسمح بالإضافة.",
     edit_forbidden: "سيتغيّر هذا السجل، ودورك لا يسمح بالتعديل.",
   },

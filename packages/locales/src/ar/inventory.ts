@@ -22,7 +22,7 @@ export const inventory: ArabicCatalog<typeof english> = {
     title: "اختر صنفًا",
     added: "أُضيف",
     addAll: "إضافة كل المعروض",
-    searchHint: "ابحث لتجد أي صنف آخر.",
+    searchHint: "للوصول إلى بقية الأصناف استخدم البحث.",
     emptyWarehouse: "لا توجد أصناف في هذا المستودع",
   },
   list: {
@@ -33,7 +33,7 @@ export const inventory: ArabicCatalog<typeof english> = {
     noLowStockMessage: "يظهر الصنف هنا حين يقلّ رصيده عن حدّه الأدنى.",
   },
   form: {
-    skuHint: "رمزك الخاص أو رمز المورّد",
+    skuHint: "الرمز المعتمد لديكم أو رمز المورّد",
     unitSuggestions: "وحدات شائعة",
     units: {
       piece: "قطعة",
@@ -51,7 +51,7 @@ export const inventory: ArabicCatalog<typeof english> = {
     minimum: "الحد الأدنى",
     stockHint: "يصل إشعار إلى مسؤولي المخزون حين يقلّ الرصيد عن الحد الأدنى.",
     currentStock: "الرصيد الآن {{quantity}}",
-    noWarehouses: "يُحفظ المخزون في مستودع، ولا يوجد مستودع بعد.",
+    noWarehouses: "أضف مستودعًا لتسجّل فيه المخزون.",
     added: "أُضيف الصنف",
     saved: "حُفظ الصنف",
   },
@@ -63,7 +63,7 @@ export const inventory: ArabicCatalog<typeof english> = {
   detail: {
     title: "الصنف",
     minimum: "الحد الأدنى {{quantity}}",
-    notStocked: "لم يدخل أي مستودع بعد.",
+    notStocked: "لا رصيد له في أي مستودع بعد.",
     onJobs: "مصروف للمشاريع",
     otherJobs: "مشاريع أخرى",
   },
@@ -71,6 +71,7 @@ export const inventory: ArabicCatalog<typeof english> = {
     title: "سجل الحركات",
     empty: "لا توجد حركات بعد",
     balance: "الرصيد {{quantity}}",
+    columns: { type: "الحركة", performedBy: "المنفّذ", at: "التاريخ", balance: "الرصيد" },
     types: {
       opening: "رصيد افتتاحي",
       adjustment: "تعديل يدوي",
@@ -84,7 +85,7 @@ export const inventory: ArabicCatalog<typeof english> = {
   },
   errors: {
     duplicate_sku: "هذا الرمز مستخدم لصنف آخر.",
-    stock_changed: "تغيّر المخزون في هذه الأثناء. راجع الرصيد الجديد ثم احفظ مرة أخرى.",
+    stock_changed: "تغيّر الرصيد قبل الحفظ. راجع الرصيد الجديد ثم احفظ مرة أخرى.",
     insufficient_stock: "المخزون غير كافٍ",
     unit_fixed: "لا يمكن تغيير الوحدة بعد أول حركة على الصنف.",
     material_has_stock: "لا يُحذف الصنف إلا إذا كان رصيده صفرًا.",

@@ -4,14 +4,20 @@ import type { labels as english } from "../en/labels";
 export const labels: ArabicCatalog<typeof english> = {
   title: "طباعة الملصقات",
   printOne: "طباعة ملصق",
-  description: "ملصقات QR على ورق لاصق بمقاس A4 أو Letter",
+  description: "رموز QR على ورق لاصق",
   documentTitle: "الملصقات",
   search: { material: "ابحث بالاسم أو رمز الصنف", equipment: "ابحث بالاسم أو الرقم التسلسلي" },
   selectAll: "تحديد الكل",
-  selectedCount: "المحدد: {{selectedCount, integer}}",
+  clearSelection: "إلغاء التحديد",
+  selectedCount_zero: "لم يُحدَّد شيء",
+  selectedCount_one: "ملصق واحد",
+  selectedCount_two: "ملصقان",
+  selectedCount_few: "{{count, integer}} ملصقات",
+  selectedCount_many: "{{count, integer}} ملصقًا",
+  selectedCount_other: "{{count, integer}} ملصق",
   limitReached:
     "الحد الأقصى لعدد الملصقات في الملف {{max, integer}}. اطبع هذه أولًا ثم ابحث عن الباقي.",
-  emptyTitle: "لا يوجد ما يُطبع له ملصق بعد",
+  emptyTitle: "لا توجد ملصقات للطباعة بعد",
   emptyMessage: {
     material: "أضف أصنافًا إلى المخزون، ثم اطبع ملصقاتها من هنا.",
     equipment: "أضف المعدات، ثم اطبع ملصقاتها من هنا.",
@@ -24,7 +30,7 @@ export const labels: ArabicCatalog<typeof english> = {
     letter: "٦٦٫٧ × ٢٥٫٤ مم، مثل Avery 5160",
   },
   partlyUsed: "الورقة الأولى مستعملة جزئيًا",
-  startPosition: "أول ملصق فارغ",
+  startPosition: "أول ملصق غير مستعمل",
   position: "الملصق {{position, integer}}",
   printHint: "اطبع بالحجم الفعلي (١٠٠٪) دون ملاءمة الصفحة.",
 };

@@ -12,7 +12,7 @@ export const warehouses: ArabicCatalog<typeof english> = {
   editNamed: "تعديل {{name, isolate}}",
   saved: "حُفظ المستودع",
   archiveNamed: "أرشفة {{name, isolate}}",
-  archiveMessage: "لن يمكن اختياره للمخزون أو المشاريع بعد الآن، وسيبقى اسمه في السجلات السابقة.",
+  archiveMessage: "لن يظهر في خيارات المخزون والمشاريع، وسيبقى اسمه في السجلات السابقة.",
   archived: "أُرشف المستودع",
   emptyTitle: "لا توجد مستودعات بعد",
   emptyMessage: "أضف كل ساحة أو ورشة أو شاحنة تُخزَّن فيها المواد.",

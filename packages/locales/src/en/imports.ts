@@ -1,6 +1,6 @@
 export const imports = {
   open: "Import from a file",
-  openDescription: "Add or update many at once from Excel or CSV",
+  openDescription: "Add or update from Excel or CSV",
   materials: {
     title: "Import items",
     introTitle: "Bring in your price list",
@@ -91,6 +91,7 @@ export const imports = {
     skippedHint: "These look like titles, totals or notes, so they are left out.",
     row: "Row {{row, integer}}",
     cell: "Row {{row, integer}}, column {{column}}",
+    columns: { record: "Record", location: "Where", value: "Value", message: "Problem" },
     change: "{{previous}} → {{value}}",
     truncated: "Showing the first {{shown, integer}} of {{total, integer}}.",
   },
@@ -127,7 +128,8 @@ export const imports = {
     cell_count_mismatch:
       "This row doesn't line up with the columns. Look for an extra or missing comma.",
     header_changed: "The columns change order here. Import this part as its own file.",
-    date_cell: "Excel turned this into a date. Format the column as Text and type it again.",
+    date_cell:
+      "Your spreadsheet turned this into a date. Format the column as Text and type it again.",
     formula_error: "This formula has no result. Fix it in Excel and save again.",
     garbled_text: "Some letters were lost when this file was saved. Save the original as .xlsx.",
     scientific_notation: "Excel shortened this code. Format the column as Text and type it again.",

@@ -24,7 +24,7 @@ export const inventory = {
   },
   list: {
     emptyTitle: "No items yet",
-    emptyMessage: "Shingles, membrane, nails: everything that jobs pull from stock is listed here.",
+    emptyMessage: "Shingles, membrane, nails and everything else your jobs use.",
     addFirst: "Add your first item",
     noLowStockTitle: "Nothing is running low",
     noLowStockMessage: "An item shows here when its stock falls below the minimum set for it.",
@@ -48,7 +48,7 @@ export const inventory = {
     minimum: "Minimum",
     stockHint: "Managers are notified when stock falls below a minimum.",
     currentStock: "Now {{quantity}}",
-    noWarehouses: "Stock is kept in a warehouse, and there is none yet.",
+    noWarehouses: "Add a warehouse to keep stock in.",
     added: "Item added",
     saved: "Item saved",
   },
@@ -68,6 +68,7 @@ export const inventory = {
     title: "History",
     empty: "No stock changes yet",
     balance: "Balance {{quantity}}",
+    columns: { type: "Change", performedBy: "By", at: "When", balance: "Balance" },
     types: {
       opening: "Opening stock",
       adjustment: "Edited by hand",

@@ -1,11 +1,13 @@
 export const labels = {
   title: "Print labels",
   printOne: "Print label",
-  description: "QR labels on A4 or Letter label sheets",
+  description: "QR labels on A4 or Letter sheets",
   documentTitle: "Labels",
   search: { material: "Find items to label", equipment: "Find equipment to label" },
   selectAll: "Select all",
-  selectedCount: "Selected: {{selectedCount, integer}}",
+  clearSelection: "Clear",
+  selectedCount_one: "{{count, integer}} label selected",
+  selectedCount_other: "{{count, integer}} labels selected",
   limitReached:
     "One PDF holds up to {{max, integer}} labels. Print these, then search for the rest.",
   emptyTitle: "Nothing to label yet",

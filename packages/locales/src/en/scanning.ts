@@ -3,9 +3,10 @@ export const scanning = {
   code: "Barcode, SKU or serial number",
   submitCode: "Use this code",
   searchByName: "Search by name",
+  offline: "Codes can't be looked up until you have signal.",
   keyboard: {
-    title: "Ready to scan",
-    message: "Use a USB or Bluetooth scanner, or type the code and press Enter.",
+    title: "Scan or type a code",
+    message: "USB and Bluetooth scanners work here. After typing, press Enter.",
   },
   camera: {
     hint: "Point the camera at a label or barcode.",

@@ -1,6 +1,6 @@
 export const warehouses = {
   location: "Location",
-  locationHint: "Optional. An address, or the truck it is on.",
+  locationHint: "Optional. An address or a truck number.",
   search: "Search warehouses",
   add: "Add warehouse",
   addFirst: "Add your first warehouse",

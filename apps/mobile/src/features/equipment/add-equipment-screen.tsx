@@ -1,20 +1,16 @@
 import { equipmentRoutes } from "@ridgeboard/domain/equipment/equipment-routes";
-import { hasPermission } from "@ridgeboard/domain/permissions/permissions";
-import { EmptyState } from "@ridgeboard/ui/components/empty-state";
 import { Screen } from "@ridgeboard/ui/components/screen";
 import { useToast } from "@ridgeboard/ui/components/toast";
 import { router } from "expo-router";
-import { type ReactElement, useState } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useWarehouseOptions, type WarehouseOptions } from "../../api/use-warehouse-options";
-import { useWriteGuard } from "../../api/use-write-guard";
 import { PermissionGate } from "../../components/permission-gate";
 import { QueryState } from "../../components/query-state";
 import { useApiForm } from "../../forms/use-api-form";
 import { ScreenHeader } from "../../navigation/screen-header";
-import { useViewer } from "../../state/use-session";
-import { AddWarehouseDialog } from "../warehouses";
+import { MissingWarehouseState } from "../warehouses";
 import { EquipmentForm, type EquipmentValues } from "./components/equipment-form";
 
 export function AddEquipmentScreen(): ReactElement {
@@ -28,7 +24,14 @@ export function AddEquipmentScreen(): ReactElement {
           <AddForm warehouses={warehouses} />
         ) : (
           <Screen>
-            <QueryState query={warehouses}>{() => <WarehousePrompt />}</QueryState>
+            <QueryState query={warehouses}>
+              {() => (
+                <MissingWarehouseState
+                  title={t("warehouses.emptyTitle")}
+                  message={t("equipment.form.noWarehouseMessage")}
+                />
+              )}
+            </QueryState>
           </Screen>
         )}
       </PermissionGate>
@@ -55,23 +58,4 @@ function AddForm({ warehouses }: { readonly warehouses: WarehouseOptions }): Rea
     },
   });
   return <EquipmentForm form={form} warehouses={warehouses} />;
-}
-
-function WarehousePrompt(): ReactElement {
-  const { t } = useTranslation();
-  const { getWriteProps } = useWriteGuard();
-  const { role } = useViewer();
-  const [isDialogOpen, setIsDialogOpen] = useState(false);
-  const addAction = { label: t("warehouses.add"), ...getWriteProps(() => setIsDialogOpen(true)) };
-  return (
-    <>
-      <EmptyState
-        icon="map-pin"
-        title={t("warehouses.emptyTitle")}
-        message={t("equipment.form.noWarehouseMessage")}
-        action={hasPermission(role, "warehouses", "create") ? addAction : undefined}
-      />
-      {isDialogOpen && <AddWarehouseDialog onClose={() => setIsDialogOpen(false)} />}
-    </>
-  );
 }

@@ -7,8 +7,8 @@ import { useTranslation } from "react-i18next";
 
 import { useWriteGuard } from "../../api/use-write-guard";
 import { ActionsMenu } from "../../components/actions-menu";
-import { PagedList } from "../../components/paged-list";
 import { QueryPlaceholder } from "../../components/query-state";
+import { RecordPage } from "../../components/record-page";
 import { WriteButton } from "../../components/write-button";
 import { ScreenHeader } from "../../navigation/screen-header";
 import { useViewer } from "../../state/use-session";
@@ -23,6 +23,7 @@ import {
 import { EquipmentOverview } from "./components/equipment-overview";
 import { MaintenanceCard } from "./components/maintenance-card";
 import { UsageCard } from "./components/usage-card";
+import { useMaintenanceColumns, useUsageColumns } from "./components/use-history-columns";
 import { buildFooterActions, buildMenuActions } from "./equipment-actions";
 import { useEquipmentDetailController } from "./use-equipment-detail-controller";
 
@@ -34,8 +35,10 @@ export function EquipmentDetailScreen({
   const { t } = useTranslation();
   const viewer = useViewer();
   const { getWriteProps } = useWriteGuard();
-  const { query, history, tabs, tab, setTab, canApprove, dialog, setDialog } =
+  const { query, usages, maintenanceEntries, tabs, tab, setTab, canApprove, dialog, setDialog } =
     useEquipmentDetailController(equipmentId);
+  const usageColumns = useUsageColumns(canApprove);
+  const maintenanceColumns = useMaintenanceColumns();
   const equipment = query.data;
 
   if (!equipment) {
@@ -69,6 +72,28 @@ export function EquipmentDetailScreen({
       />
     ),
   );
+  const pageProps = {
+    header: (
+      <>
+        <EquipmentOverview equipment={equipment} />
+        <Tabs
+          label={t("equipment.history.title")}
+          options={tabs.map((value) => ({ value, label: t(`equipment.history.${value}.tab`) }))}
+          value={tab}
+          onChange={setTab}
+        />
+      </>
+    ),
+    empty: (
+      <EmptyState
+        icon="clock"
+        tone="neutral"
+        title={t(`equipment.history.${tab}.emptyTitle`)}
+        message={t(`equipment.history.${tab}.emptyMessage`)}
+      />
+    ),
+    footer: footerButtons.length > 0 && footerButtons,
+  };
   const dialogProps = { equipment, onClose: () => setDialog(null) };
 
   return (
@@ -82,36 +107,21 @@ export function EquipmentDetailScreen({
           </>
         }
       />
-      <PagedList
-        list={history}
-        header={
-          <>
-            <EquipmentOverview equipment={equipment} />
-            <Tabs
-              label={t("equipment.history.title")}
-              options={tabs.map((value) => ({ value, label: t(`equipment.history.${value}.tab`) }))}
-              value={tab}
-              onChange={setTab}
-            />
-          </>
-        }
-        renderCard={(entry) =>
-          "kind" in entry ? (
-            <MaintenanceCard entry={entry} />
-          ) : (
-            <UsageCard usage={entry} canApprove={canApprove} />
-          )
-        }
-        empty={
-          <EmptyState
-            icon="clock"
-            tone="neutral"
-            title={t(`equipment.history.${tab}.emptyTitle`)}
-            message={t(`equipment.history.${tab}.emptyMessage`)}
-          />
-        }
-        footer={footerButtons.length > 0 && footerButtons}
-      />
+      {tab === "usage" ? (
+        <RecordPage
+          {...pageProps}
+          history={usages}
+          columns={usageColumns}
+          renderCard={(usage) => <UsageCard usage={usage} canApprove={canApprove} />}
+        />
+      ) : (
+        <RecordPage
+          {...pageProps}
+          history={maintenanceEntries}
+          columns={maintenanceColumns}
+          renderCard={(entry) => <MaintenanceCard entry={entry} />}
+        />
+      )}
       {dialog?.kind === "startMaintenance" && <StartMaintenanceDialog {...dialogProps} />}
       {dialog?.kind === "finishMaintenance" && <FinishMaintenanceDialog {...dialogProps} />}
       {dialog?.kind === "extend" && <ExtendDialog {...dialogProps} usageId={dialog.usageId} />}

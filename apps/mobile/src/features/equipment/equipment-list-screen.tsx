@@ -34,12 +34,18 @@ export function EquipmentListScreen(): ReactElement {
   const menuActions: MenuAction[] = [
     {
       label: t("equipment.requests.title"),
+      description: t("equipment.requests.description"),
       icon: "inbox",
       isVisible: canApprove,
       onPress: openRequests,
     },
+    {
+      ...importAction,
+      description: t("imports.openDescription"),
+      icon: "upload",
+      isVisible: canImport,
+    },
     printLabelsAction,
-    { ...importAction, icon: "upload", isVisible: canImport },
     exportAction,
   ];
 

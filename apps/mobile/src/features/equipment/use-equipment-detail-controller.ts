@@ -18,7 +18,9 @@ export type EquipmentDialog =
 
 interface EquipmentDetailController {
   readonly query: QueryStatus<Equipment>;
-  readonly history: ApiList<Usage | MaintenanceEntry>;
+  /** The `refetch` of either list refreshes the whole page. */
+  readonly usages: ApiList<Usage>;
+  readonly maintenanceEntries: ApiList<MaintenanceEntry>;
   readonly tabs: readonly HistoryTab[];
   readonly tab: HistoryTab;
   readonly setTab: (tab: HistoryTab) => void;
@@ -40,11 +42,15 @@ export function useEquipmentDetailController(equipmentId: string): EquipmentDeta
     { params, query: {} },
     { enabled: tab === "maintenance" },
   );
-  const history = tab === "usage" ? usages : maintenanceEntries;
+
+  function addEquipmentRefetch<Entry>(list: ApiList<Entry>): ApiList<Entry> {
+    return { ...list, refetch: () => Promise.all([query.refetch(), list.refetch()]) };
+  }
 
   return {
     query,
-    history: { ...history, refetch: () => Promise.all([query.refetch(), history.refetch()]) },
+    usages: addEquipmentRefetch(usages),
+    maintenanceEntries: addEquipmentRefetch(maintenanceEntries),
     tabs: canViewMaintenance ? ["usage", "maintenance"] : ["usage"],
     tab,
     setTab,

@@ -43,8 +43,8 @@ export function MaterialListScreen(): ReactElement {
         actions={
           <>
             <ScanButton />
-            <ActionsMenu title={t("common.fields.actions")} actions={actions} />
             {canAdd && <AddButton label={t("inventory.add")} onPress={openAddForm} />}
+            <ActionsMenu actions={actions} />
           </>
         }
       />

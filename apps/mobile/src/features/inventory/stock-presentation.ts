@@ -1,4 +1,4 @@
-import type { Material } from "@ridgeboard/domain/inventory/material-routes";
+import type { Material, MaterialHistoryEntry } from "@ridgeboard/domain/inventory/material-routes";
 import {
   getStockQuantity,
   hasLowStock,
@@ -40,6 +40,14 @@ export function formatQuantityChange(
 ): string {
   const quantity = formatQuantity(change, unit);
   return isPositive(change) ? t("inventory.increase", { quantity }) : quantity;
+}
+
+export function describeEntryType(
+  t: TFunction,
+  { formatMoney }: Formatters,
+  { type, unitPrice }: MaterialHistoryEntry,
+): string {
+  return t(`inventory.history.types.${type}`, { price: formatMoney(unitPrice) });
 }
 
 /** A total can be large while one warehouse runs low, so the label says where. */

@@ -30,7 +30,6 @@ interface MaterialDetailController {
   readonly setHistoryWarehouseId: (warehouseId: string | undefined) => void;
   readonly warehouseCount: number;
   readonly canEdit: boolean;
-  readonly canDelete: boolean;
 }
 
 export function useMaterialDetailController(materialId: string): MaterialDetailController {
@@ -48,7 +47,6 @@ export function useMaterialDetailController(materialId: string): MaterialDetailC
   });
   const warehouses = useWarehouseOptions();
   const canEdit = useCanCall(materialRoutes.updateMaterial);
-  const canDelete = useCanCall(materialRoutes.deleteMaterial);
 
   return {
     materialQuery,
@@ -68,6 +66,5 @@ export function useMaterialDetailController(materialId: string): MaterialDetailC
     setHistoryWarehouseId: setWarehouseId,
     warehouseCount: warehouses.options.length,
     canEdit,
-    canDelete,
   };
 }

@@ -1,3 +1,4 @@
+import type { RouteOutput } from "@ridgeboard/domain/api/route";
 import { equipmentRoutes } from "@ridgeboard/domain/equipment/equipment-routes";
 import { materialRoutes } from "@ridgeboard/domain/inventory/material-routes";
 import { labelRoutes } from "@ridgeboard/domain/labels/label-routes";
@@ -16,3 +17,9 @@ export const LABEL_SOURCES = {
 } as const;
 
 export type LabelType = keyof typeof LABEL_SOURCES;
+export type LabelListRoute = (typeof LABEL_SOURCES)[LabelType]["listRoute"];
+export type LabeledRecord = RouteOutput<LabelListRoute>["items"][number];
+
+export function getIdentifier(record: LabeledRecord): string {
+  return "sku" in record ? record.sku : record.serial;
+}

@@ -15,7 +15,8 @@ import { PermissionGate } from "../../components/permission-gate";
 import { WriteButton } from "../../components/write-button";
 import { ScreenHeader } from "../../navigation/screen-header";
 import { PrintLabelsDialog } from "./components/print-labels-dialog";
-import { LABEL_SOURCES, type LabelType } from "./label-sources";
+import { getIdentifier, LABEL_SOURCES, type LabelType } from "./label-sources";
+import { useLabelColumns } from "./use-label-columns";
 import { useLabelsController } from "./use-labels-controller";
 
 interface LabelsScreenProps {
@@ -38,7 +39,9 @@ function LabelSelection({ type }: LabelsScreenProps): ReactElement {
   const { t } = useTranslation();
   const controller = useLabelsController(type);
   const [isDialogOpen, setIsDialogOpen] = useState(false);
-  const { selectedIds } = controller;
+  const { selectedIds, toggleSelection } = controller;
+  const columns = useLabelColumns(type, selectedIds, toggleSelection);
+  const hasRows = Boolean(controller.list.data?.length);
 
   const header = (
     <>
@@ -48,26 +51,28 @@ function LabelSelection({ type }: LabelsScreenProps): ReactElement {
         value={controller.searchText}
         onChangeText={controller.setSearchText}
       />
-      <View className="flex-row flex-wrap items-center">
-        <Text variant="label" tone="muted" className="grow" aria-live="polite">
-          {t("labels.selectedCount", { selectedCount: selectedIds.length })}
-        </Text>
-        {selectedIds.length > 0 && (
+      {(hasRows || selectedIds.length > 0) && (
+        <View className="flex-row flex-wrap items-center">
+          <Text variant="label" tone="muted" className="grow" aria-live="polite">
+            {t("labels.selectedCount", { count: selectedIds.length })}
+          </Text>
+          {selectedIds.length > 0 && (
+            <Button
+              variant="ghost"
+              size="compact"
+              label={t("labels.clearSelection")}
+              onPress={controller.clearSelection}
+            />
+          )}
           <Button
             variant="ghost"
             size="compact"
-            label={t("common.actions.clear")}
-            onPress={controller.clearSelection}
+            label={t("labels.selectAll")}
+            isBusy={controller.isSelectingAll}
+            onPress={controller.selectAll}
           />
-        )}
-        <Button
-          variant="ghost"
-          size="compact"
-          label={t("labels.selectAll")}
-          isBusy={controller.isSelectingAll}
-          onPress={controller.selectAll}
-        />
-      </View>
+        </View>
+      )}
       {selectedIds.length === MAX_LABEL_COUNT && (
         <Banner tone="warning" message={t("labels.limitReached", { max: MAX_LABEL_COUNT })} />
       )}
@@ -80,13 +85,15 @@ function LabelSelection({ type }: LabelsScreenProps): ReactElement {
         list={controller.list}
         isFiltered={controller.isFiltered}
         header={header}
+        columns={columns}
+        width="readable"
         renderCard={(item) => (
           <ChoiceRow
             kind="checkbox"
             label={item.name}
-            description={"sku" in item ? item.sku : item.serial}
+            description={getIdentifier(item)}
             isSelected={selectedIds.includes(item.id)}
-            onPress={() => controller.toggleSelection(item.id)}
+            onPress={() => toggleSelection(item.id)}
           />
         )}
         empty={

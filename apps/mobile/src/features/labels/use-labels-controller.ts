@@ -1,5 +1,4 @@
 import { MAX_PAGE_SIZE } from "@ridgeboard/domain/api/pagination";
-import type { RouteOutput } from "@ridgeboard/domain/api/route";
 import { MAX_LABEL_COUNT } from "@ridgeboard/domain/labels/label-routes";
 import { useToast } from "@ridgeboard/ui/components/toast";
 import { useState } from "react";
@@ -10,12 +9,15 @@ import { type ApiList, useApiList } from "../../api/use-api-list";
 import { useDebouncedSearch } from "../../api/use-debounced-search";
 import { getErrorText } from "../../i18n/error-text";
 import { useServices } from "../../state/services-context";
-import { LABEL_SOURCES, type LabelType } from "./label-sources";
-
-type ListRoute = (typeof LABEL_SOURCES)[LabelType]["listRoute"];
+import {
+  LABEL_SOURCES,
+  type LabeledRecord,
+  type LabelListRoute,
+  type LabelType,
+} from "./label-sources";
 
 interface LabelsController {
-  readonly list: ApiList<RouteOutput<ListRoute>["items"][number]>;
+  readonly list: ApiList<LabeledRecord>;
   readonly searchText: string;
   readonly setSearchText: (text: string) => void;
   readonly isFiltered: boolean;
@@ -70,7 +72,7 @@ export function useLabelsController(type: LabelType): LabelsController {
 
 async function fetchMatchingIds(
   api: ApiClient,
-  route: ListRoute,
+  route: LabelListRoute,
   searchText: string,
 ): Promise<string[]> {
   const ids: string[] = [];

@@ -1,9 +1,11 @@
 import { scanningRoutes } from "@ridgeboard/domain/scanning/scanning-routes";
+import { Banner } from "@ridgeboard/ui/components/banner";
 import { Screen } from "@ridgeboard/ui/components/screen";
 import { useIsFocused } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { useIsOnline } from "../../api/use-is-online";
 import { PermissionGate } from "../../components/permission-gate";
 import { dismissToScreen } from "../../navigation/open-screen";
 import { ScreenHeader } from "../../navigation/screen-header";
@@ -16,6 +18,7 @@ import { useScanController } from "./use-scan-controller";
 export function ScanScreen(): ReactElement {
   const { t } = useTranslation();
   const isFocused = useIsFocused();
+  const isOnline = useIsOnline();
   const controller = useScanController({ onMatch: openMatch });
   const { codeToLink } = controller;
 
@@ -24,6 +27,14 @@ export function ScanScreen(): ReactElement {
       <ScreenHeader title={t("scanning.scan")} />
       <PermissionGate route={scanningRoutes.lookUpCode}>
         <Screen width="narrow">
+          {!isOnline && (
+            <Banner
+              tone="warning"
+              icon="wifi-off"
+              title={t("common.offline.title")}
+              message={t("scanning.offline")}
+            />
+          )}
           {isFocused && codeToLink === null && (
             <CodeScanner isBusy={controller.isLookingUp} onScan={controller.submitCode} />
           )}

@@ -9,7 +9,8 @@ import { useWarehouseOptions } from "../../api/use-warehouse-options";
 import { PermissionGate } from "../../components/permission-gate";
 import { QueryPlaceholder } from "../../components/query-state";
 import { ScreenHeader } from "../../navigation/screen-header";
-import { listStockOperations, MissingWarehouseBanner, type StockOperationName } from "../inventory";
+import { listStockOperations, type StockOperationName } from "../inventory";
+import { MissingWarehouseState } from "../warehouses";
 import { CountForm } from "./components/count-form";
 import { ReceiveForm } from "./components/receive-form";
 import { TransferForm } from "./components/transfer-form";
@@ -49,11 +50,17 @@ export function StockOperationScreen({
     if (materialId !== "" && !material.data) return <QueryPlaceholder query={material} />;
     const warehouseCount = warehouses.data.length;
     if (listStockOperations(warehouseCount).some(({ name }) => name === operation)) return null;
-    const message =
-      warehouseCount === 0
-        ? t("inventory.form.noWarehouses")
-        : t("stock.transfer.needsTwoWarehouses");
-    return <MissingWarehouseBanner message={message} />;
+    return warehouseCount === 0 ? (
+      <MissingWarehouseState
+        title={t("warehouses.emptyTitle")}
+        message={t("inventory.form.noWarehouses")}
+      />
+    ) : (
+      <MissingWarehouseState
+        title={t("stock.transfer.oneWarehouseTitle")}
+        message={t("stock.transfer.needsTwoWarehouses")}
+      />
+    );
   }
 
   const placeholder = renderPlaceholder();

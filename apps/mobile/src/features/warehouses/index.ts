@@ -1,1 +1,2 @@
+export { MissingWarehouseBanner, MissingWarehouseState } from "./components/missing-warehouse";
 export { AddWarehouseDialog } from "./components/warehouse-form-dialogs";

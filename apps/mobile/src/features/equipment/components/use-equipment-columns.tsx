@@ -20,13 +20,11 @@ export function useEquipmentColumns(): Column<Equipment>[] {
     {
       key: "serial",
       title: t("equipment.fields.serial"),
-
       render: ({ serial }) => serial,
     },
     {
       key: "warehouse",
       title: t("common.fields.warehouse"),
-
       render: ({ warehouseName }) => warehouseName,
     },
     {
@@ -48,7 +46,6 @@ export function useEquipmentColumns(): Column<Equipment>[] {
     {
       key: "holder",
       title: t("equipment.fields.holder"),
-
       render: ({ holderName }) => holderName,
     },
     {

@@ -16,6 +16,7 @@ export function useRequestColumns(): Column<CheckoutRequest>[] {
       key: "equipment",
       title: t("common.navigation.equipment"),
       flex: 3,
+      isSortable: true,
       render: (request) => (
         <>
           <RequestedEquipment request={request} />
@@ -24,14 +25,17 @@ export function useRequestColumns(): Column<CheckoutRequest>[] {
       ),
     },
     {
-      key: "requester",
-      title: t("equipment.fields.requester"),
+      key: "requestedAt",
+      title: t("equipment.fields.request"),
       flex: 2,
+      isSortable: true,
       render: (request) => <RequesterLine usage={request} />,
     },
     {
       key: "expectedReturn",
       title: t("equipment.fields.dueBack"),
+      flex: 1.2,
+      isSortable: true,
       render: ({ expectedReturn }) => formatCalendarDate(expectedReturn),
     },
     {

@@ -5,7 +5,6 @@ import {
   MAX_IMPORT_ROWS,
 } from "@ridgeboard/domain/imports/import-rules";
 import { Badge } from "@ridgeboard/ui/components/badge";
-import { Button } from "@ridgeboard/ui/components/button";
 import { Card } from "@ridgeboard/ui/components/card";
 import { EmptyState } from "@ridgeboard/ui/components/empty-state";
 import { Screen } from "@ridgeboard/ui/components/screen";
@@ -36,7 +35,7 @@ export function FileIntro({ controller }: { readonly controller: ImportControlle
     <Screen
       footer={
         <>
-          <Button
+          <WriteButton
             variant="secondary"
             icon="download"
             label={t("imports.file.template")}

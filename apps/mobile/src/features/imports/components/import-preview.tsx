@@ -9,7 +9,8 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { ErrorRow, ItemRow } from "./preview-rows";
+import { PreviewErrors } from "./preview-errors";
+import { PreviewItems } from "./preview-items";
 
 const LIST_NAMES = ["errors", "created", "updated", "skipped"] as const;
 
@@ -72,13 +73,12 @@ export function ImportPreview({ report, isOutdated }: ImportPreviewProps): React
         {listName === "errors" && (
           <>
             <Banner tone="danger" message={t("imports.preview.fixErrors")} />
-            {rowErrors.map((error) => (
-              <ErrorRow key={`${error.row} ${error.field}`} error={error} />
-            ))}
+            <PreviewErrors errors={rowErrors} />
           </>
         )}
-        {(listName === "created" || listName === "updated") &&
-          report[listName].map((item) => <ItemRow key={item.row} item={item} />)}
+        {(listName === "created" || listName === "updated") && (
+          <PreviewItems items={report[listName]} />
+        )}
         {listName === "skipped" && (
           <>
             <Text variant="caption" tone="muted">

@@ -12,7 +12,7 @@ import { View } from "react-native";
 
 import { useWarehouseOptions } from "../../../api/use-warehouse-options";
 import { useCanCall } from "../../../state/use-session";
-import { MissingWarehouseBanner } from "../../inventory";
+import { MissingWarehouseBanner } from "../../warehouses";
 import { getQuestionText, hasColumn, type QuestionProps } from "../import-questions";
 
 /** Each preview uploads the file again, so it waits for a pause in typing. */

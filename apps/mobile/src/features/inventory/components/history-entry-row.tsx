@@ -8,7 +8,7 @@ import { View } from "react-native";
 
 import { useFormat } from "../../../i18n/use-format";
 import { openScreen } from "../../../navigation/open-screen";
-import { formatQuantityChange } from "../stock-presentation";
+import { describeEntryType, formatQuantityChange } from "../stock-presentation";
 
 const LINE_CLASSES = "flex-row flex-wrap items-center justify-between gap-x-3";
 
@@ -20,11 +20,9 @@ interface HistoryEntryRowProps {
 export function HistoryEntryRow({ entry, unit }: HistoryEntryRowProps): ReactElement {
   const { t } = useTranslation();
   const formatters = useFormat();
-  const { job, note, quantityChange } = entry;
+  const { job, note } = entry;
   const balance = formatters.formatQuantity(entry.balanceAfter);
-  const title = t(`inventory.history.types.${entry.type}`, {
-    price: formatters.formatMoney(entry.unitPrice),
-  });
+  const title = describeEntryType(t, formatters, entry);
 
   return (
     <View role="group" aria-label={title}>
@@ -34,13 +32,7 @@ export function HistoryEntryRow({ entry, unit }: HistoryEntryRowProps): ReactEle
       >
         <View className={LINE_CLASSES}>
           <Text variant="rowTitle">{title}</Text>
-          <Text
-            variant="strong"
-            tone={isPositive(quantityChange) ? "success" : "neutral"}
-            isTabular
-          >
-            {formatQuantityChange(t, formatters, quantityChange, unit)}
-          </Text>
+          <QuantityChange entry={entry} unit={unit} />
         </View>
         {job && <Text tone="accent">{job.title}</Text>}
         {note !== "" && <Text>{note}</Text>}
@@ -51,6 +43,17 @@ export function HistoryEntryRow({ entry, unit }: HistoryEntryRowProps): ReactEle
         <CaptionLine start={entry.performedByName} end={formatters.formatDateTime(entry.at)} />
       </Card>
     </View>
+  );
+}
+
+export function QuantityChange({ entry, unit }: HistoryEntryRowProps): ReactElement {
+  const { t } = useTranslation();
+  const formatters = useFormat();
+  const { quantityChange } = entry;
+  return (
+    <Text variant="strong" tone={isPositive(quantityChange) ? "success" : "neutral"} isTabular>
+      {formatQuantityChange(t, formatters, quantityChange, unit)}
+    </Text>
   );
 }
 

@@ -66,7 +66,7 @@ export function MaterialLine<Values extends FieldValues>({
         </View>
         {!isSingleRow && removeButton}
       </View>
-      <View className={isSingleRow ? "w-68" : "max-w-full grow basis-64"}>
+      <View className={isSingleRow ? "w-68" : "max-w-full grow basis-64 self-start"}>
         {/* Enter must not submit the form while other lines are still to be typed. */}
         <FormNumberField
           {...fieldProps}
@@ -76,7 +76,7 @@ export function MaterialLine<Values extends FieldValues>({
           onSubmitEditing={undefined}
         />
       </View>
-      {children ? <View className="max-w-full grow basis-64">{children}</View> : null}
+      {children ? <View className="max-w-full grow basis-64 self-stretch">{children}</View> : null}
       {isSingleRow && removeButton}
     </Card>
   );

@@ -10,8 +10,8 @@ import { View } from "react-native";
 import { FormNumberField } from "../../../forms/form-fields";
 import type { Form } from "../../../forms/use-schema-form";
 import { useFormat } from "../../../i18n/use-format";
+import { MissingWarehouseBanner } from "../../warehouses";
 import { buildStockLevelValues, type MaterialFormValues } from "../material-form";
-import { MissingWarehouseBanner } from "./missing-warehouse-banner";
 
 interface StockLevelFieldsProps {
   readonly form: Form<MaterialFormValues>;

@@ -6,7 +6,7 @@ import { createFakeServer } from "@ridgeboard/test/fake/fake-server";
 import { createMaterial, createStockedMaterial } from "@ridgeboard/test/support/inventory-fixtures";
 import { linkBarcode, UPC_A } from "@ridgeboard/test/support/scanning-fixtures";
 import { createWarehouse } from "@ridgeboard/test/support/warehouse-fixtures";
-import { fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 import { notificationAsync } from "expo-haptics";
 import { Linking } from "react-native";
 
@@ -71,6 +71,16 @@ test("a match is confirmed by a haptic", async () => {
   await scanCodes(material.sku);
 
   expect(notificationAsync.mock.calls).toEqual([["success"]]);
+});
+
+test("the screen says that a scan needs a connection while offline", async () => {
+  const app = await openScanScreen();
+  await screen.findByTestId("camera");
+
+  server.network.setOffline(true);
+  await act(() => app.services.connection.probeServer());
+
+  expect(await screen.findByText(/can't be looked up until you have signal/)).toBeOnTheScreen();
 });
 
 test("codes that stay in view are looked up once each", async () => {

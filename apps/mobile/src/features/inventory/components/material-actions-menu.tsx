@@ -7,12 +7,16 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useApiMutation } from "../../../api/use-api-mutation";
-import { WriteIconButton } from "../../../components/write-button";
+import { useWriteGuard } from "../../../api/use-write-guard";
+import { ActionsMenu, type MenuAction } from "../../../components/actions-menu";
 import { WriteConfirmDialog } from "../../../components/write-confirm-dialog";
+import { useCanCall } from "../../../state/use-session";
 
-export function DeleteMaterialButton({ material }: { readonly material: Material }): ReactElement {
+export function MaterialActionsMenu({ material }: { readonly material: Material }): ReactElement {
   const { t } = useTranslation();
   const toast = useToast();
+  const { getWriteProps } = useWriteGuard();
+  const canDelete = useCanCall(materialRoutes.deleteMaterial);
   const [isConfirming, setIsConfirming] = useState(false);
   const mutation = useApiMutation(materialRoutes.deleteMaterial, {
     errorDisplay: "inline",
@@ -29,14 +33,17 @@ export function DeleteMaterialButton({ material }: { readonly material: Material
     else toast.show({ tone: "warning", message: t("errors.material_has_stock") });
   }
 
+  const deleteAction: MenuAction = {
+    icon: "trash-2",
+    label: t("inventory.deletion.action"),
+    isVisible: canDelete,
+    isDestructive: true,
+    ...getWriteProps(requestDeletion),
+  };
+
   return (
     <>
-      <WriteIconButton
-        icon="trash-2"
-        tone="muted"
-        label={t("inventory.deletion.action")}
-        onPress={requestDeletion}
-      />
+      <ActionsMenu actions={[deleteAction]} />
       <WriteConfirmDialog
         isOpen={isConfirming}
         mutation={mutation}

@@ -1,0 +1,84 @@
+import type { MaintenanceEntry, Usage } from "@ridgeboard/domain/equipment/equipment-schemas";
+import type { Column } from "@ridgeboard/ui/components/data-list";
+import { Text } from "@ridgeboard/ui/components/text";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { useFormat } from "../../../i18n/use-format";
+import { ConditionBadge } from "./equipment-badges";
+import { RequestActions } from "./request-actions";
+import { RequesterLine } from "./requester-line";
+import { CheckoutDetails, ReturnDetails, UsageOutcome, UsageStateBadge } from "./usage-details";
+
+export function useUsageColumns(canApprove: boolean): Column<Usage>[] {
+  const { t } = useTranslation();
+  return [
+    {
+      key: "request",
+      title: t("equipment.fields.request"),
+      flex: 0.85,
+      render: (usage) => <RequesterLine usage={usage} />,
+    },
+    {
+      key: "checkout",
+      title: t("equipment.history.checkout"),
+      render: (usage) => usage.state !== "declined" && <CheckoutDetails usage={usage} />,
+    },
+    {
+      key: "return",
+      title: t("equipment.history.return"),
+      render: (usage) => usage.state !== "declined" && <ReturnDetails usage={usage} />,
+    },
+    {
+      key: "state",
+      title: t("common.fields.status"),
+      width: 256,
+      render: (usage) =>
+        usage.state === "requested" && canApprove ? (
+          <View className="self-start">
+            <RequestActions request={usage} />
+          </View>
+        ) : (
+          <View className="gap-1">
+            <UsageStateBadge usage={usage} />
+            <UsageOutcome usage={usage} />
+          </View>
+        ),
+    },
+  ];
+}
+
+export function useMaintenanceColumns(): Column<MaintenanceEntry>[] {
+  const { t } = useTranslation();
+  const { formatDateTime } = useFormat();
+  return [
+    {
+      key: "kind",
+      title: t("equipment.history.columns.kind"),
+      render: ({ kind }) => t(`equipment.maintenance.kinds.${kind}`),
+    },
+    {
+      key: "notes",
+      title: t("equipment.history.columns.notes"),
+      flex: 1.8,
+      render: ({ notes }) => <Text selectable>{notes}</Text>,
+    },
+    {
+      key: "condition",
+      title: t("equipment.fields.condition"),
+      width: 116,
+      render: ({ condition }) => <ConditionBadge condition={condition} />,
+    },
+    {
+      key: "actor",
+      title: t("equipment.history.columns.actor"),
+      flex: 0.8,
+      render: ({ actorName }) => actorName,
+    },
+    {
+      key: "at",
+      title: t("equipment.history.columns.at"),
+      render: ({ at }) => formatDateTime(at),
+    },
+  ];
+}
