@@ -56,6 +56,7 @@ export async function seedSampleData(server) {
       heldEquipment: await findId(equipmentRoutes.listEquipment, "LT-220418"),
       requestedEquipment: await findId(equipmentRoutes.listEquipment, "LV-190772"),
       availableEquipment: await findId(equipmentRoutes.listEquipment, "WL-32-007"),
+      repairedEquipment: await findId(equipmentRoutes.listEquipment, "GC-13-2291"),
       person: workers[0].id,
       workerRole: workerRoleId,
       invitationToken: await createInvitationToken(server, admin, workerRoleId),

@@ -1,5 +1,14 @@
+import { pickFiles } from "../journeys/support/pick-files";
+
 const ANY_ID = "00000000-0000-4000-8000-000000000000";
 const NEXT = "common.actions.next";
+const PRICE_LIST = [
+  "Name,SKU,Unit,Unit price,Quantity,Warehouse",
+  "Ridge vent 4 ft,RV-400,piece,14.25,1200,Main Yard",
+  "ألواح عزل 50 مم,INS-50,لوح,1249.99,40.5,North Depot",
+  "Architectural shingle,SH-1010,bundle,41.00,,",
+];
+const INVALID_PRICE_LINES = ["Roofing nail,RN-1,piece,0.004,500,", "Tape,4.00638E+12,roll,9,1,"];
 
 /**
  * Every screen, tab and main dialog, grouped by the browser session that visits it.
@@ -72,23 +81,44 @@ export const SCREEN_GROUPS = [
       defineScreen("dashboard-manager", "/dashboard"),
       defineScreen("inventory", "/inventory"),
       defineScreen("inventory-no-results", "/inventory?q=xylophone"),
-      defineScreen("inventory-actions", "/inventory", "common.fields.actions"),
+      defineScreen("inventory-actions", "/inventory", "common.actions.moreActions"),
       defineScreen("inventory-new", "/inventory/new"),
       defineScreen("inventory-item", "/inventory/[material]"),
+      defineScreen(
+        "inventory-history",
+        "/inventory/[material]",
+        createScrollStep("inventory.history.title"),
+      ),
       defineScreen("inventory-edit", "/inventory/[material]/edit"),
       defineScreen("inventory-receive", "/inventory/receive?materialId=[material]"),
       defineScreen("inventory-transfer", "/inventory/transfer"),
+      defineScreen("inventory-picker", "/inventory/receive", "stock.addItems"),
       defineScreen("inventory-count", "/inventory/count?materialId=[material]"),
       defineScreen("inventory-import", "/inventory/import"),
+      defineScreen("inventory-import-preview", "/inventory/import", createImportStep(PRICE_LIST)),
+      defineScreen(
+        "inventory-import-errors",
+        "/inventory/import",
+        createImportStep([...PRICE_LIST, ...INVALID_PRICE_LINES]),
+      ),
       defineScreen("inventory-labels", "/inventory/labels"),
+      defineScreen(
+        "inventory-labels-print",
+        "/inventory/labels",
+        "labels.selectAll",
+        "labels.title",
+      ),
       defineScreen("equipment", "/equipment"),
       defineScreen("equipment-new", "/equipment/new"),
       defineScreen("equipment-requested", "/equipment/[requestedEquipment]"),
+      defineScreen("equipment-history", "/equipment/[repairedEquipment]"),
+      defineScreen("equipment-maintenance", "/equipment/[repairedEquipment]", openMaintenanceLog),
       defineScreen("equipment-edit", "/equipment/[availableEquipment]/edit"),
       defineScreen("equipment-requests", "/equipment/requests"),
       defineScreen("equipment-decline", "/equipment/requests", "equipment.requests.decline"),
       defineScreen("equipment-import", "/equipment/import"),
       defineScreen("equipment-labels", "/equipment/labels"),
+      defineScreen("scan-unknown", "/scan", scanUnknownCode),
       defineScreen("warehouses", "/settings/warehouses"),
       defineScreen("warehouses-add", "/settings/warehouses", "warehouses.add"),
     ],
@@ -176,6 +206,23 @@ function createScrollStep(headingKey) {
     page
       .getByRole("heading", { name: t(headingKey) })
       .evaluate((heading) => heading.scrollIntoView());
+}
+
+function createImportStep(lines) {
+  return async (page, t) => {
+    const button = page.getByRole("button", { name: t("imports.file.choose") });
+    await pickFiles(page, button, { "price-list.csv": Buffer.from(lines.join("\n")) });
+    await page.getByRole("heading", { name: t("imports.preview.title") }).waitFor();
+  };
+}
+
+function openMaintenanceLog(page, t) {
+  return page.getByRole("tab", { name: t("equipment.history.maintenance.tab") }).click();
+}
+
+async function scanUnknownCode(page, t) {
+  await page.getByRole("textbox", { name: t("scanning.code") }).fill("036000291452");
+  await page.keyboard.press("Enter");
 }
 
 function openThemeSheet(page, t) {
