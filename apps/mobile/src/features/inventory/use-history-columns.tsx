@@ -33,7 +33,7 @@ export function useHistoryColumns(unit: string): Column<MaterialHistoryEntry>[] 
     {
       key: "at",
       title: t("inventory.history.columns.at"),
-      flex: 1.2,
+      flex: 1.4,
       render: ({ at }) => formatters.formatDateTime(at),
     },
     {

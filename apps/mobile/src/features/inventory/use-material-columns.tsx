@@ -15,7 +15,7 @@ export function useMaterialColumns(warehouseId: string | undefined): Column<Mate
     {
       key: "name",
       title: t("common.fields.name"),
-      flex: 3,
+      flex: 2.6,
       isSortable: true,
       render: ({ name }) => name,
     },
@@ -28,7 +28,7 @@ export function useMaterialColumns(warehouseId: string | undefined): Column<Mate
     },
     {
       key: "status",
-      flex: 1.5,
+      flex: 1.3,
       title: t("common.fields.status"),
       render: (material) => {
         const alert = getStockAlert(t, material, warehouseId);
@@ -45,6 +45,7 @@ export function useMaterialColumns(warehouseId: string | undefined): Column<Mate
     {
       key: "unitPrice",
       title: t("inventory.unitPrice"),
+      width: 124,
       align: "end",
       isSortable: true,
       render: ({ unitPrice }) => formatMoney(unitPrice),
@@ -52,6 +53,7 @@ export function useMaterialColumns(warehouseId: string | undefined): Column<Mate
     {
       key: "value",
       title: t("inventory.stockValue"),
+      width: 148,
       align: "end",
       render: (material) => formatMoney(getStockValue(material, warehouseId)),
     },

@@ -12,17 +12,26 @@ interface RequesterLineProps {
 }
 
 export function RequesterLine({ usage, trailing }: RequesterLineProps): ReactElement {
-  const format = useFormat();
   return (
     <View className="flex-row items-center gap-3">
       <Avatar name={usage.requesterName} />
       <View className="flex-1">
-        <Text variant="strong">{usage.requesterName}</Text>
-        <Text variant="caption" tone="muted">
-          {format.formatDateTime(usage.requestedAt)}
-        </Text>
+        <RequesterLabel usage={usage} />
       </View>
       <View>{trailing}</View>
     </View>
+  );
+}
+
+/** Who asked and when, without the avatar, for which a table cell has no room. */
+export function RequesterLabel({ usage }: Pick<RequesterLineProps, "usage">): ReactElement {
+  const format = useFormat();
+  return (
+    <>
+      <Text variant="strong">{usage.requesterName}</Text>
+      <Text variant="caption" tone="muted">
+        {format.formatDateTime(usage.requestedAt)}
+      </Text>
+    </>
   );
 }

@@ -92,7 +92,7 @@ function Handover({ at, condition, children }: HandoverProps): ReactElement {
   const isWide = useIsWide();
   return (
     <View className={isWide ? "flex-row flex-wrap items-center gap-2" : "gap-1"}>
-      <View className={isWide ? "w-24" : undefined}>{children}</View>
+      <View className={isWide ? "w-22" : undefined}>{children}</View>
       {at !== null && (
         <View className={isWide ? "max-w-full grow basis-24 gap-1" : "gap-1"}>
           <Text variant="caption" tone="muted">

@@ -7,7 +7,7 @@ import { View } from "react-native";
 import { useFormat } from "../../../i18n/use-format";
 import { ConditionBadge } from "./equipment-badges";
 import { RequestActions } from "./request-actions";
-import { RequesterLine } from "./requester-line";
+import { RequesterLabel } from "./requester-line";
 import { CheckoutDetails, ReturnDetails, UsageOutcome, UsageStateBadge } from "./usage-details";
 
 export function useUsageColumns(canApprove: boolean): Column<Usage>[] {
@@ -16,8 +16,8 @@ export function useUsageColumns(canApprove: boolean): Column<Usage>[] {
     {
       key: "request",
       title: t("equipment.fields.request"),
-      flex: 0.85,
-      render: (usage) => <RequesterLine usage={usage} />,
+      flex: 0.8,
+      render: (usage) => <RequesterLabel usage={usage} />,
     },
     {
       key: "checkout",
@@ -78,6 +78,7 @@ export function useMaintenanceColumns(): Column<MaintenanceEntry>[] {
     {
       key: "at",
       title: t("equipment.history.columns.at"),
+      flex: 1.3,
       render: ({ at }) => formatDateTime(at),
     },
   ];

@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 import { useFormat } from "../../../i18n/use-format";
 import { RequestActions } from "./request-actions";
 import { OtherRequestsWarning, RequestedEquipment } from "./request-card";
-import { RequesterLine } from "./requester-line";
+import { RequesterLabel } from "./requester-line";
 
 export function useRequestColumns(): Column<CheckoutRequest>[] {
   const { t } = useTranslation();
@@ -29,7 +29,7 @@ export function useRequestColumns(): Column<CheckoutRequest>[] {
       title: t("equipment.fields.request"),
       flex: 2,
       isSortable: true,
-      render: (request) => <RequesterLine usage={request} />,
+      render: (request) => <RequesterLabel usage={request} />,
     },
     {
       key: "expectedReturn",

@@ -51,7 +51,12 @@ export function QuantityChange({ entry, unit }: HistoryEntryRowProps): ReactElem
   const formatters = useFormat();
   const { quantityChange } = entry;
   return (
-    <Text variant="strong" tone={isPositive(quantityChange) ? "success" : "neutral"} isTabular>
+    <Text
+      variant="strong"
+      tone={isPositive(quantityChange) ? "success" : "neutral"}
+      align="end"
+      isTabular
+    >
       {formatQuantityChange(t, formatters, quantityChange, unit)}
     </Text>
   );
