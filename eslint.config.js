@@ -38,6 +38,12 @@ const PHYSICAL_ALIGNMENT_SYNTAX = {
   message: "Use the align prop of Text instead of left and right, so the text mirrors.",
 };
 
+// Yoga ignores the flex basis of a row's only flexible child when that child grows and shrinks.
+const GROW_WITH_SHRINK_SYNTAX = {
+  selector: buildStringSelector(String.raw`/^(?=(.*\s)?grow(\s|$))(?=(.*\s)?shrink(\s|$))/`),
+  message: "Use max-w-full instead of shrink beside grow, so the row wraps on phones.",
+};
+
 const TEXT_PROP =
   "/(^(subtitle|placeholder|error|hint|accessibilityHint)|[tT]itle|[mM]essage|[dD]escription|[lL]abel)$/";
 const TEXT_LITERAL = buildStringSelector(String.raw`/[A-Za-z\u0621-\u064A]/`);
@@ -154,6 +160,7 @@ module.exports = defineConfig([
         LITERAL_TEXT_SYNTAX,
         PHYSICAL_LAYOUT_SYNTAX,
         PHYSICAL_ALIGNMENT_SYNTAX,
+        GROW_WITH_SHRINK_SYNTAX,
       ],
     },
   },

@@ -59,6 +59,14 @@ test("reports a physical direction in a file without JSX", async () => {
 });
 
 test.each([
+  '<View className="shrink grow basis-36" />',
+  "<View className={`grow gap-2 shrink ${basisClass}`} />",
+])("reports the row that would not wrap on phones in %s", async (expression) => {
+  expect(await lintExpression(expression)).toContain("instead of shrink");
+});
+
+test.each([
+  '<View className="max-w-full grow basis-36 shrink-0" />',
   '<Button label={t("common.actions.save")} icon="chevron-right" />',
   '<Text>{status === "qc" ? t(`jobs.statuses.${status}`) : null}</Text>',
   '<View className="ms-2 start-0 rounded-lg border-s text-center" style={{ end: 0 }} />',

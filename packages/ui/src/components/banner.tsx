@@ -45,7 +45,7 @@ export function Banner({
   return (
     <View role="alert" className={getBannerClasses({ tone })}>
       <View
-        className={`shrink grow flex-row items-center gap-3 p-2 ${hasLargeText ? "basis-full" : "basis-[13.5rem]"}`}
+        className={`max-w-full grow flex-row items-center gap-3 p-2 ${hasLargeText ? "basis-full" : "basis-[13.5rem]"}`}
       >
         <Icon name={icon ?? DEFAULT_ICONS[tone]} tone={tone} />
         <View className="flex-1">

@@ -43,11 +43,13 @@ export function ListRow({
     <Card role="group" aria-label={title} className="flex-row flex-wrap justify-end gap-0 p-0">
       <OptionalPressable
         onPress={onPress}
-        className={`min-h-16 shrink grow flex-row items-center gap-3 rounded-2xl px-4 py-3 ${hasLargeText ? "basis-full" : "basis-[13rem]"}`}
+        className={`min-h-16 max-w-full grow flex-row items-center gap-3 rounded-2xl px-4 py-3 ${hasLargeText ? "basis-full" : "basis-[13rem]"}`}
       >
         {!hasLargeText && leading}
         <View className="flex-1 flex-row flex-wrap items-center gap-x-3 gap-y-1">
-          <View className={`shrink grow gap-0.5 ${hasLargeText ? "basis-full" : "basis-[7rem]"}`}>
+          <View
+            className={`max-w-full grow gap-0.5 ${hasLargeText ? "basis-full" : "basis-[7rem]"}`}
+          >
             {hasLargeText && leading ? <View className="self-start">{leading}</View> : null}
             <Text variant="rowTitle" numberOfLines={3}>
               {title}

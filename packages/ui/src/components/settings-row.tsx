@@ -37,7 +37,9 @@ export function SettingsRow({
     >
       {icon && <Icon name={icon} tone={tone === "danger" ? "danger" : "accent"} />}
       <View className="flex-1 flex-row flex-wrap items-center gap-x-3">
-        <View className={`shrink grow flex-row ${hasLargeText ? "basis-full" : "basis-[7rem]"}`}>
+        <View
+          className={`max-w-full grow flex-row ${hasLargeText ? "basis-full" : "basis-[7rem]"}`}
+        >
           <RowLabel label={title} description={description} tone={tone} />
         </View>
         {value ? <Text tone="muted">{value}</Text> : null}
