@@ -81,6 +81,7 @@ export function BottomSheet({ footer, children, ...headerProps }: DialogProps): 
             accessibilityLabel={null}
             animationConfigs={ANIMATION_CONFIG}
             topInset={insets.top + TOP_MARGIN}
+            style={{ marginHorizontal: Math.max(insets.left, insets.right) }}
             snapPoints={toolbar ? FULL_HEIGHT_SNAP_POINTS : undefined}
             enableDynamicSizing={!toolbar}
             enablePanDownToClose={!isBusy}
