@@ -99,6 +99,8 @@ export function Text({
       })}
       style={{
         writingDirection: getWritingDirection(text, isRtl),
+        // Phones fit the height too, and shrink to 4 points when rounding cuts a fixed line height.
+        ...(props.adjustsFontSizeToFit && { lineHeight: undefined }),
         ...getWebScaleStyle(fontScale, maxFontScale),
       }}
     >
