@@ -1,9 +1,8 @@
 import Feather from "@expo/vector-icons/Feather";
-import { useFontNames, useThemeColors } from "@ridgeboard/ui/theme";
+import { useFontNames, useIsRtl, useThemeColors } from "@ridgeboard/ui/theme";
 import { NativeTabs } from "expo-router/unstable-native-tabs";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { I18nManager } from "react-native";
 
 import { useCompany } from "../state/use-session";
 import { canViewSection, TABS } from "./sections";
@@ -14,6 +13,7 @@ export function TabsLayout(): ReactElement {
   const { role } = useCompany();
   const colors = useThemeColors();
   const fonts = useFontNames();
+  const isRtl = useIsRtl();
   const linkedTabNames = useLinkedTabNames();
 
   return (
@@ -29,7 +29,7 @@ export function TabsLayout(): ReactElement {
       tintColor={colors.accentText}
       disableTransparentOnScrollEdge
       // On iOS the tab bar would follow the phone's language and ignore forceRTL.
-      unstable_nativeProps={{ direction: I18nManager.isRTL ? "rtl" : "ltr" }}
+      unstable_nativeProps={{ direction: isRtl ? "rtl" : "ltr" }}
     >
       {TABS.map((tab) => (
         <NativeTabs.Trigger

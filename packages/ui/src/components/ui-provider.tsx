@@ -1,4 +1,5 @@
 import { useLayoutEffect, type ReactElement, type ReactNode } from "react";
+import { Platform } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 import { LayoutDirection, Uniwind } from "uniwind";
@@ -24,9 +25,11 @@ interface UiProviderProps {
 export function UiProvider({ theme, direction, labels, children }: UiProviderProps): ReactElement {
   const fontScale = useSystemFontScale();
   useLayoutEffect(() => Uniwind.setTheme(theme), [theme]);
+  // On phones LayoutDirection has no effect on layout: Yoga skips a `display: contents` view.
+  const rootStyle = Platform.OS === "web" ? undefined : { flex: 1, direction };
 
   return (
-    <GestureHandlerRootView>
+    <GestureHandlerRootView style={rootStyle}>
       <KeyboardProvider>
         <DirectionContext value={direction}>
           <FontScaleContext value={fontScale}>

@@ -1,11 +1,12 @@
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { useState } from "react";
-import { BackHandler } from "react-native";
+import { BackHandler, StyleSheet } from "react-native";
 
 import { Button } from "../button";
 import { Dialog } from "../dialog";
 import { SelectField } from "../select-field";
 import { Sheet } from "../sheet";
+import { StatTile } from "../stat-tile";
 import { TextField } from "../text-field";
 import { useToast } from "../toast";
 import { UiProvider } from "../ui-provider";
@@ -119,9 +120,24 @@ describe("SelectField", () => {
   });
 });
 
-async function renderWithProvider(element) {
+describe("StatTile", () => {
+  it("removes the fixed line height from a figure that shrinks to fit", async () => {
+    await renderWithProvider(<StatTile label="Cost" value="$48,213.50" icon="dollar-sign" />);
+    const style = StyleSheet.flatten(screen.getByText("$48,213.50").props.style);
+    expect(style).toHaveProperty("lineHeight", undefined);
+  });
+});
+
+describe("UiProvider", () => {
+  it("mirrors the layout while I18nManager is left to right", async () => {
+    await renderWithProvider(<Button label="Pull" onPress={jest.fn()} />, "rtl");
+    expect(screen.root).toHaveStyle({ direction: "rtl" });
+  });
+});
+
+async function renderWithProvider(element, direction = "ltr") {
   render(
-    <UiProvider theme="light" direction="ltr" labels={labels}>
+    <UiProvider theme="light" direction={direction} labels={labels}>
       {element}
     </UiProvider>,
   );
