@@ -2,14 +2,14 @@ import type { ArabicCatalog } from "../catalog-types";
 import type { documents as english } from "../en/documents";
 
 export const documents: ArabicCatalog<typeof english> = {
-  tags: { before: "قبل التنفيذ", during: "أثناء التنفيذ", after: "بعد التنفيذ", none: "صور أخرى" },
+  tags: { before: "قبل العمل", during: "أثناء العمل", after: "بعد العمل", none: "صور أخرى" },
   files: "الملفات",
   photo: "صورة",
   fileSummary: "{{size}}، {{name, isolate}}",
   sizeInKilobytes: "{{size}} كيلوبايت",
   sizeInMegabytes: "{{size}} ميغابايت",
   emptyTitle: "لا توجد صور أو ملفات بعد",
-  emptyMessage: "صوّر السطح قبل التنفيذ وأثناءه وبعده، أو أرفق مخططًا.",
+  emptyMessage: "صوّر السطح قبل العمل وأثناءه وبعده، أو أرفق مخططًا.",
   emptyViewerMessage: "تظهر الصور والملفات هنا عندما يضيفها الفريق.",
   sources: {
     camera: "التقاط صورة",

@@ -25,9 +25,9 @@ export const jobReport: ArabicCatalog<typeof english> = {
     notes: "الملاحظات",
     omittedNotes: "ملاحظات أقدم لم يتسع لها التقرير: {{noteCount, integer}}",
     photos: {
-      before: "صور قبل التنفيذ",
-      during: "صور أثناء التنفيذ",
-      after: "صور بعد التنفيذ",
+      before: "صور قبل العمل",
+      during: "صور أثناء العمل",
+      after: "صور بعد العمل",
       none: "صور أخرى",
     },
     omittedPhotos: "صور لم تُدرج في التقرير: {{photoCount, integer}}",
