@@ -2,19 +2,18 @@ import type { EquipmentSortKey } from "@ridgeboard/domain/equipment/equipment-ro
 import type { Equipment } from "@ridgeboard/domain/equipment/equipment-schemas";
 import type { Column } from "@ridgeboard/ui/components/data-list";
 import { useTranslation } from "react-i18next";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 
+import { useShowsAllColumns } from "../../../components/use-shows-all-columns";
 import { useFormat } from "../../../i18n/use-format";
 import { ConditionBadge, StatusBadges } from "./equipment-badges";
 
-/** A narrower window has no room for the secondary columns beside the sidebar. */
-const ALL_COLUMNS_MIN_WIDTH = 1200;
 const SECONDARY_COLUMN_KEYS: readonly EquipmentSortKey[] = ["serial", "warehouse"];
 
 export function useEquipmentColumns(): Column<Equipment>[] {
   const { t } = useTranslation();
   const format = useFormat();
-  const showsAllColumns = useWindowDimensions().width >= ALL_COLUMNS_MIN_WIDTH;
+  const showsAllColumns = useShowsAllColumns();
   const columns: (Column<Equipment> & { key: EquipmentSortKey })[] = [
     { key: "name", title: t("common.fields.name"), flex: 1.5, render: ({ name }) => name },
     {
