@@ -1,11 +1,33 @@
+import { qcRoutes } from "@ridgeboard/domain/qc/qc-routes";
 import { expect, test } from "vitest";
 
 import { uploadPhoto } from "../support/document-fixtures";
-import { createStaffedJob, reviewJob } from "../support/job-fixtures";
+import { createStaffedJob, reviewJob, sendJobToQc } from "../support/job-fixtures";
 import { CHECKLIST_TITLES, createFix, createRejectedJob, deleteFix } from "../support/qc-fixtures";
 import { describeContract, expectFieldError, expectRefusal } from "./describe-contract";
 
+/** Rejects a job with the notes "Reseal the flashing", approves it, and lists its reviews. */
+async function listTwoReviews(company, query) {
+  const { inspector, worker, job } = await createStaffedJob(company, { status: "qc" });
+  const rejection = { decision: "rejected", notes: "Reseal the flashing" };
+  const rejectedJob = await reviewJob(inspector, job, rejection);
+  await reviewJob(inspector, await sendJobToQc(worker, rejectedJob));
+  return worker.call(qcRoutes.listQcReviews, { params: { id: job.id }, query });
+}
+
 describeContract("QC", () => {
+  test.for([
+    [{}, { page: 1, limit: 20, hasMore: false }, ["approved", "rejected"]],
+    [{ limit: 1 }, { page: 1, limit: 1, hasMore: true }, ["approved"]],
+    [{ page: 2, limit: 1 }, { page: 2, limit: 1, hasMore: false }, ["rejected"]],
+    [{ q: "FLASHING" }, { page: 1, limit: 20, hasMore: false }, ["rejected"]],
+  ])("reviews are paged and searched by %j", async ([query, page, decisions], { company }) => {
+    expect(await listTwoReviews(company, query)).toMatchObject({
+      ...page,
+      items: decisions.map((decision) => ({ decision })),
+    });
+  });
+
   test("an approval completes the job", async ({ company }) => {
     const { inspector, job } = await createStaffedJob(company, { status: "qc" });
     expect(await reviewJob(inspector, job)).toMatchObject({

@@ -1,6 +1,7 @@
 import { ApiError } from "@ridgeboard/domain/errors/api-error";
 import { assertJobVersion } from "@ridgeboard/domain/jobs/job-transitions";
 import { checklistRoutes } from "@ridgeboard/domain/qc/checklist-routes";
+import { paginateQcReviews } from "@ridgeboard/domain/qc/paginate-qc-reviews";
 import { qcRoutes } from "@ridgeboard/domain/qc/qc-routes";
 import {
   assertCanChangeFixes,
@@ -22,9 +23,9 @@ export const qcHandlers = [
     database.insert("checklistItems", { companyId: actor.companyId, title: body.title }),
   ),
 
-  defineHandler(qcRoutes.listQcReviews, ({ database, actor, params }) => ({
-    items: selectReviews(database, findVisibleJob(database, actor, params.id)),
-  })),
+  defineHandler(qcRoutes.listQcReviews, ({ database, actor, params, query }) =>
+    paginateQcReviews(selectReviews(database, findVisibleJob(database, actor, params.id)), query),
+  ),
 
   defineHandler(qcRoutes.createQcReview, (context) => {
     const { database, actor, params, body } = context;

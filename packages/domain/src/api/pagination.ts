@@ -15,7 +15,13 @@ export const searchPageQuery = pageQuery.extend({
   q: createOptionalTextField(MAX_SEARCH_LENGTH).default(""),
 });
 
+/** For a short list that clients usually need whole. */
+export const optionalLimitQuery = searchPageQuery.extend({
+  limit: pageQuery.shape.limit.unwrap().optional().describe("Defaults to every item"),
+});
+
 export type PageQuery = z.output<typeof pageQuery>;
+export type OptionalLimitQuery = z.output<typeof optionalLimitQuery>;
 
 export interface Page<Item> {
   items: Item[];
@@ -47,4 +53,12 @@ export function getPageOffset({ page, limit }: PageQuery): number {
 /** `rows` starts at the page's offset; any row past `limit` sets `hasMore`. */
 export function buildPage<Item>(rows: readonly Item[], { page, limit }: PageQuery): Page<Item> {
   return { items: rows.slice(0, limit), page, limit, hasMore: rows.length > limit };
+}
+
+/** Cuts one page out of a complete list. Without `limit`, the first page holds every item. */
+export function paginateItems<Item>(
+  items: readonly Item[],
+  { page, limit = Math.max(items.length, DEFAULT_PAGE_SIZE) }: Omit<OptionalLimitQuery, "q">,
+): Page<Item> {
+  return buildPage(items.slice(getPageOffset({ page, limit })), { page, limit });
 }

@@ -1,7 +1,7 @@
 import { z } from "zod";
 
 import { requirePermission } from "../api/access";
-import { createPageSchema, searchPageQuery } from "../api/pagination";
+import { createPageSchema, optionalLimitQuery, searchPageQuery } from "../api/pagination";
 import {
   createUniqueArrayField,
   idField,
@@ -75,9 +75,7 @@ export const movementRoutes = {
     access: VIEW_ACCESS,
     topics: ["jobs", "inventory"],
     params: idParams,
-    query: searchPageQuery.extend({
-      limit: searchPageQuery.shape.limit.unwrap().optional().describe("Defaults to every line"),
-    }),
+    query: optionalLimitQuery,
     response: createPageSchema(jobLineSchema).extend(jobMaterialsSchema.shape),
   }),
   createMovement: defineRoute({

@@ -1,4 +1,4 @@
-import { buildPage, DEFAULT_PAGE_SIZE, getPageOffset } from "../api/pagination";
+import { paginateItems } from "../api/pagination";
 import type { ParsedRouteInput, RouteOutput } from "../api/route";
 import { matchesSearch } from "../text/search";
 import type { movementRoutes } from "./movement-routes";
@@ -9,11 +9,11 @@ type Route = typeof movementRoutes.getJobMaterials;
 /** The costs stay those of the whole job. */
 export function paginateJobMaterials(
   { items, ...costs }: JobMaterials,
-  { q, page, limit = Math.max(items.length, DEFAULT_PAGE_SIZE) }: ParsedRouteInput<Route>["query"],
+  { q, ...pageQuery }: ParsedRouteInput<Route>["query"],
 ): RouteOutput<Route> {
   const lines = items.filter(
     (line) =>
       q === "" || matchesSearch(`${line.materialName} ${line.sku} ${line.warehouseName}`, q),
   );
-  return { ...buildPage(lines.slice(getPageOffset({ page, limit })), { page, limit }), ...costs };
+  return { ...paginateItems(lines, pageQuery), ...costs };
 }

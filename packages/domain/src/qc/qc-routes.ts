@@ -1,6 +1,7 @@
 import { z } from "zod";
 
 import { requirePermission, requireRole } from "../api/access";
+import { createPageSchema, optionalLimitQuery } from "../api/pagination";
 import {
   createMultilineField,
   createUniqueArrayField,
@@ -76,11 +77,12 @@ export const qcRoutes = {
   listQcReviews: defineRoute({
     method: "GET",
     path: "/jobs/:id/qc-reviews",
-    summary: "List all of a job's reviews with their results and fixes, newest first",
+    summary: "List a job's reviews, newest first; `q` searches the notes and the reviewer",
     access: VIEW_ACCESS,
     topics: ["jobs"],
     params: idParams,
-    response: z.object({ items: z.array(qcReviewSchema) }),
+    query: optionalLimitQuery,
+    response: createPageSchema(qcReviewSchema),
   }),
   createQcReview: defineRoute({
     method: "POST",

@@ -19,7 +19,7 @@ export async function prefetchJobTabs(
     queryClient.fetchQuery(
       buildQueryOptions(api, movementRoutes.getJobMaterials, { params, query: {} }),
     ),
-    queryClient.fetchQuery(buildQueryOptions(api, qcRoutes.listQcReviews, { params })),
+    queryClient.fetchQuery(buildQueryOptions(api, qcRoutes.listQcReviews, { params, query: {} })),
     queryClient.fetchInfiniteQuery(
       buildListOptions(api, jobRoutes.listJobActivity, { params, query: {} }),
     ),

@@ -5,7 +5,7 @@ import type { QcResult, QcReview } from "@ridgeboard/domain/qc/qc-schemas";
 import { type QueryStatus, useApiQuery } from "../../api/use-api-query";
 
 export function useQcReviews(jobId: string): QueryStatus<{ items: QcReview[] }> {
-  return useApiQuery(qcRoutes.listQcReviews, { params: { id: jobId } });
+  return useApiQuery(qcRoutes.listQcReviews, { params: { id: jobId }, query: {} });
 }
 
 /** Empty until the job's reviews have loaded. */

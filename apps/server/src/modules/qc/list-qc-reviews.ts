@@ -1,4 +1,6 @@
+import type { Page } from "@ridgeboard/domain/api/pagination";
 import type { JobDocument } from "@ridgeboard/domain/documents/document-schemas";
+import { paginateQcReviews } from "@ridgeboard/domain/qc/paginate-qc-reviews";
 import type { qcRoutes } from "@ridgeboard/domain/qc/qc-routes";
 import type { QcFix, QcResult, QcReview } from "@ridgeboard/domain/qc/qc-schemas";
 import { sql } from "kysely";
@@ -27,9 +29,10 @@ export async function listQcReviews({
   services,
   actor,
   params,
-}: RequestContext<typeof qcRoutes.listQcReviews>): Promise<{ items: QcReview[] }> {
+  query,
+}: RequestContext<typeof qcRoutes.listQcReviews>): Promise<Page<QcReview>> {
   const job = await getVisibleJob(database, actor, params.id);
-  return { items: await readQcReviews(database, services.settings, job.id) };
+  return paginateQcReviews(await readQcReviews(database, services.settings, job.id), query);
 }
 
 /** Newest first. The caller checks the job's visibility. */
