@@ -40,6 +40,7 @@ export const jobSummarySchema = z.object({
 });
 
 const listedJobSchema = jobSummarySchema.extend({
+  documentIds: z.array(idValue),
   /** Unlike `version`, it also changes with movements, plans, documents and punch lists. */
   lastActivityId: idValue.nullable(),
 });

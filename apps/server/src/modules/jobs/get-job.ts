@@ -6,6 +6,11 @@ import { sql } from "kysely";
 import type { Database } from "../../platform/database/create-database";
 import type { RequestContext } from "../../platform/http/endpoint";
 
+export const DOCUMENT_IDS = sql<string[]>`array(
+  select documents.id from documents where documents.job_id = jobs.id
+  order by documents.created_at, documents.id
+)`;
+
 export async function getJob({
   database,
   actor,
@@ -36,10 +41,7 @@ export async function readJob(database: Database, companyId: string, jobId: stri
         ) order by warehouses.search_text, warehouses.id), '[]')
         from warehouses where warehouses.id = any(jobs.warehouse_ids)
       ) as warehouses,
-      array(
-        select documents.id from documents where documents.job_id = jobs.id
-        order by documents.created_at, documents.id
-      ) as document_ids,
+      ${DOCUMENT_IDS} as document_ids,
       (
         select json_build_object(
           'notes', qc_reviews.notes, 'reviewerName', users.display_name,

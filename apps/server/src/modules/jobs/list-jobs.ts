@@ -20,6 +20,7 @@ import type { Database } from "../../platform/database/create-database";
 import type { CompanyActor } from "../../platform/http/authenticate";
 import type { RequestContext } from "../../platform/http/endpoint";
 import type { DatabaseSchema } from "../database-schema";
+import { DOCUMENT_IDS } from "./get-job";
 import { isJobAssignedTo, isJobVisibleTo } from "./job-access";
 
 type ListContext = RequestContext<typeof jobRoutes.listJobs>;
@@ -54,7 +55,7 @@ export async function listJobs({ database, actor, query }: ListContext): Promise
   const rows = await database
     .selectFrom("jobs")
     .selectAll()
-    .select(LAST_ACTIVITY_ID.as("lastActivityId"))
+    .select([DOCUMENT_IDS.as("documentIds"), LAST_ACTIVITY_ID.as("lastActivityId")])
     .where("companyId", "=", actor.companyId)
     .where(sql<boolean>`number = any(array${pageNumbers})`)
     .orderBy(SORT_EXPRESSIONS[query.sort], query.order)

@@ -7,6 +7,7 @@ import { join } from "node:path";
 import { buildRequestHeaders } from "@ridgeboard/domain/api/send-request";
 import { documentRoutes } from "@ridgeboard/domain/documents/document-routes";
 import { MAX_DOCUMENT_BYTES } from "@ridgeboard/domain/documents/document-rules";
+import { jobRoutes } from "@ridgeboard/domain/jobs/job-routes";
 import {
   createJpeg,
   createPdf,
@@ -60,6 +61,14 @@ test("lists the document on its job without raising the job's version", async ()
     documentIds: [document.id],
     version: job.version,
   });
+});
+
+test("lists the document on its job in the job list", async () => {
+  const document = await uploadDocument(admin, job, createPdf());
+
+  const { items } = await admin.call(jobRoutes.listJobs);
+
+  expect(items.find(({ id }) => id === job.id).documentIds).toEqual([document.id]);
 });
 
 test("judges the type by content, not by the file name", async () => {
