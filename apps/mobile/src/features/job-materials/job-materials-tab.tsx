@@ -93,6 +93,7 @@ export function JobMaterialsTab({ job }: { readonly job: Job }): ReactElement {
         job={job}
         isOpen={sheet?.kind === "pick"}
         title={t("movements.pull.title")}
+        currentLines={materials.data?.items ?? []}
         requiresStock
         onSelect={(line) => openSheet({ kind: "pull", line })}
         onClose={closeSheet}

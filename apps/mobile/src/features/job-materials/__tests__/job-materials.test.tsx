@@ -3,7 +3,7 @@ import { advanceTime, renderApp } from "@ridgeboard/test/app/render-app";
 import { createFakeCompany } from "@ridgeboard/test/fake/fake-company";
 import { createFakeServer } from "@ridgeboard/test/fake/fake-server";
 import { createStockedMaterial, getStock } from "@ridgeboard/test/support/inventory-fixtures";
-import { createJob, startJob } from "@ridgeboard/test/support/job-fixtures";
+import { createJob, startJob, updateJob } from "@ridgeboard/test/support/job-fixtures";
 import {
   buildLine,
   createStockedJob,
@@ -12,6 +12,7 @@ import {
   replacePlan,
   returnMaterial,
 } from "@ridgeboard/test/support/movement-fixtures";
+import { createWarehouse } from "@ridgeboard/test/support/warehouse-fixtures";
 import { fireEvent, screen } from "@testing-library/react-native";
 
 let server, target, admin, worker, job, material, warehouse;
@@ -40,6 +41,16 @@ test("an inspector sees the lines without their actions", async () => {
   await screen.findByText("5 m² over plan");
 
   expect(screen.queryByRole("button", { name: /Pull|Return|Load|plan/ })).toBeNull();
+});
+
+test("Pull material starts in the warehouse that the job already draws on", async () => {
+  const emptyWarehouse = await createWarehouse(admin, { name: "Annex" });
+  await updateJob(admin, job, { warehouseIds: [emptyWarehouse.id, warehouse.id] });
+  await renderApp(server, { member: worker, url: `/jobs/${job.id}` });
+
+  await pressTopmostButton("Pull material");
+
+  expect(await screen.findByRole("radio", { name: warehouse.name })).toBeChecked();
 });
 
 describe("Load the truck", () => {

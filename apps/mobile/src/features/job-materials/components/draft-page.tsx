@@ -95,6 +95,7 @@ export function DraftPage({
         job={job}
         isOpen={isPicking}
         title={t("movements.addMaterial")}
+        currentLines={fields}
         requiresStock={requiresStock}
         addedLines={fields}
         onSelect={(line) => draft.addLines([line])}

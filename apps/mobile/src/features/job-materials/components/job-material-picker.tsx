@@ -15,6 +15,8 @@ interface JobMaterialPickerProps {
   /** Keep the picker mounted while it is closed, so that it remembers the chosen warehouse. */
   readonly isOpen: boolean;
   readonly title: string;
+  /** The picker starts in a warehouse that one of these lines draws on. */
+  readonly currentLines: readonly StockKey[];
   readonly requiresStock?: boolean;
   /** For adding several in a row: these lines are marked as added. */
   readonly addedLines?: readonly StockKey[];
@@ -27,6 +29,7 @@ export function JobMaterialPicker({
   job,
   isOpen,
   title,
+  currentLines,
   requiresStock = false,
   addedLines,
   onSelect,
@@ -35,7 +38,10 @@ export function JobMaterialPicker({
   const { t } = useTranslation();
   const [chosenWarehouseId, setChosenWarehouseId] = useState<string | null>(null);
   const warehouses = getLiveWarehouses(job);
-  const warehouse = warehouses.find(({ id }) => id === chosenWarehouseId) ?? warehouses[0];
+  const warehouse =
+    warehouses.find(({ id }) => id === chosenWarehouseId) ??
+    warehouses.find(({ id }) => currentLines.some((line) => line.warehouseId === id)) ??
+    warehouses[0];
 
   if (!isOpen) return null;
   if (!warehouse) {
