@@ -125,6 +125,7 @@ function assertSkuUnused(materials, sku) {
 export function attachStock(database, material) {
   const stock = database.select("stock", { materialId: material.id }).map((level) => ({
     ...level,
+    expectedQuantity: level.quantity,
     warehouseName: database.findOrThrow("warehouses", { id: level.warehouseId }).name,
   }));
   const isUnitFixed = database

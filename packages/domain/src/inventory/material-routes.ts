@@ -34,6 +34,9 @@ const stockLevelSchema = z.object({
   warehouseId: idValue,
   warehouseName: z.string(),
   quantity: quantityValue,
+  expectedQuantity: quantityValue.describe(
+    "Equal to `quantity`, so that an entry sent back in a PATCH carries the figure that was read",
+  ),
   minimumQuantity: quantityValue,
 });
 
@@ -90,7 +93,9 @@ const openingStockFields = z.object({
 const stockEditFields = openingStockFields.extend({
   expectedQuantity: expectedQuantityField
     .optional()
-    .describe("The stock that `quantity` replaces; needed to change a stock other than 0"),
+    .describe(
+      "The stock that `quantity` replaces; needed unless the stock is 0 or the caller was the last to set it",
+    ),
 });
 
 export const materialRoutes = {

@@ -21,6 +21,7 @@ export const MATERIAL_COLUMNS = [
       'warehouseId', level.warehouse_id,
       'warehouseName', warehouse.name,
       'quantity', level.quantity::text,
+      'expectedQuantity', level.quantity::text,
       'minimumQuantity', level.minimum_quantity::text
     ) order by warehouse.search_text, warehouse.id), '[]')
     from stock_levels level

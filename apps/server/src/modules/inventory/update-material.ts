@@ -11,9 +11,9 @@ import { attachLockedLevels, lockAllStockLevels, preventArchiving } from "./lock
 import { setStockLevels } from "./set-stock-levels";
 import { updatePrices } from "./update-prices";
 
-export async function updateMaterial(
-  context: CommandContext<typeof materialRoutes.updateMaterial>,
-): Promise<MaterialDetail> {
+type UpdateContext = CommandContext<typeof materialRoutes.updateMaterial>;
+
+export async function updateMaterial(context: UpdateContext): Promise<MaterialDetail> {
   const { transaction, actor, body } = context;
   const materialId = context.params.id;
   const stockEdits = body.stock.filter(hasStockFigures);
@@ -31,7 +31,11 @@ export async function updateMaterial(
     stockEdits.map((line) => ({ ...line, materialId })),
   );
   const quantities = new Map(targets.map(({ level }) => [level.warehouseId, level.quantity]));
-  assertStockUnchanged("stock", body.stock, (line) => quantities.get(line.warehouseId) ?? "0");
+  assertStockUnchanged(
+    "stock",
+    await defaultExpectedQuantities(context),
+    (line) => quantities.get(line.warehouseId) ?? "0",
+  );
 
   await transaction
     .updateTable("materials")
@@ -42,6 +46,40 @@ export async function updateMaterial(
   await updatePrices(context, [material], new Map([[materialId, body.unitPrice]]));
   await setStockLevels(context, "adjustment", targets);
   return getMaterial(transaction, actor.companyId, materialId);
+}
+
+/**
+ * Returns `body.stock`. A missing `expectedQuantity` defaults to the figure that the caller set, if
+ * that is still the level's latest ledger entry. The stock levels must be locked.
+ */
+async function defaultExpectedQuantities({
+  transaction,
+  actor,
+  params,
+  body,
+}: UpdateContext): Promise<UpdateContext["body"]["stock"]> {
+  const needsDefault = body.stock.some(
+    (line) => line.quantity !== undefined && line.expectedQuantity === undefined,
+  );
+  if (!needsDefault) return body.stock;
+
+  const latestEntryIds = transaction
+    .selectFrom("ledgerEntries")
+    .select(({ fn }) => fn.max("id").as("id"))
+    .where("materialId", "=", params.id)
+    .groupBy("warehouseId");
+  const ownEntries = await transaction
+    .selectFrom("ledgerEntries")
+    .select(["warehouseId", "balanceAfter"])
+    .where("id", "in", latestEntryIds)
+    .where("type", "in", ["opening", "adjustment", "count"])
+    .where("performedBy", "=", actor.userId)
+    .execute();
+  const ownQuantities = new Map(ownEntries.map((entry) => [entry.warehouseId, entry.balanceAfter]));
+  return body.stock.map((line) => ({
+    ...line,
+    expectedQuantity: line.expectedQuantity ?? ownQuantities.get(line.warehouseId),
+  }));
 }
 
 async function assertUnitEditable(

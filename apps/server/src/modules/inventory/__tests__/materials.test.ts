@@ -133,10 +133,46 @@ describe("editing", () => {
     });
   });
 
-  test("a quantity without expectedQuantity cannot overwrite stock", async () => {
-    const stock = [{ warehouseId: warehouse.id, quantity: "120" }];
+  describe("a quantity without expectedQuantity", () => {
+    function setQuantity(member, quantity) {
+      return updateMaterial(member, material, { stock: [{ warehouseId: warehouse.id, quantity }] });
+    }
 
-    await expect(updateMaterial(admin, material, { stock })).rejects.toMatchObject({ status: 409 });
+    test("replaces the figure that the caller set", async () => {
+      await setQuantity(admin, "120");
+      await setQuantity(admin, "80");
+
+      expect(await getStock(admin, material)).toBe("80");
+    });
+
+    test("cannot overwrite a pull", async () => {
+      await pullMaterial(admin, stockedJob, "40");
+
+      await expect(setQuantity(admin, "120")).rejects.toMatchObject({ code: "stock_changed" });
+    });
+
+    test("cannot overwrite a figure that someone else set", async () => {
+      const manager = await company.addMember("warehouse_manager");
+
+      await expect(setQuantity(manager, "120")).rejects.toMatchObject({ code: "stock_changed" });
+    });
+  });
+
+  test("a record that is sent back after a pull emptied its stock does not refill it", async () => {
+    await pullMaterial(worker, stockedJob, "100");
+
+    await expect(
+      updateMaterial(admin, material, { ...material, name: "PVC membrane" }),
+    ).rejects.toMatchObject({ code: "stock_changed", values: { current: "0" } });
+  });
+
+  test("a record that is sent back with a new quantity replaces the figure that was read", async () => {
+    await pullMaterial(worker, stockedJob, "40");
+    const [level] = (await getMaterial(admin, material)).stock;
+
+    await updateMaterial(admin, material, { stock: [{ ...level, quantity: "55" }] });
+
+    expect(await getStock(admin, material)).toBe("55");
   });
 
   test("a record that is sent back with a new name keeps its stock", async () => {
