@@ -26,6 +26,8 @@ import { OverlayHeader } from "./overlay-header";
 const ANIMATION_CONFIG = { duration: ENTER_DURATION_MS };
 const FULL_HEIGHT_SNAP_POINTS = ["100%"];
 const TOP_MARGIN = 32;
+/** Without it, the sheet also takes sideways drags on Android, and a row of chips cannot scroll. */
+const DRAG_ACTIVATION_OFFSET_Y: [number, number] = [-8, 8];
 
 // The library takes its handle and footer as component types and remounts them when the type
 // changes, so their content reaches two fixed components through contexts.
@@ -84,6 +86,7 @@ export function BottomSheet({ footer, children, ...headerProps }: DialogProps): 
             style={{ marginHorizontal: Math.max(insets.left, insets.right) }}
             snapPoints={toolbar ? FULL_HEIGHT_SNAP_POINTS : undefined}
             enableDynamicSizing={!toolbar}
+            activeOffsetY={DRAG_ACTIVATION_OFFSET_Y}
             enablePanDownToClose={!isBusy}
             enableContentPanningGesture={!footer}
             keyboardBlurBehavior="restore"
