@@ -82,6 +82,7 @@ export const accounts: ArabicCatalog<typeof english> = {
     introduction: "فقدت هاتفًا أو وجدت جهازًا لا تعرفه؟ سجّل الخروج منه ثم غيّر كلمة مرورك.",
     unnamedDevice: "جهاز بلا اسم",
     current: "هذا الجهاز",
+    columns: { name: "الجهاز", createdAt: "تاريخ الدخول", lastUsedAt: "آخر نشاط" },
     signedInAt: "تسجيل الدخول: {{date}}",
     lastActiveAt: "آخر نشاط: {{date}}",
     signOutNamed: "تسجيل الخروج من {{name, isolate}}",

@@ -73,6 +73,7 @@ export const accounts = {
       "Lost a phone, or don't recognize a device? Sign it out, then change your password.",
     unnamedDevice: "Unnamed device",
     current: "This device",
+    columns: { name: "Device", createdAt: "Signed in", lastUsedAt: "Last active" },
     signedInAt: "Signed in {{date}}",
     lastActiveAt: "Last active {{date}}",
     signOutNamed: "Sign out {{name, isolate}}",

@@ -8,6 +8,7 @@ import { PagedList } from "../../components/paged-list";
 import { ScreenHeader } from "../../navigation/screen-header";
 import { DeviceRow } from "./components/device-row";
 import { RevokeSessionDialog } from "./components/revoke-session-dialog";
+import { useDeviceColumns } from "./use-device-columns";
 
 export function DeviceListScreen(): ReactElement {
   const { t } = useTranslation();
@@ -18,12 +19,15 @@ export function DeviceListScreen(): ReactElement {
     return session.deviceName ?? t("accounts.devices.unnamedDevice");
   }
 
+  const columns = useDeviceColumns(getDeviceName, setSessionToRevoke);
+
   return (
     <>
       <ScreenHeader title={t("accounts.devices.title")} />
       <PagedList
         list={list}
         header={<Text tone="muted">{t("accounts.devices.introduction")}</Text>}
+        columns={columns}
         renderCard={(session) => (
           <DeviceRow
             session={session}
