@@ -229,7 +229,7 @@ function openThemeSheet(page, t) {
   return page.getByRole("button", { name: t("settings.theme") }).click();
 }
 
-export async function disconnectNetwork(page, t) {
+async function disconnectNetwork(page, t) {
   await page.context().setOffline(true);
   await page.getByRole("alert").getByText(t("common.offline.title")).first().waitFor();
 }

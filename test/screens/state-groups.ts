@@ -1,4 +1,4 @@
-import { disconnectNetwork, SCREEN_GROUPS } from "./screen-table";
+import { SCREEN_GROUPS } from "./screen-table";
 
 const OFFICE_GROUP_NAMES = ["warehouse manager", "admin"];
 const SAMPLE_GROUP_NAMES = [
@@ -35,8 +35,13 @@ function createErrorGroup(group) {
 }
 
 function createOfflineGroup(group) {
-  const screens = group.screens.map((screen) => ({ ...screen, steps: [disconnectNetwork] }));
+  const screens = group.screens.map((screen) => ({ ...screen, steps: [setOffline] }));
   return { ...group, startsEachScreenOnline: true, screens: addNameSuffix(screens, "offline") };
+}
+
+/** Does not wait for the offline banner, which screens outside the tabs do not have. */
+function setOffline(page) {
+  return page.context().setOffline(true);
 }
 
 function addNameSuffix(screens, state) {
