@@ -74,6 +74,17 @@ test("Escape closes a dialog and shows the focus on its button", async ({
   await expect(addButton).toHaveCSS("outline", /solid 2px/);
 });
 
+test("the keyboard makes a choice and returns to its row", async ({ page, company, signIn }) => {
+  const themeRow = page.getByRole("button", { name: "Theme" });
+  await signIn(company.admin, "/settings");
+  await themeRow.press("Enter");
+
+  await page.getByRole("radio", { name: "Dark" }).press("Space");
+
+  await expect(themeRow).toContainText("Dark");
+  await expect(themeRow).toBeFocused();
+});
+
 async function sortAndReload(page, columnTitle) {
   await page.getByRole("columnheader", { name: columnTitle }).getByRole("button").click();
   await expect(page).toHaveURL(/order=asc/);

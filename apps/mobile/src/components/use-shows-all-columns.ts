@@ -1,8 +1,8 @@
-import { useWindowDimensions } from "react-native";
+import { useHasMinWidth } from "@ridgeboard/ui/theme";
 
 const ALL_COLUMNS_MIN_WIDTH = 1200;
 
 /** False when the window has no room for a table's secondary columns beside the sidebar. */
 export function useShowsAllColumns(): boolean {
-  return useWindowDimensions().width >= ALL_COLUMNS_MIN_WIDTH;
+  return useHasMinWidth(ALL_COLUMNS_MIN_WIDTH);
 }

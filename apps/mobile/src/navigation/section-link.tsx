@@ -3,14 +3,15 @@ import { Text } from "@ridgeboard/ui/components/text";
 import { useIsWide } from "@ridgeboard/ui/theme";
 import type { MouseEvent, ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { useWindowDimensions } from "react-native";
 
 import type { Section } from "./sections";
 
 const LINK_CLASSES =
   "flex min-h-12 items-center rounded-xl outline-accent-text -outline-offset-2 focus-visible:outline-2 active:bg-pressed";
 
-/** The largest scales at which five labels fit across a phone, and one across the sidebar. */
-const MAX_FONT_SCALES = { bottomBar: 1.15, sidebar: 1.75 };
+/** The width that the bottom bar's five labels need at the default text size. */
+const BOTTOM_BAR_MIN_WIDTH = 312;
 
 interface SectionLinkProps {
   readonly section: Section;
@@ -22,6 +23,7 @@ interface SectionLinkProps {
 export function SectionLink({ section, isCurrent, onOpen }: SectionLinkProps): ReactElement {
   const { t } = useTranslation();
   const isWide = useIsWide();
+  const { width } = useWindowDimensions();
   const tone = isCurrent ? "accent" : "muted";
   const layoutClasses = isWide
     ? `gap-3 px-3 ${isCurrent ? "bg-accent-tint" : "hover:bg-pressed"}`
@@ -45,7 +47,7 @@ export function SectionLink({ section, isCurrent, onOpen }: SectionLinkProps): R
         variant={isWide ? "strong" : "badge"}
         tone={tone}
         numberOfLines={1}
-        maxFontSizeMultiplier={isWide ? MAX_FONT_SCALES.sidebar : MAX_FONT_SCALES.bottomBar}
+        maxFontSizeMultiplier={isWide ? undefined : Math.max(1, width / BOTTOM_BAR_MIN_WIDTH)}
       >
         {t(`common.navigation.${section.name}`)}
       </Text>

@@ -1,9 +1,10 @@
-import { useFontNames, useThemeColors } from "@ridgeboard/ui/theme";
+import { useFontNames, useFontScale, useThemeColors } from "@ridgeboard/ui/theme";
 import type { NativeStackNavigationOptions } from "expo-router";
 import type { ReactNode } from "react";
 import { Platform } from "react-native";
 
 import { BackButton } from "./back-button";
+import { useHasSidebar } from "./use-has-sidebar";
 
 interface StackEntry {
   readonly route: { readonly key: string; readonly name: string };
@@ -18,6 +19,9 @@ export function useStackOptions(
 ): (entry: StackEntry) => NativeStackNavigationOptions {
   const colors = useThemeColors();
   const fonts = useFontNames();
+  const fontScale = useFontScale();
+  // A browser does not scale a size in points, and only a desktop header has room for a larger title.
+  const titleScale = useHasSidebar() ? fontScale : 1;
 
   return ({ route, navigation }) => {
     const hasPreviousScreen = navigation.getState().routes[0]?.key !== route.key;
@@ -35,7 +39,7 @@ export function useStackOptions(
       headerTintColor: colors.accentText,
       headerTitleStyle: {
         fontFamily: fonts.title,
-        fontSize: 18,
+        fontSize: 18 * titleScale,
         fontWeight: "normal",
         color: colors.foreground,
       },

@@ -63,12 +63,12 @@ export function WebTabBar({ state, navigation }: BottomTabBarProps): ReactElemen
     <View
       role="navigation"
       aria-label={t("common.navigation.label")}
-      className="w-60 border-e border-border bg-surface"
+      className="w-[15rem] border-e border-border bg-surface"
     >
       <ScrollView contentContainerClassName="gap-1 px-3 py-2">
         <View className="flex-row items-center gap-2 ps-2">
           <Logo size={36} />
-          <Text variant="rowTitle" maxFontSizeMultiplier={1} className="flex-1">
+          <Text variant="rowTitle" className="flex-1">
             {t("common.appName")}
           </Text>
           <NotificationBell />

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 
-import { useHasLargeText, useIsWide } from "../theme/layout";
+import { useIsWide } from "../theme/layout";
 
 interface ColumnsProps {
   readonly start: ReactNode;
@@ -10,9 +10,7 @@ interface ColumnsProps {
 
 /** Two groups of a page's sections: side by side when wide, and otherwise stacked. */
 export function Columns({ start, end }: ColumnsProps): ReactElement {
-  const isWide = useIsWide();
-  const hasLargeText = useHasLargeText();
-  const isSideBySide = isWide && !hasLargeText && Boolean(start) && Boolean(end);
+  const isSideBySide = useIsWide() && Boolean(start) && Boolean(end);
   const columnClasses = isSideBySide ? "flex-1 gap-6" : "gap-6";
 
   return (

@@ -3,6 +3,7 @@ import { View, type ViewStyle } from "react-native";
 
 import { Icon } from "../components/icon";
 import { Text } from "../components/text";
+import { useFontScale } from "../theme/layout";
 import { OptionalPressable } from "./optional-pressable";
 
 export interface Column<Item> {
@@ -13,7 +14,7 @@ export interface Column<Item> {
   readonly render: (item: Item) => ReactNode;
   /** The column's share of the free width. Defaults to 1. */
   readonly flex?: number;
-  /** A fixed width in points, instead of `flex`. */
+  /** A fixed width in points at the default text size, instead of `flex`. */
   readonly width?: number;
   /** Use `end` for figures and actions. */
   readonly align?: "start" | "end";
@@ -54,6 +55,7 @@ interface TableRowProps<Item> {
 }
 
 export function TableRow<Item>({ columns, item, onPress }: TableRowProps<Item>): ReactElement {
+  const fontScale = useFontScale();
   return (
     <OptionalPressable
       role="row"
@@ -67,7 +69,7 @@ export function TableRow<Item>({ columns, item, onPress }: TableRowProps<Item>):
             key={column.key}
             role="cell"
             className={column.align === "end" ? "items-end px-3 py-1.5" : "px-3 py-1.5"}
-            style={getColumnSize(column)}
+            style={getColumnSize(column, fontScale)}
           >
             {typeof content === "string" ? (
               <Text
@@ -93,6 +95,7 @@ function HeaderCell<Item>({
   sort,
   onSortChange,
 }: SortProps & { readonly column: Column<Item> }): ReactElement {
+  const fontScale = useFontScale();
   const direction = sort?.key === column.key ? sort.direction : undefined;
   const isSortable = column.isSortable && onSortChange !== undefined;
 
@@ -104,7 +107,7 @@ function HeaderCell<Item>({
     <View
       role="columnheader"
       aria-sort={direction && ARIA_SORT_VALUES[direction]}
-      style={getColumnSize(column)}
+      style={getColumnSize(column, fontScale)}
     >
       <OptionalPressable
         onPress={isSortable ? toggleSort : undefined}
@@ -125,8 +128,8 @@ function HeaderCell<Item>({
   );
 }
 
-function getColumnSize<Item>({ width, flex = 1 }: Column<Item>): ViewStyle {
+function getColumnSize<Item>({ width, flex = 1 }: Column<Item>, fontScale: number): ViewStyle {
   // A body cell cannot start narrower than its padding, so header cells need the same basis.
   const flexibleSize = { flexGrow: flex, flexShrink: 1, flexBasis: CELL_PADDING_WIDTH };
-  return width === undefined ? flexibleSize : { width };
+  return width === undefined ? flexibleSize : { width: width * fontScale };
 }

@@ -1,3 +1,3 @@
 export { useThemeColors, useIsDark, type Tone } from "./colors";
 export { useAppFonts, useFontNames } from "./fonts";
-export { useFontScale, useHasLargeText, useIsRtl, useIsWide } from "./layout";
+export { useFontScale, useHasLargeText, useHasMinWidth, useIsRtl, useIsWide } from "./layout";

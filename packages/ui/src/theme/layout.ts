@@ -13,14 +13,26 @@ export function useIsRtl(): boolean {
   return useContext(DirectionContext) === "rtl";
 }
 
-/** Returns true from 900 points wide, and re-renders only when that threshold is crossed. */
+/** Returns true when the window has room for the desktop layout. */
 export function useIsWide(): boolean {
-  return useSyncExternalStore(subscribeToDimensions, isWindowWide);
+  return useHasMinWidth(WIDE_MIN_WIDTH);
 }
 
-/** Returns the text size of the phone or browser, where 1 is the default. */
+/**
+ * Returns true from `minWidth` points wide, and re-renders only when that threshold is crossed. The
+ * threshold grows with the text, so a table's columns have the room that they were designed for.
+ */
+export function useHasMinWidth(minWidth: number): boolean {
+  const threshold = minWidth * useFontScale();
+  return useSyncExternalStore(
+    subscribeToDimensions,
+    () => Dimensions.get("window").width >= threshold,
+  );
+}
+
+/** Returns how much the phone or browser enlarges text: 1 for the default size or a smaller one. */
 export function useFontScale(): number {
-  return useContext(FontScaleContext);
+  return Math.max(1, useContext(FontScaleContext));
 }
 
 /** Returns true when text is large enough that rows should stack their parts. */
@@ -31,8 +43,4 @@ export function useHasLargeText(): boolean {
 function subscribeToDimensions(listener: () => void): () => void {
   const subscription = Dimensions.addEventListener("change", listener);
   return () => subscription.remove();
-}
-
-function isWindowWide(): boolean {
-  return Dimensions.get("window").width >= WIDE_MIN_WIDTH;
 }

@@ -19,7 +19,7 @@ export function ReportMovementsScreen(): ReactElement {
   const materialName = list.data?.[0]?.materialName ?? t("reports.rows.selectedMaterial");
 
   const columns: Column<ReportMovement>[] = [
-    { key: "job", title: t("reports.columns.job"), flex: 1.6, render: (row) => row.jobTitle },
+    { key: "job", title: t("reports.columns.job"), flex: 2, render: (row) => row.jobTitle },
     // The job's own movement log has room for the other columns.
     ...movementColumns
       .filter(({ key }) => key !== "warehouse" && key !== "performer")

@@ -1,6 +1,7 @@
-import { render, screen } from "@testing-library/react-native";
+import { render, renderHook, screen } from "@testing-library/react-native";
+import { Dimensions } from "react-native";
 
-import { FontScaleContext } from "../../theme/layout";
+import { FontScaleContext, useIsWide } from "../../theme/layout";
 import { StepTrack } from "../step-track";
 import { Text } from "../text";
 
@@ -41,6 +42,18 @@ test("with large text a step track shows only the current step's name", () => {
 test("with large text a step track still names every step for screen readers", () => {
   renderAtFontScale(2, <StepTrack label="Steps" steps={STEPS} currentIndex={0} />);
   expect(screen.getByRole("listitem", { name: "Team" })).toBeOnTheScreen();
+});
+
+test.each([
+  { fontScale: 1.25, isWide: true },
+  { fontScale: 2, isWide: false },
+])("at 1280 points and font scale $fontScale, isWide is $isWide", ({ fontScale, isWide }) => {
+  const getDimensions = jest.spyOn(Dimensions, "get").mockReturnValue({ width: 1280 });
+  const { result } = renderHook(useIsWide, {
+    wrapper: (props) => <FontScaleContext value={fontScale} {...props} />,
+  });
+  getDimensions.mockRestore();
+  expect(result.current).toBe(isWide);
 });
 
 function renderAtFontScale(fontScale, element) {

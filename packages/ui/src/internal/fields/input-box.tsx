@@ -20,10 +20,13 @@ const getInputClasses = tva({
     appearance: {
       text: "",
       quantity: "text-center text-[1.125rem] tabular-nums",
-      code: "min-h-16 text-center font-title text-[1.5rem] tracking-[0.375rem] tabular-nums",
+      code: "min-h-16 text-center font-title text-[1.5rem] tracking-[6px] tabular-nums web:text-[min(1.5rem,36px)]",
     },
   },
 });
+
+/** An eight-digit code fits a phone up to this scale. The `code` classes apply it in a browser. */
+const CODE_MAX_FONT_SCALE = 1.5;
 
 export interface InputProps
   extends FieldTextProps, Omit<TextInputProps, "className" | "editable" | "multiline" | "style"> {
@@ -67,6 +70,8 @@ export function InputBox({
   const isUnitBelow = useHasLargeText() && appearance === "quantity";
   const [isFocused, setIsFocused] = useState(false);
   const isArabic = isRtl || containsArabic(props.value);
+  // A browser orders an empty input left to right, which clips the start of an Arabic placeholder.
+  const emptyDirection = isRtl && props.value === "" ? "rtl" : undefined;
   const isInvalid = Boolean(error);
   const message = error || hint;
 
@@ -88,12 +93,13 @@ export function InputBox({
         accessibilityHint={message}
         {...props}
         editable={!isDisabled}
+        maxFontSizeMultiplier={appearance === "code" ? CODE_MAX_FONT_SCALE : undefined}
         multiline={isMultiline}
         textAlignVertical={isMultiline ? "top" : "center"}
         placeholderTextColorClassName="accent-muted"
         cursorColorClassName="accent-accent-text"
         className={getInputClasses({ isArabic, isRtl, isMultiline, isUnitBelow, appearance })}
-        style={isLtr || appearance !== "text" ? { writingDirection: "ltr" } : undefined}
+        style={{ writingDirection: isLtr || appearance !== "text" ? "ltr" : emptyDirection }}
         onFocus={(event) => {
           setIsFocused(true);
           onFocus?.(event);

@@ -1,5 +1,6 @@
 import type { Usage } from "@ridgeboard/domain/equipment/equipment-schemas";
 import { Avatar } from "@ridgeboard/ui/components/avatar";
+import { SplitRow } from "@ridgeboard/ui/components/split-row";
 import { Text } from "@ridgeboard/ui/components/text";
 import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
@@ -13,13 +14,12 @@ interface RequesterLineProps {
 
 export function RequesterLine({ usage, trailing }: RequesterLineProps): ReactElement {
   return (
-    <View className="flex-row items-center gap-3">
+    <SplitRow trailing={trailing}>
       <Avatar name={usage.requesterName} />
       <View className="flex-1">
         <RequesterLabel usage={usage} />
       </View>
-      <View>{trailing}</View>
-    </View>
+    </SplitRow>
   );
 }
 

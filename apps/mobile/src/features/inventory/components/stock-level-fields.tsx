@@ -2,6 +2,7 @@ import type { WarehouseOption } from "@ridgeboard/domain/warehouses/warehouse-ro
 import { Card } from "@ridgeboard/ui/components/card";
 import { Section } from "@ridgeboard/ui/components/section";
 import { Text } from "@ridgeboard/ui/components/text";
+import { useHasLargeText } from "@ridgeboard/ui/theme";
 import { type ReactElement, useEffect } from "react";
 import { useFieldArray, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
@@ -25,6 +26,7 @@ export function StockLevelFields({
   showsCurrentStock,
 }: StockLevelFieldsProps): ReactElement {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   const { formatQuantity } = useFormat();
   const { control, getValues } = form;
   const { append } = useFieldArray({ control, name: "stock" });
@@ -55,7 +57,7 @@ export function StockLevelFields({
             )}
           </View>
           <View className="flex-row flex-wrap gap-3">
-            <View className="max-w-full grow basis-36">
+            <View className={`max-w-full grow ${hasLargeText ? "basis-full" : "basis-36"}`}>
               <FormNumberField
                 form={form}
                 name={`stock.${index}.quantity`}

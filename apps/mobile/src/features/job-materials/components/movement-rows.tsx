@@ -4,9 +4,9 @@ import { Badge } from "@ridgeboard/ui/components/badge";
 import type { Column } from "@ridgeboard/ui/components/data-list";
 import { ListRow } from "@ridgeboard/ui/components/list-row";
 import { Text } from "@ridgeboard/ui/components/text";
+import { useHasMinWidth } from "@ridgeboard/ui/theme";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { useWindowDimensions } from "react-native";
 
 import { useFormat } from "../../../i18n/use-format";
 
@@ -54,7 +54,7 @@ export function MovementCard({ movement, jobTitle, onPress }: MovementCardProps)
 export function useMovementColumns(): Column<Movement>[] {
   const { t } = useTranslation();
   const { formatDate, formatTime, formatMoney, formatQuantity } = useFormat();
-  const { width } = useWindowDimensions();
+  const showsAllColumns = useHasMinWidth(ALL_COLUMNS_MIN_WIDTH);
   const columns: Column<Movement>[] = [
     {
       key: "material",
@@ -115,7 +115,7 @@ export function useMovementColumns(): Column<Movement>[] {
       render: (row) => formatMoney(computeCostChange(row)),
     },
   ];
-  if (width >= ALL_COLUMNS_MIN_WIDTH) return columns;
+  if (showsAllColumns) return columns;
   return columns.filter(({ key }) => !SECONDARY_COLUMN_KEYS.includes(key));
 }
 

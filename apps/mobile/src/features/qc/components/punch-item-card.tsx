@@ -5,10 +5,10 @@ import { Badge } from "@ridgeboard/ui/components/badge";
 import { ButtonRow } from "@ridgeboard/ui/components/button-row";
 import { Card } from "@ridgeboard/ui/components/card";
 import { Field } from "@ridgeboard/ui/components/field";
+import { SplitRow } from "@ridgeboard/ui/components/split-row";
 import { Text } from "@ridgeboard/ui/components/text";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 
 import { WriteButton } from "../../../components/write-button";
 import { FormErrorBanner } from "../../../forms/form-error-banner";
@@ -32,13 +32,16 @@ export function PunchItemCard({ job, item }: PunchItemProps): ReactElement {
 
   return (
     <Card role="group" aria-label={item.title} className="gap-3">
-      <View className="flex-row items-center justify-between gap-2">
+      <SplitRow
+        trailing={
+          <Badge
+            tone={isFixed ? "success" : "warning"}
+            label={t(isFixed ? "qc.punchList.fixed" : "qc.punchList.notFixed")}
+          />
+        }
+      >
         <Text variant="rowTitle">{item.title}</Text>
-        <Badge
-          tone={isFixed ? "success" : "warning"}
-          label={t(isFixed ? "qc.punchList.fixed" : "qc.punchList.notFixed")}
-        />
-      </View>
+      </SplitRow>
       <ResultDetails result={item} />
       {canChangeFixes(viewer, job) && <Action job={job} item={item} />}
     </Card>

@@ -6,6 +6,7 @@ import { Badge } from "@ridgeboard/ui/components/badge";
 import { Button } from "@ridgeboard/ui/components/button";
 import { Card } from "@ridgeboard/ui/components/card";
 import { Divider } from "@ridgeboard/ui/components/divider";
+import { SplitRow } from "@ridgeboard/ui/components/split-row";
 import { Text } from "@ridgeboard/ui/components/text";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -26,7 +27,7 @@ export function ReviewCard({ review }: { readonly review: QcReview }): ReactElem
 
   return (
     <Card role="group" aria-label={decisionLabel} className="gap-3">
-      <View className="flex-row items-center gap-3">
+      <SplitRow trailing={<Badge tone={QC_DECISION_TONES[decision]} label={decisionLabel} />}>
         <Avatar name={reviewerName} />
         <View className="flex-1">
           <Text variant="rowTitle">{reviewerName}</Text>
@@ -34,8 +35,7 @@ export function ReviewCard({ review }: { readonly review: QcReview }): ReactElem
             {formatDateTime(at)}
           </Text>
         </View>
-        <Badge tone={QC_DECISION_TONES[decision]} label={decisionLabel} />
-      </View>
+      </SplitRow>
       {notes !== "" && <Text selectable>{notes}</Text>}
       {visibleResults.map((result) => (
         <ResultRow key={result.id} result={result} />
@@ -58,14 +58,17 @@ function ResultRow({ result }: { readonly result: QcResult }): ReactElement {
   return (
     <View role="group" aria-label={title} className="gap-3">
       <Divider />
-      <View className="flex-row items-center justify-between gap-2">
+      <SplitRow
+        trailing={
+          <Badge
+            icon={OUTCOME_ICONS[outcome]}
+            tone={QC_OUTCOME_TONES[outcome]}
+            label={t(`qc.outcomes.${outcome}`)}
+          />
+        }
+      >
         <Text variant="strong">{title}</Text>
-        <Badge
-          icon={OUTCOME_ICONS[outcome]}
-          tone={QC_OUTCOME_TONES[outcome]}
-          label={t(`qc.outcomes.${outcome}`)}
-        />
-      </View>
+      </SplitRow>
       <ResultDetails result={result} />
     </View>
   );

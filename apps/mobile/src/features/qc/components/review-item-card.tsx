@@ -4,6 +4,7 @@ import { Badge } from "@ridgeboard/ui/components/badge";
 import { Card } from "@ridgeboard/ui/components/card";
 import { Field } from "@ridgeboard/ui/components/field";
 import { IconButton } from "@ridgeboard/ui/components/icon-button";
+import { SplitRow } from "@ridgeboard/ui/components/split-row";
 import { Text } from "@ridgeboard/ui/components/text";
 import { TextField } from "@ridgeboard/ui/components/text-field";
 import { useIsWide } from "@ridgeboard/ui/theme";
@@ -45,21 +46,27 @@ export function ReviewItemCard({ job, row, error, onChange }: ReviewItemCardProp
 
   return (
     <Card role="group" aria-label={title} className={isSingleRow ? "py-3" : "pt-3"}>
-      <View className="min-h-12 flex-row items-center justify-between gap-2">
-        <Text variant="rowTitle" className="flex-1">
-          {title}
-        </Text>
-        {!showsDetails && (
-          <IconButton
-            icon="edit-3"
-            tone="accent"
-            label={t("qc.addDetails")}
-            isDisabled={result === undefined}
-            onPress={() => setIsExpanded(true)}
-          />
-        )}
-        {isSingleRow && <View className="w-80">{choices}</View>}
-      </View>
+      <SplitRow
+        trailing={
+          <>
+            {" "}
+            {!showsDetails && (
+              <IconButton
+                icon="edit-3"
+                tone="accent"
+                label={t("qc.addDetails")}
+                isDisabled={result === undefined}
+                onPress={() => setIsExpanded(true)}
+              />
+            )}
+            {isSingleRow && <View className="w-80">{choices}</View>}
+          </>
+        }
+      >
+        <View className="min-h-12 flex-1 justify-center">
+          <Text variant="rowTitle">{title}</Text>
+        </View>
+      </SplitRow>
       {previousFailure?.fix === null && <Badge tone="warning" label={t("qc.punchList.notFixed")} />}
       {previousFailure && <ResultDetails result={previousFailure} />}
       {!isSingleRow && choices}

@@ -104,7 +104,7 @@ export function ColumnChart({ figures }: ColumnChartProps): ReactElement {
 
 function getMinBandWidth(figures: readonly ColumnFigure[], labelScale: number): number {
   const valueWidths = figures.map(({ shortText }) => shortText.length * VALUE_CHARACTER_WIDTH);
-  return Math.max(MIN_BAND_WIDTH, ...valueWidths) * Math.max(1, labelScale);
+  return Math.max(MIN_BAND_WIDTH, ...valueWidths) * labelScale;
 }
 
 function TickLabels({ axis }: Pick<PlotProps, "axis">): ReactElement {

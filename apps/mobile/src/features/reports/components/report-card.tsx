@@ -49,7 +49,7 @@ export function CardRow({ children }: { readonly children: ReactNode }): ReactEl
   return (
     <View className="flex-row flex-wrap gap-2">
       {Children.map(children, (card) => (
-        <View className="max-w-full grow basis-72">{card}</View>
+        <View className="max-w-full grow basis-[18rem]">{card}</View>
       ))}
     </View>
   );

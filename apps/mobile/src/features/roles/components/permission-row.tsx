@@ -9,7 +9,7 @@ import {
 import { Card } from "@ridgeboard/ui/components/card";
 import { Checkbox } from "@ridgeboard/ui/components/checkbox";
 import { Text } from "@ridgeboard/ui/components/text";
-import { useHasLargeText, useIsWide } from "@ridgeboard/ui/theme";
+import { useIsWide } from "@ridgeboard/ui/theme";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -32,23 +32,21 @@ export function PermissionRow({
 }: PermissionRowProps): ReactElement {
   const { t } = useTranslation();
   const isWide = useIsWide();
-  const hasLargeText = useHasLargeText();
-  const hasColumns = isWide && !hasLargeText;
   const title = t(`people.roles.modules.${module}.title`);
 
   function renderCell(action: PermissionAction): ReactElement {
     const permission = { module, action };
     const description = describePermission(t, rights, permission);
     return (
-      <View key={action} className={hasColumns ? "flex-1" : undefined}>
+      <View key={action} className={isWide ? "flex-1" : undefined}>
         <Checkbox
           label={t(`people.roles.actions.${action}`)}
-          description={hasColumns ? undefined : description}
+          description={isWide ? undefined : description}
           isChecked={isGrantable(permission) && hasPermission(rights, module, action)}
           isDisabled={!isEditable || !isGrantable(permission)}
           onChange={(isChecked) => onChange(permission, isChecked)}
         />
-        {hasColumns && description !== undefined && (
+        {isWide && description !== undefined && (
           <Text variant="caption" tone="muted" className="px-1">
             {description}
           </Text>
@@ -58,11 +56,11 @@ export function PermissionRow({
   }
 
   return (
-    <Card role="group" aria-label={title} className={hasColumns ? "flex-row pb-3 pt-1" : undefined}>
-      <View className={hasColumns ? "h-12 w-32 justify-center" : undefined}>
+    <Card role="group" aria-label={title} className={isWide ? "flex-row pb-3 pt-1" : undefined}>
+      <View className={isWide ? "min-h-12 w-[9rem] self-start justify-center" : undefined}>
         <Text variant="title">{title}</Text>
       </View>
-      <View className={hasColumns ? "flex-1 flex-row gap-4" : "gap-2"}>
+      <View className={isWide ? "flex-1 flex-row gap-4" : "gap-2"}>
         {PERMISSION_ACTIONS.map(renderCell)}
       </View>
     </Card>
