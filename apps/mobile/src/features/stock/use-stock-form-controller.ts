@@ -24,6 +24,7 @@ import {
   includeMaterial,
   type StockFormValues,
 } from "./stock-form";
+import { useRestoredLineRefresh } from "./use-restored-line-refresh";
 
 type StockRoute = (typeof stockRoutes)[keyof typeof stockRoutes];
 
@@ -113,6 +114,9 @@ export function useStockFormController<Route extends StockRoute>(
     () => subscribe({ formState: { values: true }, callback: ({ values }) => storeDraft(values) }),
     [subscribe],
   );
+
+  // A count keeps the stock that it was counted against, which the server checks on save.
+  useRestoredLineRefresh(form, isRestored && operation !== "count");
 
   const showReportedStock = useEffectEvent((failure: Error | null) => {
     for (const { index, quantity } of readReportedStock(failure)) {

@@ -1,8 +1,12 @@
 import { stockRoutes } from "@ridgeboard/domain/inventory/stock-routes";
-import { renderApp } from "@ridgeboard/test/app/render-app";
+import { advanceTime, renderApp } from "@ridgeboard/test/app/render-app";
 import { createFakeCompany } from "@ridgeboard/test/fake/fake-company";
 import { createFakeServer } from "@ridgeboard/test/fake/fake-server";
-import { createStockedMaterial, getStock } from "@ridgeboard/test/support/inventory-fixtures";
+import {
+  createStockedMaterial,
+  getStock,
+  updateMaterial,
+} from "@ridgeboard/test/support/inventory-fixtures";
 import { createWarehouse } from "@ridgeboard/test/support/warehouse-fixtures";
 import { fireEvent, screen } from "@testing-library/react-native";
 
@@ -45,6 +49,33 @@ test("a delivery that is edited after a lost reply is not booked again", async (
 
   expect(await screen.findByText(/Your earlier attempt was saved/)).toBeOnTheScreen();
   expect(await getStock(admin, material)).toBe("15");
+});
+
+describe("a draft that is restored after the stock and price changed", () => {
+  async function restoreDraft(operation, fieldLabel) {
+    const app = await openForm(operation);
+    fireEvent.changeText(await screen.findByLabelText(fieldLabel), "2");
+    await advanceTime(2000);
+    app.unmount();
+    const stock = [{ ...material.stock[0], quantity: "7" }];
+    await updateMaterial(admin, material, { unitPrice: "20.00", stock });
+    await renderApp(server, { url: `/inventory/${operation}` });
+    await screen.findByDisplayValue("2");
+    await advanceTime(100);
+  }
+
+  test("shows the current figures in a delivery", async () => {
+    await restoreDraft("receive", "Quantity");
+
+    expect(screen.getByText(/7 m² in stock/)).toBeOnTheScreen();
+    expect(screen.getByText("$40.00")).toBeOnTheScreen();
+  });
+
+  test("keeps the stock that a count was made against", async () => {
+    await restoreDraft("count", "Counted");
+
+    expect(screen.getByText(/10 m² in stock/)).toBeOnTheScreen();
+  });
 });
 
 test("a count without differences needs no reason", async () => {
