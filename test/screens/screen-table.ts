@@ -38,8 +38,9 @@ export const SCREEN_GROUPS = [
       defineScreen("dashboard-recent-jobs", "/dashboard", createScrollStep("dashboard.recentJobs")),
       defineScreen("notifications", "/dashboard/notifications"),
       defineScreen("job-materials", "/jobs/[startedJob]"),
-      defineScreen("job-details", "/jobs/[startedJob]", "jobs.wizard.details.name"),
+      defineScreen("job-details", "/jobs/[startedJob]", "jobs.detail.facts"),
       defineScreen("job-team", "/jobs/[startedJob]?tab=team"),
+      defineScreen("job-add-note", "/jobs/[startedJob]?tab=activity", "documents.notes.add"),
       defineScreen("job-pull-picker", "/jobs/[startedJob]", "movements.pull.title"),
       defineScreen("job-pull", "/jobs/[newJob]", "movements.pull.submit"),
       defineScreen("job-return-part", "/jobs/[startedJob]", "movements.return.part"),
@@ -70,6 +71,8 @@ export const SCREEN_GROUPS = [
     screens: [
       defineScreen("dashboard-inspector", "/dashboard"),
       defineScreen("qc-review", "/jobs/[jobInQc]/review"),
+      defineScreen("qc-approve", "/jobs/[jobInQc]/review", "qc.approve"),
+      defineScreen("qc-failed-item", "/jobs/[jobInQc]/review", failFirstItem),
       defineScreen("qc-history", "/jobs/[rejectedJob]/qc-history"),
       defineScreen("photo-viewer", "/documents/[photo]"),
     ],
@@ -134,6 +137,14 @@ export const SCREEN_GROUPS = [
       defineScreen("job-documents", "/jobs/[completedJob]?tab=documents"),
       defineScreen("job-report", "/jobs/[completedJob]", "jobReport.title"),
       defineScreen("job-plan", "/jobs/[newJob]/plan"),
+      defineScreen("job-plan-copy", "/jobs/[newJob]/plan", "movements.plan.copy"),
+      defineScreen(
+        "job-delete",
+        "/jobs/[newJob]",
+        "common.actions.moreActions",
+        "jobs.actions.delete",
+      ),
+      defineScreen("photo-details", "/documents/[photo]", "documents.details.title"),
       defineScreen("wizard-details", "/jobs/new"),
       defineScreen("wizard-warehouses", "/jobs/[newJob]/edit", NEXT),
       defineScreen("wizard-team", "/jobs/[newJob]/edit?step=team"),
@@ -157,10 +168,12 @@ export const SCREEN_GROUPS = [
       defineScreen("settings", "/settings"),
       defineScreen("settings-theme", "/settings", openThemeSheet),
       defineScreen("settings-profile", "/settings/profile"),
+      defineScreen("settings-delete-account", "/settings/profile", openAccountDeletion),
       defineScreen("settings-password", "/settings/password"),
       defineScreen("settings-devices", "/settings/devices"),
       defineScreen("settings-company", "/settings/company"),
       defineScreen("settings-checklist", "/settings/checklist"),
+      defineScreen("settings-checklist-add", "/settings/checklist", "qc.checklist.add"),
       defineScreen("settings-audit", "/settings/audit"),
       defineScreen("companies", "/companies"),
     ],
@@ -232,4 +245,16 @@ function openThemeSheet(page, t) {
 async function disconnectNetwork(page, t) {
   await page.context().setOffline(true);
   await page.getByRole("alert").getByText(t("common.offline.title")).first().waitFor();
+}
+
+function openAccountDeletion(page, t) {
+  return page.getByRole("button", { name: t("accounts.deletion.action") }).click();
+}
+
+async function failFirstItem(page, t) {
+  await page
+    .getByRole("radio", { name: t("qc.outcomes.fail") })
+    .first()
+    .click();
+  await page.getByRole("textbox", { name: t("qc.finding") }).scrollIntoViewIfNeeded();
 }
