@@ -1,3 +1,5 @@
+import { companyRoutes } from "@ridgeboard/domain/people/company-routes";
+
 import { createStaffedJob } from "../support/job-fixtures";
 import { createStockedJob, pullMaterial } from "../support/movement-fixtures";
 import { getButton } from "./support/controls";
@@ -31,6 +33,17 @@ test("Acceptance check 11: Arabic layout", async ({ page, company, signIn }) => 
   expect(await getTileX("إجمالي المشاريع")).toBeGreaterThan(await getTileX("المشاريع النشطة"));
   await expect(page.getByRole("group", { name: "التكلفة الإجمالية" })).toContainText("٥٠٠٫٠٠");
   await expect(page.getByRole("group", { name: target.job.title })).toContainText("جديد");
+});
+
+test("a long company name ends before the header's buttons", async ({ page, company, signIn }) => {
+  const name = "Summit Roofing and Waterproofing Contractors of Greater Los Angeles";
+  await company.admin.call(companyRoutes.updateCompany, { body: { name } });
+  await signIn(company.admin);
+
+  const titleBox = await page.getByRole("heading", { name }).boundingBox();
+  const scanButtonBox = await getButton(page, "Scan").boundingBox();
+
+  expect(titleBox.x + titleBox.width).toBeLessThanOrEqual(scanButtonBox.x);
 });
 
 test("a worker starts a job with one tap", async ({ page, company, signIn }) => {

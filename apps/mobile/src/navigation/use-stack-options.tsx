@@ -13,6 +13,12 @@ interface StackEntry {
   };
 }
 
+/** The web header reserves the width of one action, so a long title would run under a second. */
+const WEB_HEADER_LAYOUT = {
+  headerTitleContainerStyle: { flexShrink: 1 },
+  headerRightContainerStyle: { flexBasis: "auto" },
+} as const;
+
 /** The `screenOptions` of a stack. A start screen has no back button of its own. */
 export function useStackOptions(
   isStartScreen: (routeName: string) => boolean,
@@ -30,6 +36,7 @@ export function useStackOptions(
     const renderBackButton = (): ReactNode =>
       isStartScreen(route.name) ? null : <BackButton hasPreviousScreen={hasPreviousScreen} />;
     return {
+      ...(Platform.OS === "web" && WEB_HEADER_LAYOUT),
       title: "",
       // From iOS 26 a swipe anywhere goes back, which competes with signing and panning a photo.
       fullScreenGestureEnabled: false,
