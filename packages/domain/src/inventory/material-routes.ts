@@ -34,9 +34,11 @@ const stockLevelSchema = z.object({
   warehouseId: idValue,
   warehouseName: z.string(),
   quantity: quantityValue,
-  expectedQuantity: quantityValue.describe(
-    "Equal to `quantity`, so that an entry sent back in a PATCH carries the figure that was read",
-  ),
+  expectedQuantity: quantityValue
+    .optional()
+    .describe(
+      "Equal to `quantity`, so that an entry sent back in a PATCH carries the figure that was read",
+    ),
   minimumQuantity: quantityValue,
 });
 

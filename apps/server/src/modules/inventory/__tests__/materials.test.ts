@@ -12,6 +12,7 @@ import { createStockedJob, pullMaterial } from "@ridgeboard/test/support/movemen
 import { createTestCompany } from "@ridgeboard/test/support/test-company";
 import { setUpTestServer } from "@ridgeboard/test/support/test-server";
 import { createWarehouse } from "@ridgeboard/test/support/warehouse-fixtures";
+import { sql } from "kysely";
 import { beforeEach, describe, expect, test } from "vitest";
 
 const server = setUpTestServer();
@@ -173,6 +174,19 @@ describe("editing", () => {
     await updateMaterial(admin, material, { stock: [{ ...level, quantity: "55" }] });
 
     expect(await getStock(admin, material)).toBe("55");
+  });
+
+  test("a response that version 0.1.0 stored is replayed", async () => {
+    const input = { params: { id: material.id }, body: { name: "PVC membrane" } };
+    await admin.call(materialRoutes.updateMaterial, input, { idempotencyKey: "1" });
+    await sql`
+      update idempotency_keys set response = (response::jsonb #- '{stock,0,expectedQuantity}')::json
+      where user_id = ${admin.id}
+    `.execute(server.database);
+
+    const replay = await admin.call(materialRoutes.updateMaterial, input, { idempotencyKey: "1" });
+
+    expect(replay).toMatchObject({ name: "PVC membrane", stock: [{ quantity: "100" }] });
   });
 
   test("a record that is sent back with a new name keeps its stock", async () => {
