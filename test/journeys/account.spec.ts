@@ -20,6 +20,22 @@ test("a changed name appears in Settings", async ({ page, company, signIn }) => 
   await expect(page.getByRole("group", { name: "Dana Okafor" })).toBeVisible();
 });
 
+test("Keep editing undoes the browser's Back", async ({ page, company, signIn }) => {
+  await signIn(company.admin, "/settings");
+  await page.getByRole("button", { name: "Profile" }).click();
+  await page.getByLabel("Your name").fill("Dana Okafor");
+
+  await page.goBack();
+  await page.getByRole("button", { name: "Keep editing" }).click();
+  await expect(page).toHaveURL("/settings/profile");
+  await expect(page.getByLabel("Your name")).toHaveValue("Dana Okafor");
+
+  await page.goBack();
+  await page.getByRole("button", { name: "Discard" }).click();
+  await expect(page.getByRole("button", { name: "Profile" })).toBeVisible();
+  await expect(page).toHaveURL("/settings");
+});
+
 test("changing the password requires the current one", async ({ page, company, signIn }) => {
   await signIn(company.admin, "/settings/password");
 

@@ -1,5 +1,5 @@
 import { OverlayVisibilityContext } from "@ridgeboard/ui/components/overlay-visibility";
-import { useNavigation } from "expo-router";
+import { useNavigation, usePathname } from "expo-router";
 import { type NavigationAction, usePreventRemove } from "expo-router/react-navigation";
 import { type ReactElement, useEffect, useState } from "react";
 import { Platform } from "react-native";
@@ -13,6 +13,7 @@ export function UnsavedChangesGuard({
   readonly isDirty: boolean;
 }): ReactElement | null {
   const navigation = useNavigation();
+  const pathname = usePathname();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
   usePreventRemove(isDirty, ({ data }) => setBlockedAction(data.action));
 
@@ -23,6 +24,12 @@ export function UnsavedChangesGuard({
     return () => window.removeEventListener("beforeunload", requestConfirmation);
   }, [isDirty]);
 
+  function keepEditing(): void {
+    setBlockedAction(null);
+    // The browser's Back button changes the URL before the router can block it.
+    if (Platform.OS === "web" && window.location.pathname !== pathname) window.history.forward();
+  }
+
   if (blockedAction === null) return null;
   // A screen that is not focused can be removed too, so the question is always shown.
   return (
@@ -32,7 +39,7 @@ export function UnsavedChangesGuard({
           setBlockedAction(null);
           navigation.dispatch(blockedAction);
         }}
-        onKeepEditing={() => setBlockedAction(null)}
+        onKeepEditing={keepEditing}
       />
     </OverlayVisibilityContext>
   );
