@@ -44,6 +44,16 @@ test("an admin adds, edits, removes and moves items", async ({ page, company, si
     .toEqual(["Valleys are lined", "Vents are clear", SITE]);
 });
 
+test("Reorder is unavailable offline", async ({ page, context, company, signIn }) => {
+  await createChecklist(company.admin);
+  await signIn(company.admin, "/settings/checklist");
+  await expect(getButton(page, "Reorder")).toBeEnabled();
+
+  await context.setOffline(true);
+
+  await expect(getButton(page, "Reorder")).toBeDisabled();
+});
+
 test("a photo deleted during a review is reported on its item", async ({
   page,
   company,

@@ -7,6 +7,7 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useApiMutation } from "../../../api/use-api-mutation";
+import { useWriteGuard } from "../../../api/use-write-guard";
 import { WriteIconButton } from "../../../components/write-button";
 
 interface ChecklistItemsProps {
@@ -17,8 +18,12 @@ interface ChecklistItemsProps {
 
 export function ChecklistItems({ items, onEdit, onRemove }: ChecklistItemsProps): ReactElement {
   const { t } = useTranslation();
+  const { getWriteProps } = useWriteGuard();
   const [isReordering, setIsReordering] = useState(false);
   const mutation = useApiMutation(checklistRoutes.updateChecklistItem);
+  const reorderAction = isReordering
+    ? { label: t("common.actions.done"), onPress: () => setIsReordering(false) }
+    : { label: t("qc.checklist.reorder"), ...getWriteProps(() => setIsReordering(true)) };
 
   function moveItem({ id }: ChecklistItem, index: number): void {
     void mutation.send({ params: { id }, body: { index } });
@@ -69,14 +74,7 @@ export function ChecklistItems({ items, onEdit, onRemove }: ChecklistItemsProps)
     <Section
       title={t("qc.checklist.itemCount", { count: items.length })}
       description={t("qc.checklist.description")}
-      action={
-        <Button
-          variant="ghost"
-          size="compact"
-          label={t(isReordering ? "common.actions.done" : "qc.checklist.reorder")}
-          onPress={() => setIsReordering(!isReordering)}
-        />
-      }
+      action={<Button variant="ghost" size="compact" {...reorderAction} />}
     >
       {items.map((item, index) => (
         <ListRow

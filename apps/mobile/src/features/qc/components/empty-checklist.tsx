@@ -14,6 +14,7 @@ export function EmptyChecklist(): ReactElement {
   const { t } = useTranslation();
   const preferences = usePreferences();
   const mutation = useApiMutation(checklistRoutes.addStarterItems);
+  const otherLocales = localeSchema.options.filter((locale) => locale !== preferences.locale);
 
   return (
     <View className="w-full max-w-md self-center">
@@ -23,7 +24,7 @@ export function EmptyChecklist(): ReactElement {
         message={t("qc.checklist.emptyMessage")}
       />
       <View className="gap-2">
-        {localeSchema.options.map((locale) => (
+        {[preferences.locale, ...otherLocales].map((locale) => (
           <WriteButton
             key={locale}
             variant={locale === preferences.locale ? "primary" : "secondary"}
