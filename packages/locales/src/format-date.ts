@@ -4,6 +4,7 @@ import { getDateFormatter } from "./intl-formatters";
 
 const DATE_OPTIONS = { day: "numeric", month: "short", year: "numeric" } as const;
 const TIME_OPTIONS = { hour: "numeric", minute: "2-digit" } as const;
+const SPACE_BEFORE_LAST_WORD = /\s(?=\S+$)/;
 
 /** A YYYY-MM-DD date has no time zone: it is parsed and formatted in UTC, so it never shifts. */
 export function formatCalendarDate(calendarDate: string, locale: Locale): string {
@@ -28,7 +29,9 @@ export function formatDate(instant: string, timeZone: string, locale: Locale): s
 
 export function formatDateTime(instant: string, timeZone: string, locale: Locale): string {
   const options = { ...DATE_OPTIONS, ...TIME_OPTIONS, timeZone };
-  return getDateFormatter(locale, options).format(new Date(instant));
+  const text = getDateFormatter(locale, options).format(new Date(instant));
+  // A no-break space keeps "PM" on the same line as its time.
+  return text.replace(SPACE_BEFORE_LAST_WORD, "\u00A0");
 }
 
 export function formatTime(instant: string, timeZone: string, locale: Locale): string {

@@ -1,7 +1,7 @@
 import { parseTypedNumber } from "@ridgeboard/domain/numbers/parse-number";
 import { afterEach, expect, test, vi } from "vitest";
 
-import { formatCalendarDate, formatDate } from "../format-date";
+import { formatCalendarDate, formatDate, formatDateTime } from "../format-date";
 import { formatInteger, formatMoney, formatQuantity } from "../format-number";
 import { inflectUnit } from "../inflect-unit";
 
@@ -60,4 +60,11 @@ test.each([
   ["40", "m²", "m²"],
 ])("the unit of %s %s is displayed as %s", (quantity, unit, expected) => {
   expect(inflectUnit(unit, quantity)).toBe(expected);
+});
+
+test.each([
+  ["en", "2:19\u00A0PM"],
+  ["ar", "٢:١٩\u00A0م"],
+])("a time in %s cannot wrap before its day period", (locale, expectedTime) => {
+  expect(formatDateTime("2027-03-01T14:19:00Z", "UTC", locale)).toContain(expectedTime);
 });
