@@ -21,6 +21,8 @@ export const dashboard = {
     title: "Set up your company",
     description: "Get these ready, then create your first job.",
     progress: "Setup progress",
+    stepsLeft_one: "{{count, integer}} step left",
+    stepsLeft_other: "{{count, integer}} steps left",
     warehouse: {
       title: "Add a warehouse",
       description: "A yard, a shop or a truck that holds stock.",

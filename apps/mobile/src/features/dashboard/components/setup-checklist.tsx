@@ -3,6 +3,7 @@ import { IconTile } from "@ridgeboard/ui/components/icon-tile";
 import { ListRow } from "@ridgeboard/ui/components/list-row";
 import { ProgressBar } from "@ridgeboard/ui/components/progress-bar";
 import { Section } from "@ridgeboard/ui/components/section";
+import { Text } from "@ridgeboard/ui/components/text";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -24,7 +25,15 @@ export function SetupChecklist({ progress }: { readonly progress: SetupProgress 
   const doneCount = SETUP_STEPS.filter(({ flag }) => progress[flag]).length;
 
   return (
-    <Section title={t("dashboard.setup.title")} description={t("dashboard.setup.description")}>
+    <Section
+      title={t("dashboard.setup.title")}
+      description={t("dashboard.setup.description")}
+      action={
+        <Text variant="label" tone="muted">
+          {t("dashboard.setup.stepsLeft", { count: SETUP_STEPS.length - doneCount })}
+        </Text>
+      }
+    >
       <ProgressBar label={t("dashboard.setup.progress")} ratio={doneCount / SETUP_STEPS.length} />
       {SETUP_STEPS.map(({ key, flag, icon, path }) =>
         progress[flag] ? (
