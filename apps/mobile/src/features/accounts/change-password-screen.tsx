@@ -5,6 +5,7 @@ import { useToast } from "@ridgeboard/ui/components/toast";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 
 import { FormErrorBanner } from "../../forms/form-error-banner";
 import { SubmitButton } from "../../forms/submit-button";
@@ -28,13 +29,15 @@ export function ChangePasswordScreen(): ReactElement {
     <Screen footer={<SubmitButton form={form} label={t("accounts.changePassword.title")} />}>
       <ScreenHeader title={t("accounts.changePassword.title")} />
       <Text tone="muted">{t("accounts.changePassword.introduction")}</Text>
-      <CurrentPasswordField
-        form={form}
-        name="currentPassword"
-        nextField="newPassword"
-        label={t("accounts.currentPassword")}
-      />
-      <NewPasswordField form={form} name="newPassword" label={t("accounts.newPassword")} />
+      <View className="gap-4">
+        <CurrentPasswordField
+          form={form}
+          name="currentPassword"
+          nextField="newPassword"
+          label={t("accounts.currentPassword")}
+        />
+        <NewPasswordField form={form} name="newPassword" label={t("accounts.newPassword")} />
+      </View>
       <FormErrorBanner form={form} />
     </Screen>
   );

@@ -29,7 +29,11 @@ export function ProfileScreen(): ReactElement {
   });
 
   return (
-    <Screen footer={<SubmitButton form={form} label={t("common.actions.save")} />}>
+    <Screen
+      footer={
+        <SubmitButton form={form} label={t("common.actions.save")} isDisabled={!form.isDirty} />
+      }
+    >
       <ScreenHeader title={t("accounts.profile.title")} />
       <FormTextField
         form={form}

@@ -41,7 +41,6 @@ function CompanySettingsForm(): ReactElement {
 
   return (
     <Screen
-      width="narrow"
       footer={
         <SubmitButton form={form} label={t("common.actions.save")} isDisabled={!form.isDirty} />
       }
