@@ -2,6 +2,7 @@ import { exportRoutes } from "@ridgeboard/domain/reports/export-routes";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { useWriteGuard } from "../../api/use-write-guard";
 import type { MenuAction } from "../../components/actions-menu";
 import { useCanCall } from "../../state/use-session";
 import { ExportDialog } from "./components/export-dialog";
@@ -17,6 +18,7 @@ interface ExportAction {
 export function useExportAction(defaults: ExportDefaults): ExportAction {
   const { t } = useTranslation();
   const canExport = useCanCall(exportRoutes["movements.csv"]);
+  const { getWriteProps } = useWriteGuard();
   const [isOpen, setIsOpen] = useState(false);
   return {
     exportAction: {
@@ -24,7 +26,7 @@ export function useExportAction(defaults: ExportDefaults): ExportAction {
       description: t("reports.export.menuDescription"),
       icon: "download",
       isVisible: canExport,
-      onPress: () => setIsOpen(true),
+      ...getWriteProps(() => setIsOpen(true)),
     },
     exportDialog: isOpen && <ExportDialog defaults={defaults} onClose={() => setIsOpen(false)} />,
   };

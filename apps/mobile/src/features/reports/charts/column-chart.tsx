@@ -135,6 +135,7 @@ function TickLabels({ axis }: Pick<PlotProps, "axis">): ReactElement {
 
 function Columns({ figures, axis, width }: PlotProps): ReactElement {
   const isRtl = useIsRtl();
+  const isWide = useIsWide();
   const colors = useThemeColors();
   const markColors = useMarkColors();
   const bands = scaleBand(
@@ -142,10 +143,12 @@ function Columns({ figures, axis, width }: PlotProps): ReactElement {
     isRtl ? [width, 0] : [0, width],
   );
   const columnWidth = Math.min(bands.bandwidth() * COLUMN_WIDTH_RATIO, MAX_COLUMN_WIDTH);
+  // A phone has no tick labels, so only its baseline is drawn.
+  const lineTicks = isWide ? axis.ticks : [0];
 
   return (
     <Svg width={width} height={PLOT_HEIGHT}>
-      {axis.ticks.map((tick) => (
+      {lineTicks.map((tick) => (
         <Line
           key={tick}
           x2={width}

@@ -1,5 +1,6 @@
 import { isZero } from "@ridgeboard/domain/numbers/decimal";
 import { formatMonth, formatMonthName, formatYear } from "@ridgeboard/locales/format-date";
+import { getCurrencyName } from "@ridgeboard/locales/region-names";
 import { IconButton } from "@ridgeboard/ui/components/icon-button";
 import { Text } from "@ridgeboard/ui/components/text";
 import { type ReactElement, useState } from "react";
@@ -8,6 +9,7 @@ import { View } from "react-native";
 
 import { useFormat } from "../../../i18n/use-format";
 import { usePreferences } from "../../../state/use-preferences";
+import { useCompany } from "../../../state/use-session";
 import { ColumnChart, type ColumnFigure } from "../charts/column-chart";
 import { clipMonthToRange, describeRange } from "../range-presets";
 import { openReportMovements } from "../report-navigation";
@@ -17,11 +19,15 @@ import { CardMessage, type RangedOverviewProps, ReportCard } from "./report-card
 export function MonthlyCostCard({ overview, range }: RangedOverviewProps): ReactElement {
   const { t } = useTranslation();
   const { locale } = usePreferences();
+  const { currency } = useCompany();
   const { formatMoney, formatInteger, formatCalendarDate } = useFormat();
   const [isTable, setIsTable] = useState(false);
   const heading = {
     title: t("reports.months.title"),
-    description: describeRange(t, range, formatCalendarDate),
+    description: [
+      describeRange(t, range, formatCalendarDate),
+      getCurrencyName(currency, locale),
+    ].join(t("common.separator")),
   };
 
   if (overview.costByMonth.every(({ cost }) => isZero(cost))) {
