@@ -14,6 +14,7 @@ export const accounts: ArabicCatalog<typeof english> = {
   minutes_few: "{{count, integer}} دقائق",
   minutes_many: "{{count, integer}} دقيقة",
   minutes_other: "{{count, integer}} دقيقة",
+  offlineNotice: "أنت غير متصل. يمكنك المتابعة عند عودة الشبكة.",
   signIn: {
     title: "تسجيل الدخول",
     tagline: "مشاريع الأسطح وموادها ومعداتها بين يديك.",

@@ -64,8 +64,7 @@ export const people: ArabicCatalog<typeof english> = {
   accept: {
     title: "دعوة",
     heading: "الانضمام إلى {{companyName, isolate}}",
-    summary:
-      "وصلتك دعوة من {{inviterName, isolate}} للانضمام إلى {{companyName, isolate}} بدور {{roleName, isolate}}.",
+    summary: "وصلتك دعوة من {{inviterName, isolate}} بدور {{roleName, isolate}}.",
     password: "اختر كلمة مرور",
     submit: "قبول الدعوة",
     joinedSignIn: "انضممت إلى {{companyName, isolate}}. سجّل الدخول للمتابعة.",
@@ -76,7 +75,7 @@ export const people: ArabicCatalog<typeof english> = {
   },
   mail: {
     subject: "دعوة للانضمام إلى {{companyName, isolate}} على Ridgeboard",
-    about: "يدير الفريق مشاريعه ومواده ومعداته عبر Ridgeboard.",
+    about: "اقبل الدعوة لتبدأ العمل مع الفريق في Ridgeboard.",
     expiry:
       "يعمل الرابط مرة واحدة وتنتهي صلاحيته بعد ٧ أيام. إن كانت الدعوة لا تعنيك فتجاهل الرسالة.",
   },
@@ -165,6 +164,7 @@ export const people: ArabicCatalog<typeof english> = {
     noPermissions: "بلا صلاحيات حتى الآن.",
   },
   companies: {
+    offlineNotice: "أنت غير متصل. يمكنك إضافة شركة عند عودة الشبكة.",
     choose: "اختر شركة",
     switch: "تبديل الشركة أو إضافة أخرى",
     signedInAs: "الحساب الحالي: {{email, isolate}}",

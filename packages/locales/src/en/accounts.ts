@@ -7,6 +7,7 @@ export const accounts = {
   displayName: "Your name",
   minutes_one: "{{count, integer}} minute",
   minutes_other: "{{count, integer}} minutes",
+  offlineNotice: "You're offline. You can continue when you have signal.",
   signIn: {
     title: "Sign in",
     tagline: "Your roofing jobs, materials and equipment.",

@@ -64,8 +64,7 @@ export const people = {
   accept: {
     title: "Invitation",
     heading: "Join {{companyName, isolate}}",
-    summary:
-      "{{inviterName, isolate}} invited you to {{companyName, isolate}}. Your role: {{roleName, isolate}}.",
+    summary: "{{inviterName, isolate}} invited you as {{roleName, isolate}}.",
     password: "Choose a password",
     submit: "Accept invitation",
     joinedSignIn: "You joined {{companyName, isolate}}. Sign in to continue.",
@@ -76,7 +75,7 @@ export const people = {
   },
   mail: {
     subject: "You're invited to join {{companyName, isolate}} on Ridgeboard",
-    about: "Ridgeboard is where the team keeps its jobs, materials and equipment.",
+    about: "Accept the invitation to start working with the team in Ridgeboard.",
     expiry:
       "The link works once and expires in 7 days. If you weren't expecting it, ignore this email.",
   },
@@ -160,6 +159,7 @@ export const people = {
     noPermissions: "No permissions yet.",
   },
   companies: {
+    offlineNotice: "You're offline. You can add a company when you have signal.",
     choose: "Choose a company",
     switch: "Switch or add company",
     signedInAs: "Signed in as {{email, isolate}}",

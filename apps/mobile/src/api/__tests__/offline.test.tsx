@@ -65,6 +65,35 @@ test.each([
   expect(screen.getByText("Offline")).toBeOnTheScreen();
 });
 
+test("the company picker says that it is offline", async () => {
+  await openListAndQuit();
+  server.network.setOffline(true);
+
+  await renderApp(server, { url: "/companies" });
+
+  expect(await screen.findByText(/You're offline. You can add a company/)).toBeOnTheScreen();
+});
+
+test("the sign-in screen says that it is offline", async () => {
+  server.network.setOffline(true);
+
+  await renderApp(server, { url: "/sign-in" });
+
+  expect(await screen.findByText(/You're offline. You can continue/)).toBeOnTheScreen();
+});
+
+test("Export explains that it is offline instead of opening its dialog", async () => {
+  await openListAndQuit();
+  server.network.setOffline(true);
+  await renderApp(server, { url: "/settings/reports" });
+  await screen.findByText("Offline");
+
+  fireEvent.press(screen.getByRole("button", { name: "Export" }));
+
+  expect(await screen.findByText(/Nothing was sent/)).toBeOnTheScreen();
+  expect(screen.queryByText("File type")).toBeNull();
+});
+
 test("reconnecting refreshes the screen by itself", async () => {
   await openListAndQuit();
   await createWarehouse(company.admin, { name: "Truck 7" });

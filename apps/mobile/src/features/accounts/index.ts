@@ -1,5 +1,6 @@
 export { NewPasswordField } from "./components/credential-fields";
 export { DeleteAccountDialog } from "./components/delete-account-dialog";
-export { LanguageSwitch } from "./components/language-switch";
+export { OfflineNotice } from "./components/offline-notice";
+export { SignedOutFrame } from "./components/signed-out-frame";
 export { WebOverviewRow } from "./components/web-overview-row";
 export { setPendingEmail } from "./pending-email";

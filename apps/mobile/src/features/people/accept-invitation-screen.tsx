@@ -1,9 +1,9 @@
 import { hasErrorCode } from "@ridgeboard/domain/errors/api-error";
 import { EmptyState } from "@ridgeboard/ui/components/empty-state";
 import { Logo } from "@ridgeboard/ui/components/logo";
-import { Screen } from "@ridgeboard/ui/components/screen";
 import { SkeletonList } from "@ridgeboard/ui/components/skeleton";
 import { Text } from "@ridgeboard/ui/components/text";
+import { useIsWide } from "@ridgeboard/ui/theme";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -11,13 +11,13 @@ import { View } from "react-native";
 
 import { QueryPlaceholder } from "../../components/query-state";
 import { getRoleName } from "../../i18n/role-name";
-import { ScreenHeader } from "../../navigation/screen-header";
-import { LanguageSwitch } from "../accounts";
+import { SignedOutFrame } from "../accounts";
 import { AcceptInvitationForm } from "./components/accept-invitation-form";
 import { useAcceptInvitationController } from "./use-accept-invitation-controller";
 
 export function AcceptInvitationScreen({ token }: { readonly token: string }): ReactElement {
   const { t } = useTranslation();
+  const isWide = useIsWide();
   const { query, hasJoined, openCompany } = useAcceptInvitationController(token);
 
   function renderContent(): ReactElement {
@@ -38,19 +38,16 @@ export function AcceptInvitationScreen({ token }: { readonly token: string }): R
       return <QueryPlaceholder query={query} skeleton={<SkeletonList rowCount={3} />} />;
 
     const { companyName, inviterName, role } = invitation;
+    const align = isWide ? "start" : "center";
     return (
       <>
-        <View className="items-center gap-2">
-          <Logo size={56} />
-          <Text variant="heading" align="center">
+        <View className={isWide ? "gap-1" : "items-center gap-2"}>
+          {!isWide && <Logo size={56} />}
+          <Text variant={isWide ? "title" : "heading"} align={align}>
             {t("people.accept.heading", { companyName })}
           </Text>
-          <Text tone="muted" align="center">
-            {t("people.accept.summary", {
-              companyName,
-              inviterName,
-              roleName: getRoleName(t, role),
-            })}
+          <Text tone="muted" align={align}>
+            {t("people.accept.summary", { inviterName, roleName: getRoleName(t, role) })}
           </Text>
         </View>
         <AcceptInvitationForm
@@ -63,9 +60,8 @@ export function AcceptInvitationScreen({ token }: { readonly token: string }): R
   }
 
   return (
-    <Screen width="narrow">
-      <ScreenHeader title={t("people.accept.title")} actions={<LanguageSwitch />} />
+    <SignedOutFrame title={t("people.accept.title")} hasLanguageSwitch>
       {renderContent()}
-    </Screen>
+    </SignedOutFrame>
   );
 }

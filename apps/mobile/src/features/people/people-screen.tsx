@@ -68,7 +68,7 @@ export function PeopleScreen({ isInviteRequested }: PeopleScreenProps): ReactEle
             {isWide ? (
               <Button {...rolesAction} variant="ghost" size="compact" />
             ) : (
-              <IconButton {...rolesAction} tone="accent" />
+              <IconButton {...rolesAction} />
             )}
             {canInvite && (
               <AddButton label={t("people.invitations.invite")} onPress={openInviteDialog} />

@@ -3,17 +3,21 @@ import { Text } from "@ridgeboard/ui/components/text";
 import { useIsWide } from "@ridgeboard/ui/theme";
 import { router } from "expo-router";
 import type { ReactElement, ReactNode } from "react";
+import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { BackButton } from "../../../navigation/back-button";
 import { ScreenHeader } from "../../../navigation/screen-header";
 import { BrandMark } from "./brand-mark";
 import { LanguageSwitch } from "./language-switch";
+import { OfflineNotice } from "./offline-notice";
 
 interface SignedOutFrameProps {
   readonly title: string;
-  /** The first screen has a language switch in place of a back button, and on phones no header. */
+  /** The first screen has no back button, and on phones no header. */
   readonly isStartScreen?: boolean;
+  /** Defaults to `isStartScreen`. */
+  readonly hasLanguageSwitch?: boolean;
   readonly children: ReactNode;
 }
 
@@ -21,14 +25,17 @@ interface SignedOutFrameProps {
 export function SignedOutFrame({
   title,
   isStartScreen = false,
+  hasLanguageSwitch = isStartScreen,
   children,
 }: SignedOutFrameProps): ReactElement {
+  const { t } = useTranslation();
   const isWide = useIsWide();
   const hasHeader = !isWide && !isStartScreen;
+  const languageSwitch = hasLanguageSwitch && <LanguageSwitch />;
 
   return (
     <View className="flex-1 flex-row">
-      <ScreenHeader title={title} isHidden={!hasHeader} />
+      <ScreenHeader title={title} isHidden={!hasHeader} actions={hasHeader && languageSwitch} />
       {isWide && (
         <View className="w-2/5 justify-center bg-accent-tint p-8">
           <BrandMark />
@@ -47,9 +54,10 @@ export function SignedOutFrame({
                 <Text variant="heading" className="grow">
                   {title}
                 </Text>
-                {isStartScreen && <LanguageSwitch />}
+                {languageSwitch}
               </View>
             )}
+            <OfflineNotice message={t("accounts.offlineNotice")} />
             {children}
           </View>
         </Screen>

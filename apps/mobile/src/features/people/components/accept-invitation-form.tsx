@@ -5,6 +5,7 @@ import {
 } from "@ridgeboard/domain/people/invitation-routes";
 import { Banner } from "@ridgeboard/ui/components/banner";
 import { Button } from "@ridgeboard/ui/components/button";
+import { Icon } from "@ridgeboard/ui/components/icon";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -62,6 +63,11 @@ export function AcceptInvitationForm({
           autoComplete="username"
           isLtr
           readOnly
+          trailing={
+            <View className="w-12 items-center">
+              <Icon name="lock" tone="muted" />
+            </View>
+          }
         />
         {!hasAccount && (
           <>

@@ -18,10 +18,7 @@ export function renderInvitationMail(
     locale,
     subject: t("people.mail.subject", { companyName }),
     heading: t("people.accept.heading", { companyName }),
-    paragraphs: [
-      t("people.accept.summary", { inviterName, companyName, roleName }),
-      t("people.mail.about"),
-    ],
+    paragraphs: [t("people.accept.summary", { inviterName, roleName }), t("people.mail.about")],
     action: { label: t("people.accept.submit"), url },
     notes: [t("people.mail.expiry")],
   });
