@@ -115,7 +115,7 @@ export const common = {
     unsupported_content_type: "That didn't go through. Try again.",
     idempotency_key_reused: "Your earlier attempt was saved. Check the result before you go on.",
     rate_limited: "Too many attempts. Wait a while, then try again.",
-    internal_error: "Something went wrong on our side. Try again.",
+    internal_error: "Something went wrong on our side. Try\u00A0again.",
     service_unavailable: "The server isn't answering right now. Try again in a moment.",
     required: "Fill this in.",
     invalid_value: "Choose a valid value.",
