@@ -7,6 +7,7 @@ import {
 } from "@ridgeboard/domain/numbers/decimal";
 import { parseTypedNumber } from "@ridgeboard/domain/numbers/parse-number";
 import { formatEditableNumber } from "@ridgeboard/locales/format-number";
+import { inflectUnit } from "@ridgeboard/locales/inflect-unit";
 import { Button } from "@ridgeboard/ui/components/button";
 import { QuantityStepper } from "@ridgeboard/ui/components/quantity-stepper";
 import { TextField, type TextFieldProps } from "@ridgeboard/ui/components/text-field";
@@ -47,6 +48,7 @@ export function NumberField({
   // The text stays as typed ("2," or "2.50") for as long as it still means `value`.
   const text = toFieldValue(typedText) === value ? typedText : formatEditableNumber(value, locale);
   const parsed = parseTypedNumber(text);
+  const unitText = unit && isDecimal(value) ? inflectUnit(unit, value) : unit;
 
   function handleTextChange(nextText: string): void {
     setTypedText(nextText);
@@ -70,12 +72,12 @@ export function NumberField({
       {hasStepper ? (
         <QuantityStepper
           {...inputProps}
-          unit={unit}
+          unit={unitText}
           onIncrease={() => stepValue("1")}
           onDecrease={() => stepValue("-1")}
         />
       ) : (
-        <TextField inputMode="decimal" autoComplete="off" isLtr {...inputProps} suffix={unit} />
+        <TextField inputMode="decimal" autoComplete="off" isLtr {...inputProps} suffix={unitText} />
       )}
       {parsed.kind === "ambiguous" && (
         <View className="flex-row flex-wrap gap-2">

@@ -18,6 +18,7 @@ function QuantityField() {
   return (
     <NumberField
       label="Quantity"
+      unit="bundle"
       hasStepper
       stepperMaximum="2.5"
       value={value}
@@ -40,6 +41,16 @@ test.each(["2,5", "2.50", "٢٫٥"])("%s means 2.5 and stays as typed", (text) =
 
   expect(onChange).toHaveBeenLastCalledWith("2.5");
   expect(screen.getByLabelText("Quantity")).toHaveDisplayValue(text);
+});
+
+test.each([
+  ["1", "bundle"],
+  ["60", "bundles"],
+  ["abc", "bundle"],
+])("the unit after %s is %s", (text, expected) => {
+  typeText(text);
+
+  expect(screen.getByText(expected)).toBeOnTheScreen();
 });
 
 test("12,000 becomes a number only once the user chooses a reading", () => {

@@ -25,6 +25,12 @@ const getInputClasses = tva({
   },
 });
 
+// A quantity's unit has a minimum width, so the digits stay in place when the unit changes.
+const getSuffixClasses = tva({
+  base: "max-w-[45%] pe-3",
+  variants: { appearance: { text: "", quantity: "min-w-19", code: "" } },
+});
+
 /** An eight-digit code fits a phone up to this scale. The `code` classes apply it in a browser. */
 const CODE_MAX_FONT_SCALE = 1.5;
 
@@ -110,10 +116,10 @@ export function InputBox({
         }}
       />
       {suffix ? (
-        <View className={isUnitBelow ? "w-full px-1 pb-1" : "max-w-[45%] pe-3"}>
+        <View className={isUnitBelow ? "w-full px-1 pb-1" : getSuffixClasses({ appearance })}>
           <Text
             variant={isUnitBelow ? "caption" : "body"}
-            align={isUnitBelow ? "center" : "start"}
+            align={isUnitBelow ? "center" : "end"}
             tone="muted"
             numberOfLines={1}
           >
