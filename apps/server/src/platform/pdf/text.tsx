@@ -13,6 +13,8 @@ const EMOJI_AND_DIRECTION_MARKS =
 const ARABIC_VOWEL_MARKS = /[\u064B-\u0652]/g;
 const UNSUPPORTED_SCRIPTS =
   /[^\p{sc=Latin}\p{sc=Greek}\p{sc=Cyrillic}\p{sc=Arabic}\p{sc=Common}\p{sc=Inherited}]/gu;
+/** An amount in Arabic-Indic digits, then a currency symbol in another script, such as "US$". */
+const ARABIC_AMOUNT_WITH_SYMBOL = /^(-?[٠-٩\u00A0]+٫[٠-٩]+)\u00A0(\P{sc=Arabic}+)$/u;
 /** Cairo's ascent exceeds that of the Latin fonts by this much, in ems. */
 const ARABIC_BASELINE_OFFSET = 0.28;
 
@@ -37,7 +39,7 @@ export function Text({
   ...typography
 }: TextProps): ReactElement {
   const textAlign = (use(DirectionContext) === "ltr") === (align === "start") ? "left" : "right";
-  const text = replaceUnprintableCharacters(children);
+  const text = moveCurrencySymbolLeft(replaceUnprintableCharacters(children));
   return <PdfText style={[getTextStyle(text, typography), { textAlign }, style]}>{text}</PdfText>;
 }
 
@@ -65,6 +67,11 @@ function replaceUnprintableCharacters(text: string): string {
     .replace(EMOJI_AND_DIRECTION_MARKS, "")
     .replace(ARABIC_VOWEL_MARKS, "")
     .replace(UNSUPPORTED_SCRIPTS, "?");
+}
+
+/** Without its direction marks such an amount runs left to right, unlike in the app. */
+function moveCurrencySymbolLeft(text: string): string {
+  return text.replace(ARABIC_AMOUNT_WITH_SYMBOL, "$2\u00A0$1");
 }
 
 /** Text without letters, such as a phone number, runs left to right in both languages. */

@@ -137,6 +137,14 @@ describe("materials", () => {
     expect(await readReportText(company.admin, job, { locale: "ar" })).toContain("٧٥١٫٨٠");
   });
 
+  test("the Arabic report puts the currency symbol to the left of the total", async () => {
+    const job = await createJobWithLines(2, "30", "12.53");
+    const [{ items }] = await readReportPages(company.admin, job, { locale: "ar" });
+    const total = items.find(({ text }) => text.includes("٧٥١٫٨٠"));
+    const symbol = items.find(({ text, y }) => text === "US$" && y === total.y);
+    expect(symbol.x).toBeLessThan(total.x);
+  });
+
   test("every page of a long table has the header and its page number", async () => {
     const job = await createJobWithLines(40, "1", "2.00");
     const pages = await readReportPages(company.admin, job);
