@@ -44,6 +44,11 @@ const GROW_WITH_SHRINK_SYNTAX = {
   message: "Use max-w-full instead of shrink beside grow, so the row wraps on phones.",
 };
 
+const WHITESPACE_CHILD_SYNTAX = {
+  selector: String.raw`:matches(JSXElement[openingElement.name.name!=Text], JSXFragment) > JSXExpressionContainer > Literal[value=/^\s+$/]`,
+  message: "React Native accepts a string child only inside Text, even if it is whitespace.",
+};
+
 const TEXT_PROP =
   "/(^(subtitle|placeholder|error|hint|accessibilityHint)|[tT]itle|[mM]essage|[dD]escription|[lL]abel)$/";
 const TEXT_LITERAL = buildStringSelector(String.raw`/[A-Za-z\u0621-\u064A]/`);
@@ -161,6 +166,7 @@ module.exports = defineConfig([
         PHYSICAL_LAYOUT_SYNTAX,
         PHYSICAL_ALIGNMENT_SYNTAX,
         GROW_WITH_SHRINK_SYNTAX,
+        WHITESPACE_CHILD_SYNTAX,
       ],
     },
   },

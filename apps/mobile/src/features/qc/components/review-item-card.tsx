@@ -49,7 +49,6 @@ export function ReviewItemCard({ job, row, error, onChange }: ReviewItemCardProp
       <SplitRow
         trailing={
           <>
-            {" "}
             {!showsDetails && (
               <IconButton
                 icon="edit-3"
