@@ -17,7 +17,7 @@ export const qc: ArabicCatalog<typeof english> = {
   openJob: "فتح المشروع",
   outcomes: { pass: "مطابق", fail: "غير مطابق", not_applicable: "لا ينطبق" },
   decisions: { approved: "معتمد", rejected: "مرفوض" },
-  progress: "البنود المفحوصة: {{marked, integer}} من {{total, integer}}",
+  progress: "فُحص {{marked, integer}} من أصل {{total, integer}}",
   passRest: "الباقي مطابق ({{remaining, integer}})",
   previousFailures: "بنود لم تجتز الفحص السابق",
   addDetails: "إضافة ملاحظة أو صورة",

@@ -9,7 +9,7 @@ import { View } from "react-native";
 
 import { returnToJob } from "../jobs";
 import { JobReviewsPage } from "./components/job-reviews-page";
-import { PunchItemCard } from "./components/punch-item-card";
+import { PunchItems } from "./components/punch-items";
 import { PunchListProgress } from "./components/punch-list-progress";
 import { getOpenItems } from "./qc-presentation";
 
@@ -35,9 +35,7 @@ export function PunchListScreen({ jobId }: { readonly jobId: string }): ReactEle
       <>
         <PunchListProgress punchList={punchList} />
         <View className="gap-2">
-          {punchList.map((item) => (
-            <PunchItemCard key={item.id} job={job} item={item} />
-          ))}
+          <PunchItems job={job} punchList={punchList} />
           {isReadyForQc && (
             <Banner tone="success" message={t("qc.punchList.allFixed")} action={openJobAction} />
           )}

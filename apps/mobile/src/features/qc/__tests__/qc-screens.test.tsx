@@ -149,6 +149,20 @@ describe("punch list", () => {
     expect(await screen.findByText("1 punch list item isn't fixed")).toBeOnTheScreen();
   });
 
+  test("open items come before fixed ones", async () => {
+    const { inspector, worker, job, items } = await createJobToInspect(createFakeCompany(server));
+    const failures = items.map(({ id }) => ({ itemId: id, outcome: "fail", note: "Redo" }));
+    await rejectJob(inspector, job, failures);
+    const [firstItem] = await listPunchItems(worker, job);
+    const photo = await uploadFakePhoto(worker, job);
+    await createFix(worker, job, firstItem, { photoIds: [photo.id] });
+
+    await renderApp(server, { member: worker, url: `/jobs/${job.id}/punch-list` });
+
+    const titles = await screen.findAllByText(new RegExp(CHECKLIST_TITLES.join("|")));
+    expect(titles.map(({ props }) => props.children)).toEqual([RIDGE_CAPS, SITE, FLASHING]);
+  });
+
   test("a fix needs a photo", async () => {
     const { worker, job } = await createRejectedJob(createFakeCompany(server));
     await renderApp(server, { member: worker, url: `/jobs/${job.id}/punch-list` });
