@@ -142,7 +142,12 @@ test("a photo is captioned, retagged and removed from the viewer", async ({
   await expect(page.getByText("No photos or files yet")).toBeVisible();
 });
 
-test("the viewer steps to the next photo of the gallery", async ({ page, company, signIn }) => {
+test("the viewer steps to the next photo of the gallery, except offline", async ({
+  page,
+  context,
+  company,
+  signIn,
+}) => {
   const { worker, job } = await createStaffedJob(company);
   const firstPhoto = await uploadPhoto(worker, job, { tag: "before" });
   await uploadPhoto(worker, job, { tag: "after", caption: "Ridge capped" });
@@ -152,6 +157,12 @@ test("the viewer steps to the next photo of the gallery", async ({ page, company
 
   await expect(page.getByText("Ridge capped")).toBeVisible();
   await expect(getButton(page, "Next photo")).toBeDisabled();
+  await expect(getButton(page, "Previous photo")).toBeEnabled();
+
+  await context.setOffline(true);
+
+  await expect(page.getByRole("alert").filter({ hasText: "Offline" })).toBeVisible();
+  await expect(getButton(page, "Previous photo")).toBeDisabled();
 });
 
 test("a PDF opens in a new tab through its signed URL", async ({ page, company, signIn }) => {

@@ -12,7 +12,6 @@ const MINUTE_MS = 60_000;
 const HOUR_MS = 60 * MINUTE_MS;
 const DAY_MS = 24 * HOUR_MS;
 
-/** TabStack shows this above every screen while the app is offline. */
 export function OfflineBanner({
   fetchTimes,
 }: {

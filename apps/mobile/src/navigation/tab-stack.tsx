@@ -1,11 +1,8 @@
-import { Stack, useIsFocused } from "expo-router";
-import { type ReactElement, type ReactNode, useState } from "react";
+import { Stack } from "expo-router";
+import type { ReactElement } from "react";
 import { Platform } from "react-native";
-import { createStore } from "zustand";
 
-import { FetchTimeContext, type FetchTimeStore } from "../api/data-age";
-import { useIsOnline } from "../api/use-is-online";
-import { OfflineBanner } from "../components/offline-banner";
+import { OfflineFrame } from "../components/offline-frame";
 import { OverlayScope } from "./overlay-scope";
 import { OFFICE_SECTIONS } from "./sections";
 import { useHasSidebar } from "./use-has-sidebar";
@@ -27,19 +24,11 @@ export function TabStack(): ReactElement {
   return (
     <Stack
       screenOptions={getStackOptions}
-      screenLayout={({ children }) => <ScreenFrame>{children}</ScreenFrame>}
+      screenLayout={({ children }) => (
+        <OfflineFrame>
+          <OverlayScope>{children}</OverlayScope>
+        </OfflineFrame>
+      )}
     />
-  );
-}
-
-function ScreenFrame({ children }: { readonly children: ReactNode }): ReactElement {
-  const [fetchTimes] = useState<FetchTimeStore>(() => createStore(() => ({})));
-  const isOnline = useIsOnline();
-  const isFocused = useIsFocused();
-  return (
-    <FetchTimeContext value={fetchTimes}>
-      {isFocused && !isOnline && <OfflineBanner fetchTimes={fetchTimes} />}
-      <OverlayScope>{children}</OverlayScope>
-    </FetchTimeContext>
   );
 }

@@ -7,11 +7,13 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { useApiList } from "../../../api/use-api-list";
+import { useIsOnline } from "../../../api/use-is-online";
 import { groupPhotosByTag } from "../document-presentation";
 
-/** Steps through the job's photos in the gallery's order. */
+/** Steps through the job's photos in the gallery's order. Each step needs a newly signed URL. */
 export function PhotoPager({ photo }: { readonly photo: JobDocument }): ReactElement | null {
   const { t } = useTranslation();
+  const isOnline = useIsOnline();
   const list = useApiList(documentRoutes.listDocuments, {
     params: { id: photo.jobId },
     query: GALLERY_QUERY,
@@ -27,13 +29,13 @@ export function PhotoPager({ photo }: { readonly photo: JobDocument }): ReactEle
       <IconButton
         icon="chevron-left"
         label={t("documents.viewer.previous")}
-        isDisabled={!previousId}
+        isDisabled={!previousId || !isOnline}
         onPress={() => router.setParams({ id: previousId })}
       />
       <IconButton
         icon="chevron-right"
         label={t("documents.viewer.next")}
-        isDisabled={!nextId}
+        isDisabled={!nextId || !isOnline}
         onPress={() => router.setParams({ id: nextId })}
       />
     </View>
