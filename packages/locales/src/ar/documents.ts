@@ -3,6 +3,7 @@ import type { documents as english } from "../en/documents";
 
 export const documents: ArabicCatalog<typeof english> = {
   tags: { before: "قبل العمل", during: "أثناء العمل", after: "بعد العمل", none: "صور أخرى" },
+  tagChoices: { before: "قبل", during: "أثناء", after: "بعد" },
   files: "الملفات",
   photo: "صورة",
   fileSummary: "{{size}}، {{name, isolate}}",

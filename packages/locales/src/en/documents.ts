@@ -1,5 +1,6 @@
 export const documents = {
   tags: { before: "Before", during: "During", after: "After", none: "Other photos" },
+  tagChoices: { before: "Before", during: "During", after: "After" },
   files: "Files",
   photo: "Photo",
   fileSummary: "{{size}} · {{name, isolate}}",

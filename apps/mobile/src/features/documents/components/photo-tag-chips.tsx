@@ -13,7 +13,10 @@ interface PhotoTagChipsProps {
 
 export function PhotoTagChips(props: PhotoTagChipsProps): ReactElement {
   const { t } = useTranslation();
-  const options = PHOTO_TAGS.map((tag) => ({ value: tag, label: t(`documents.tags.${tag}`) }));
+  const options = PHOTO_TAGS.map((tag) => ({
+    value: tag,
+    label: t(`documents.tagChoices.${tag}`),
+  }));
   return (
     <View>
       <Text variant="label">{props.label}</Text>
