@@ -1,9 +1,12 @@
+import { jobRoutes } from "@ridgeboard/domain/jobs/job-routes";
 import { movementRoutes } from "@ridgeboard/domain/movements/movement-routes";
 import { EmptyState } from "@ridgeboard/ui/components/empty-state";
+import { Text } from "@ridgeboard/ui/components/text";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useApiList } from "../../api/use-api-list";
+import { useApiQuery } from "../../api/use-api-query";
 import { JobUnavailable } from "../../components/job-unavailable";
 import { PagedList } from "../../components/paged-list";
 import { ScreenHeader } from "../../navigation/screen-header";
@@ -14,6 +17,7 @@ export function MovementLogScreen({ jobId }: { readonly jobId: string }): ReactE
   const { t } = useTranslation();
   const columns = useMovementColumns().map((column) => ({ ...column, isSortable: true }));
   const { sort, setSort, sortQuery } = useUrlSort(movementRoutes.listMovements.query);
+  const { data: job } = useApiQuery(jobRoutes.getJob, { params: { id: jobId } });
   const list = useApiList(movementRoutes.listMovements, {
     params: { id: jobId },
     query: sortQuery,
@@ -24,6 +28,7 @@ export function MovementLogScreen({ jobId }: { readonly jobId: string }): ReactE
       <ScreenHeader title={t("movements.log.title")} />
       <PagedList
         list={list}
+        header={job && <Text variant="title">{job.title}</Text>}
         unavailable={<JobUnavailable jobId={jobId} />}
         columns={columns}
         sort={sort}

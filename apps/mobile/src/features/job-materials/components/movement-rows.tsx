@@ -59,13 +59,13 @@ export function useMovementColumns(): Column<Movement>[] {
     {
       key: "material",
       title: t("movements.log.material"),
-      flex: 1.7,
+      flex: 2.2,
       render: (row) => <Text variant="strong">{row.materialName}</Text>,
     },
     {
       key: "type",
       title: t("movements.log.type"),
-      flex: 1.05,
+      flex: 1,
       render: (row) => <MovementTypeBadge movement={row} />,
     },
     {
@@ -83,7 +83,7 @@ export function useMovementColumns(): Column<Movement>[] {
     {
       key: "at",
       title: t("movements.log.when"),
-      flex: 1.35,
+      flex: 1.3,
       render: (row) => (
         <>
           <Text isTabular>{formatDate(row.at)}</Text>
@@ -97,21 +97,21 @@ export function useMovementColumns(): Column<Movement>[] {
       key: "quantity",
       title: t("inventory.quantity"),
       align: "end",
-      flex: 1,
+      flex: 1.1,
       render: (row) => formatQuantity(row.quantity, row.unit),
     },
     {
       key: "unitPrice",
       title: t("inventory.unitPrice"),
       align: "end",
-      width: 128,
+      width: 116,
       render: (row) => formatMoney(row.unitPrice),
     },
     {
       key: "cost",
       title: t("movements.log.cost"),
       align: "end",
-      width: 136,
+      width: 128,
       render: (row) => formatMoney(computeCostChange(row)),
     },
   ];

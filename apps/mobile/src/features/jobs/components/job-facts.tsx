@@ -34,13 +34,11 @@ export function JobFacts({ job, showsTeam = false }: JobFactsProps): ReactElemen
   return (
     <View className="gap-2">
       <Fact icon="map-pin" text={job.address} />
-      <View className="flex-row flex-wrap gap-x-5 gap-y-2">
-        <Fact
-          icon="calendar"
-          text={t("jobs.detail.plannedStart", { date: formatCalendarDate(job.plannedStart) })}
-        />
-        <Fact icon="package" text={joinNames(job.warehouses.map(({ name }) => name))} />
-      </View>
+      <Fact
+        icon="calendar"
+        text={t("jobs.detail.plannedStart", { date: formatCalendarDate(job.plannedStart) })}
+      />
+      <Fact icon="package" text={joinNames(job.warehouses.map(({ name }) => name))} />
       {showsTeam && job.members.length > 0 && (
         <Fact icon="users" text={joinNames(job.members.map(({ displayName }) => displayName))} />
       )}
