@@ -77,7 +77,7 @@ export function useMovementColumns(): Column<Movement>[] {
     {
       key: "performer",
       title: t("movements.log.who"),
-      flex: 1.2,
+      flex: 1.3,
       render: (row) => row.performerName,
     },
     {
