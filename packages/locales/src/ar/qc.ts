@@ -57,7 +57,7 @@ export const qc: ArabicCatalog<typeof english> = {
   },
   punchList: {
     title: "قائمة الإصلاحات",
-    progress: "الإصلاحات المنجزة: {{fixed, integer}} من {{total, integer}}",
+    progress: "أُصلح {{fixed, integer}} من أصل {{total, integer}}",
     fixed: "تم الإصلاح",
     notFixed: "لم يُصلح",
     fixedBy: "أُصلح بواسطة {{name, isolate}} في {{date}}",

@@ -1,3 +1,4 @@
+import { isFailure } from "@ridgeboard/domain/qc/qc-rules";
 import { Banner } from "@ridgeboard/ui/components/banner";
 import { Card } from "@ridgeboard/ui/components/card";
 import { ConfirmDialog } from "@ridgeboard/ui/components/confirm-dialog";
@@ -19,6 +20,7 @@ export function QcReviewForm({ job, checklistItems, punchList }: QcReviewData): 
   const controller = useQcReviewController({ job, checklistItems, punchList });
   const { form, rows, resultError, pendingDecision, requestDecision, hasJobChanged } = controller;
   const unmarkedCount = rows.filter(({ result }) => result === undefined).length;
+  const hasFailures = rows.some(({ result }) => result !== undefined && isFailure(result));
 
   const footer = (
     <>
@@ -39,7 +41,7 @@ export function QcReviewForm({ job, checklistItems, punchList }: QcReviewData): 
         </View>
       )}
       <WriteButton
-        variant="secondary"
+        variant={hasFailures ? "primary" : "secondary"}
         icon="x"
         label={t("qc.reject")}
         isBusy={pendingDecision === "rejected"}
@@ -47,6 +49,7 @@ export function QcReviewForm({ job, checklistItems, punchList }: QcReviewData): 
         onPress={() => requestDecision("rejected")}
       />
       <WriteButton
+        variant={hasFailures ? "secondary" : "primary"}
         icon="check"
         label={t("qc.approve")}
         isBusy={pendingDecision === "approved"}
