@@ -164,7 +164,6 @@ export const people: ArabicCatalog<typeof english> = {
     noPermissions: "بلا صلاحيات حتى الآن.",
   },
   companies: {
-    offlineNotice: "أنت غير متصل. يمكنك إضافة شركة عند عودة الشبكة.",
     choose: "اختر شركة",
     switch: "تبديل الشركة أو إضافة أخرى",
     signedInAs: "الحساب الحالي: {{email, isolate}}",

@@ -159,7 +159,6 @@ export const people = {
     noPermissions: "No permissions yet.",
   },
   companies: {
-    offlineNotice: "You're offline. You can add a company when you have signal.",
     choose: "Choose a company",
     switch: "Switch or add company",
     signedInAs: "Signed in as {{email, isolate}}",

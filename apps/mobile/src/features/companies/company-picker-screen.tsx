@@ -17,7 +17,7 @@ import { getRoleName } from "../../i18n/role-name";
 import { ScreenHeader } from "../../navigation/screen-header";
 import { useServices } from "../../state/services-context";
 import { useProfile, useSession } from "../../state/use-session";
-import { DeleteAccountDialog, OfflineNotice } from "../accounts";
+import { DeleteAccountDialog } from "../accounts";
 import { AddCompanyDialog } from "./components/add-company-dialog";
 
 export function CompanyPickerScreen(): ReactElement {
@@ -38,7 +38,6 @@ export function CompanyPickerScreen(): ReactElement {
   return (
     <Screen width="narrow" onRefresh={() => invalidateTopics(["account"])}>
       <ScreenHeader title={t("people.companies.choose")} />
-      <OfflineNotice message={t("people.companies.offlineNotice")} />
       {companies.length === 0 ? (
         <EmptyState
           icon="briefcase"

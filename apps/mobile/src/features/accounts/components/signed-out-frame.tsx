@@ -1,3 +1,4 @@
+import { Banner } from "@ridgeboard/ui/components/banner";
 import { Screen } from "@ridgeboard/ui/components/screen";
 import { Text } from "@ridgeboard/ui/components/text";
 import { useIsWide } from "@ridgeboard/ui/theme";
@@ -6,11 +7,11 @@ import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { useIsOnline } from "../../../api/use-is-online";
 import { BackButton } from "../../../navigation/back-button";
 import { ScreenHeader } from "../../../navigation/screen-header";
 import { BrandMark } from "./brand-mark";
 import { LanguageSwitch } from "./language-switch";
-import { OfflineNotice } from "./offline-notice";
 
 interface SignedOutFrameProps {
   readonly title: string;
@@ -30,6 +31,7 @@ export function SignedOutFrame({
 }: SignedOutFrameProps): ReactElement {
   const { t } = useTranslation();
   const isWide = useIsWide();
+  const isOnline = useIsOnline();
   const hasHeader = !isWide && !isStartScreen;
   const languageSwitch = hasLanguageSwitch && <LanguageSwitch />;
 
@@ -57,7 +59,9 @@ export function SignedOutFrame({
                 {languageSwitch}
               </View>
             )}
-            <OfflineNotice message={t("accounts.offlineNotice")} />
+            {!isOnline && (
+              <Banner tone="warning" icon="wifi-off" message={t("accounts.offlineNotice")} />
+            )}
             {children}
           </View>
         </Screen>
