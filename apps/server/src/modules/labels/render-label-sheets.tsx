@@ -65,6 +65,7 @@ interface LabelCellProps {
 }
 
 function LabelCell({ label, index, paperSize }: LabelCellProps): ReactElement {
+  const textWidth = LABEL_SHEETS[paperSize].labelWidth - QR_SIZES[paperSize] - 3 * LABEL_PADDING;
   return (
     <Row
       style={{
@@ -80,11 +81,11 @@ function LabelCell({ label, index, paperSize }: LabelCellProps): ReactElement {
           font="strong"
           size={9}
           color="black"
-          style={{ maxLines: MAX_NAME_LINES[paperSize], textOverflow: "ellipsis" }}
+          lineLimit={{ count: MAX_NAME_LINES[paperSize], width: textWidth }}
         >
           {label.name}
         </Text>
-        <Text size={8} color="black" style={{ maxLines: 3, textOverflow: "ellipsis" }}>
+        <Text size={8} color="black" lineLimit={{ count: 3, width: textWidth }}>
           {label.identifier}
         </Text>
       </View>

@@ -34,7 +34,12 @@ interface PdfMetadata {
 }
 
 /** Layout is CPU-bound and the library is large, so only worker tasks may import this module. */
-export function renderPdf({ title, locale }: PdfMetadata, pages: ReactNode): Promise<Uint8Array> {
+export async function renderPdf(
+  { title, locale }: PdfMetadata,
+  pages: ReactNode,
+): Promise<Uint8Array> {
+  // Text with a `lineLimit` measures itself while rendering, before React PDF loads the fonts.
+  await Promise.all(Object.keys(FONT_PATHS).map((fontFamily) => Font.load({ fontFamily })));
   return renderToBuffer(
     <Document title={title} language={locale} creator={PRODUCT_NAME} producer={PRODUCT_NAME}>
       <DirectionContext value={getTextDirection(locale)}>{pages}</DirectionContext>

@@ -1,9 +1,10 @@
-import { Text as PdfText } from "@react-pdf/renderer";
+import { Font, Text as PdfText, View } from "@react-pdf/renderer";
 import type { TextDirection } from "@ridgeboard/locales/text-direction";
 import { type ReactElement, use } from "react";
 
 import { COLORS } from "./pdf-theme";
 import { DirectionContext, type Style } from "./row";
+import { wrapText } from "./wrap-text";
 
 const ARABIC_CHARACTER = /\p{Script=Arabic}/u;
 const CONTROL_CHARACTERS = /\p{Cc}/gu;
@@ -17,6 +18,7 @@ const UNSUPPORTED_SCRIPTS =
 const ARABIC_AMOUNT_WITH_SYMBOL = /^(-?[٠-٩\u00A0]+٫[٠-٩]+)\u00A0(\P{sc=Arabic}+)$/u;
 /** Cairo's ascent exceeds that of the Latin fonts by this much, in ems. */
 const ARABIC_BASELINE_OFFSET = 0.28;
+const DEFAULT_FONT_SIZE = 10;
 
 interface Typography {
   readonly font?: "body" | "strong" | "title";
@@ -24,10 +26,18 @@ interface Typography {
   readonly color?: string;
 }
 
+interface LineLimit {
+  readonly count: number;
+  /** In points. */
+  readonly width: number;
+}
+
 interface TextProps extends Typography {
   /** Relative to the document, whatever script the text is in. */
   readonly align?: "start" | "end";
   readonly style?: Style;
+  /** Truncates the text with an ellipsis. */
+  readonly lineLimit?: LineLimit;
   /** One value. Its first letter sets its direction, so join no user's text to a label. */
   readonly children: string;
 }
@@ -35,29 +45,62 @@ interface TextProps extends Typography {
 export function Text({
   align = "start",
   style = {},
+  lineLimit,
   children,
   ...typography
 }: TextProps): ReactElement {
   const textAlign = (use(DirectionContext) === "ltr") === (align === "start") ? "left" : "right";
   const text = moveCurrencySymbolLeft(replaceUnprintableCharacters(children));
-  return <PdfText style={[getTextStyle(text, typography), { textAlign }, style]}>{text}</PdfText>;
+  const textStyle: Style = { ...getTextStyle(text, typography), textAlign };
+  if (!lineLimit) return <PdfText style={[textStyle, style]}>{text}</PdfText>;
+  // One element per line: a newline character would add Helvetica, which is not embedded.
+  return (
+    <View style={style}>
+      {splitIntoLines(text, typography, lineLimit).map((line, index) => (
+        <PdfText key={index} style={[textStyle, { maxLines: 1, textOverflow: "ellipsis" }]}>
+          {line}
+        </PdfText>
+      ))}
+    </View>
+  );
 }
 
 export function getTextStyle(
   text: string,
-  { font = "body", size = 10, color = COLORS.foreground }: Typography,
+  { font, size = DEFAULT_FONT_SIZE, color = COLORS.foreground }: Typography,
 ): Style {
   const isArabic = ARABIC_CHARACTER.test(text);
   return {
     color,
     fontSize: size,
-    fontFamily: isArabic ? [`arabic-${font}`, "body"] : [font, "body"],
+    fontFamily: [getFontFamily(text, font), "body"],
     lineHeight: isArabic ? 1.6 : 1.35,
     top: isArabic ? -ARABIC_BASELINE_OFFSET * size : 0,
     // React PDF misapplies right-to-left kerning, which closes the space before a word.
     fontFeatureSettings: { kern: !isArabic },
     direction: detectDirection(text),
   };
+}
+
+function getFontFamily(text: string, font: Typography["font"] = "body"): string {
+  return ARABIC_CHARACTER.test(text) ? `arabic-${font}` : font;
+}
+
+function splitIntoLines(
+  text: string,
+  { font, size = DEFAULT_FONT_SIZE }: Typography,
+  { count, width }: LineLimit,
+): string[] {
+  const fontFamily = getFontFamily(text, font);
+  const fontData = Font.getFont({ fontFamily }).data;
+  if (!fontData) throw new Error(`Font family "${fontFamily}" is not loaded`);
+  const features = { kern: !ARABIC_CHARACTER.test(text) };
+  const maxAdvanceWidth = (width / size) * fontData.unitsPerEm;
+  return wrapText(
+    text.trim(),
+    count,
+    (line) => fontData.layout(line, features).advanceWidth <= maxAdvanceWidth,
+  );
 }
 
 /** A character that no font has would be drawn as an unrelated glyph. */

@@ -51,6 +51,22 @@ test("labels show the name and SKU in the order of ids", async () => {
   expect(await readPdfText(content)).toBe("Primer PR-5 Coil nails 004410");
 });
 
+test("a truncated name drops the word that leaves no room for the ellipsis", async () => {
+  const { id } = await createMaterial(company.admin, {
+    name: "Architectural shingle, weathered wood, high wind rated",
+    sku: "SH-1",
+  });
+  const content = await downloadLabels({ ids: [id], paperSize: "letter" });
+  expect(await readPdfText(content)).toBe("Architectural shingle, weathered wood, high… SH-1");
+});
+
+test("a SKU wider than the label wraps without losing characters", async () => {
+  const sku = "W".repeat(40);
+  const { id } = await createMaterial(company.admin, { name: "Primer", sku });
+  const text = await readPdfText(await downloadLabels({ ids: [id], paperSize: "letter" }));
+  expect(text.replaceAll(" ", "")).toBe(`Primer${sku}`);
+});
+
 test("positions before startPosition stay empty", async () => {
   const content = await downloadLabels({ startPosition: 5 });
   expect(await scanQrCode(content, getLabelBox("a4", 4))).toBeNull();
