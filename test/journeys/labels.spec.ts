@@ -48,3 +48,27 @@ test("a label printed from a tool's page links back to that page", async ({
   const { content } = await downloadPdf(page);
   await expect(page).toHaveURL(await scanQrCode(content, getLabelBox("letter", 1)));
 });
+
+test("with nothing to label, the page offers to add an item instead of printing", async ({
+  page,
+  company,
+  signIn,
+}) => {
+  await signIn(company.admin, "/inventory/labels");
+  await expect(page.getByText("Nothing to label yet")).toBeVisible();
+  await expect(getButton(page, "Print labels")).toHaveCount(0);
+
+  await getButton(page, "Add item").click();
+
+  await expect(page).toHaveURL(/\/inventory\/new$/);
+});
+
+test("Select all is unavailable offline", async ({ page, company, signIn }) => {
+  await createMaterial(company.admin);
+  await signIn(company.admin, "/inventory/labels");
+  await expect(getButton(page, "Select all")).toBeEnabled();
+
+  await page.context().setOffline(true);
+
+  await expect(getButton(page, "Select all")).toBeDisabled();
+});

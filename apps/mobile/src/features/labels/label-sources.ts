@@ -8,11 +8,17 @@ export const LABEL_SOURCES = {
     listRoute: materialRoutes.listMaterials,
     printRoute: labelRoutes.printMaterialLabels,
     screenPath: "/inventory/labels",
+    createRoute: materialRoutes.createMaterial,
+    createPath: "/inventory/new",
+    createLabelKey: "inventory.add",
   },
   equipment: {
     listRoute: equipmentRoutes.listEquipment,
     printRoute: labelRoutes.printEquipmentLabels,
     screenPath: "/equipment/labels",
+    createRoute: equipmentRoutes.createEquipment,
+    createPath: "/equipment/new",
+    createLabelKey: "equipment.form.add",
   },
 } as const;
 

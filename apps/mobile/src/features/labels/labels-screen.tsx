@@ -3,7 +3,6 @@ import { MAX_LABEL_COUNT } from "@ridgeboard/domain/labels/label-routes";
 import { Banner } from "@ridgeboard/ui/components/banner";
 import { Button } from "@ridgeboard/ui/components/button";
 import { ChoiceRow } from "@ridgeboard/ui/components/choice-row";
-import { EmptyState } from "@ridgeboard/ui/components/empty-state";
 import { SearchField } from "@ridgeboard/ui/components/search-field";
 import { Text } from "@ridgeboard/ui/components/text";
 import { type ReactElement, useState } from "react";
@@ -14,6 +13,7 @@ import { PagedList } from "../../components/paged-list";
 import { PermissionGate } from "../../components/permission-gate";
 import { WriteButton } from "../../components/write-button";
 import { ScreenHeader } from "../../navigation/screen-header";
+import { NothingToLabel } from "./components/nothing-to-label";
 import { PrintLabelsDialog } from "./components/print-labels-dialog";
 import { getIdentifier, LABEL_SOURCES, type LabelType } from "./label-sources";
 import { useLabelColumns } from "./use-label-columns";
@@ -41,7 +41,7 @@ function LabelSelection({ type }: LabelsScreenProps): ReactElement {
   const [isDialogOpen, setIsDialogOpen] = useState(false);
   const { selectedIds, toggleSelection } = controller;
   const columns = useLabelColumns(type, selectedIds, toggleSelection);
-  const hasRows = Boolean(controller.list.data?.length);
+  const showsSelection = Boolean(controller.list.data?.length) || selectedIds.length > 0;
 
   const header = (
     <>
@@ -51,7 +51,7 @@ function LabelSelection({ type }: LabelsScreenProps): ReactElement {
         value={controller.searchText}
         onChangeText={controller.setSearchText}
       />
-      {(hasRows || selectedIds.length > 0) && (
+      {showsSelection && (
         <View className="flex-row flex-wrap items-center">
           <Text variant="label" tone="muted" className="grow" aria-live="polite">
             {t("labels.selectedCount", { count: selectedIds.length })}
@@ -64,7 +64,7 @@ function LabelSelection({ type }: LabelsScreenProps): ReactElement {
               onPress={controller.clearSelection}
             />
           )}
-          <Button
+          <WriteButton
             variant="ghost"
             size="compact"
             label={t("labels.selectAll")}
@@ -96,20 +96,16 @@ function LabelSelection({ type }: LabelsScreenProps): ReactElement {
             onPress={() => toggleSelection(item.id)}
           />
         )}
-        empty={
-          <EmptyState
-            icon="printer"
-            title={t("labels.emptyTitle")}
-            message={t(`labels.emptyMessage.${type}`)}
-          />
-        }
+        empty={<NothingToLabel type={type} />}
         footer={
-          <WriteButton
-            icon="printer"
-            label={t("labels.title")}
-            isDisabled={selectedIds.length === 0}
-            onPress={() => setIsDialogOpen(true)}
-          />
+          showsSelection && (
+            <WriteButton
+              icon="printer"
+              label={t("labels.title")}
+              isDisabled={selectedIds.length === 0}
+              onPress={() => setIsDialogOpen(true)}
+            />
+          )
         }
       />
       {isDialogOpen && (
