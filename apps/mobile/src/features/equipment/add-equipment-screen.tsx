@@ -57,5 +57,5 @@ function AddForm({ warehouses }: { readonly warehouses: WarehouseOptions }): Rea
       router.replace(`/equipment/${id}`);
     },
   });
-  return <EquipmentForm form={form} warehouses={warehouses} />;
+  return <EquipmentForm form={form} warehouses={warehouses} autoFocus />;
 }

@@ -18,16 +18,23 @@ export type EquipmentValues = Pick<Equipment, "name" | "serial" | "warehouseId" 
 interface EquipmentFormProps {
   readonly form: Form<EquipmentValues>;
   readonly warehouses: WarehouseOptions;
+  readonly autoFocus?: boolean;
 }
 
-export function EquipmentForm({ form, warehouses }: EquipmentFormProps): ReactElement {
+export function EquipmentForm({ form, warehouses, autoFocus }: EquipmentFormProps): ReactElement {
   const { t } = useTranslation();
   return (
     <Screen footer={<SubmitButton form={form} label={t("common.actions.save")} />}>
       <View className="gap-4">
         <FormErrorBanner form={form} />
         <StaleDataBanner query={warehouses} />
-        <FormTextField form={form} name="name" nextField="serial" label={t("common.fields.name")} />
+        <FormTextField
+          form={form}
+          name="name"
+          nextField="serial"
+          label={t("common.fields.name")}
+          autoFocus={autoFocus}
+        />
         <FormTextField
           form={form}
           name="serial"
