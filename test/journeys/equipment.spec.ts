@@ -128,6 +128,27 @@ test("a manager declines from the queue, with a reason", async ({ page, signIn }
   expect(await listUsages(worker, welder)).toMatchObject([{ notes: "Booked for Monday" }]);
 });
 
+test("a tool's page warns that approving declines the other requests", async ({
+  page,
+  company,
+  signIn,
+}) => {
+  await requestCheckout(worker, welder);
+  await requestCheckout(await company.addMember("worker"), welder);
+  await signIn(manager, `/equipment/${welder.id}`);
+
+  await expect(page.getByText("Approving declines 1 other request for this tool.")).toHaveCount(2);
+});
+
+test("the decline dialog names the tool", async ({ page, signIn }) => {
+  await requestCheckout(worker, welder);
+  await signIn(manager, "/equipment/requests");
+
+  await getButton(page, "Decline").click();
+
+  await expect(page.getByRole("dialog")).toContainText(welder.name);
+});
+
 test("a manager finds an overdue tool and extends its date", async ({ page, signIn, server }) => {
   await createEquipment(manager, { name: "Coil nailer" });
   await setExpectedReturn(server, await assignEquipment(manager, worker, welder), "2020-01-01");

@@ -35,9 +35,9 @@ export function EquipmentDetailScreen({
   const { t } = useTranslation();
   const viewer = useViewer();
   const { getWriteProps } = useWriteGuard();
-  const { query, usages, maintenanceEntries, tabs, tab, setTab, canApprove, dialog, setDialog } =
-    useEquipmentDetailController(equipmentId);
-  const usageColumns = useUsageColumns(canApprove);
+  const controller = useEquipmentDetailController(equipmentId);
+  const { query, usages, maintenanceEntries, tabs, tab, setTab, dialog, setDialog } = controller;
+  const usageColumns = useUsageColumns(controller.getApprovableRequest);
   const maintenanceColumns = useMaintenanceColumns();
   const equipment = query.data;
 
@@ -112,7 +112,9 @@ export function EquipmentDetailScreen({
           {...pageProps}
           history={usages}
           columns={usageColumns}
-          renderCard={(usage) => <UsageCard usage={usage} canApprove={canApprove} />}
+          renderCard={(usage) => (
+            <UsageCard usage={usage} request={controller.getApprovableRequest(usage)} />
+          )}
         />
       ) : (
         <RecordPage

@@ -1,5 +1,6 @@
 import { equipmentRoutes } from "@ridgeboard/domain/equipment/equipment-routes";
 import type {
+  CheckoutRequest,
   Equipment,
   MaintenanceEntry,
   Usage,
@@ -24,7 +25,8 @@ interface EquipmentDetailController {
   readonly tabs: readonly HistoryTab[];
   readonly tab: HistoryTab;
   readonly setTab: (tab: HistoryTab) => void;
-  readonly canApprove: boolean;
+  /** Returns null unless `usage` is an open request that the viewer may approve or decline. */
+  readonly getApprovableRequest: (usage: Usage) => CheckoutRequest | null;
   readonly dialog: EquipmentDialog | null;
   readonly setDialog: (dialog: EquipmentDialog | null) => void;
 }
@@ -47,6 +49,12 @@ export function useEquipmentDetailController(equipmentId: string): EquipmentDeta
     return { ...list, refetch: () => Promise.all([query.refetch(), list.refetch()]) };
   }
 
+  function getApprovableRequest(usage: Usage): CheckoutRequest | null {
+    if (!canApprove || usage.state !== "requested" || !query.data) return null;
+    const { name, serial, openRequestCount } = query.data;
+    return { ...usage, equipmentName: name, equipmentSerial: serial, openRequestCount };
+  }
+
   return {
     query,
     usages: addEquipmentRefetch(usages),
@@ -54,7 +62,7 @@ export function useEquipmentDetailController(equipmentId: string): EquipmentDeta
     tabs: canViewMaintenance ? ["usage", "maintenance"] : ["usage"],
     tab,
     setTab,
-    canApprove,
+    getApprovableRequest,
     dialog,
     setDialog,
   };

@@ -1,7 +1,7 @@
 import { addDays } from "@ridgeboard/domain/dates/calendar-date";
 import { equipmentRoutes } from "@ridgeboard/domain/equipment/equipment-routes";
 import { isOverdue } from "@ridgeboard/domain/equipment/equipment-rules";
-import type { Usage } from "@ridgeboard/domain/equipment/equipment-schemas";
+import type { CheckoutRequest } from "@ridgeboard/domain/equipment/equipment-schemas";
 import { ButtonRow } from "@ridgeboard/ui/components/button-row";
 import { Text } from "@ridgeboard/ui/components/text";
 import { useToast } from "@ridgeboard/ui/components/toast";
@@ -18,12 +18,12 @@ import { useCloseWithToast } from "../use-close-with-toast";
 import { ReturnDateField } from "./equipment-fields";
 
 interface RequestDialogProps {
-  readonly request: Usage;
+  readonly request: CheckoutRequest;
   readonly onClose: () => void;
 }
 
 /** Decline and Approve. Approval takes one tap, unless the requested date has passed. */
-export function RequestActions({ request }: { readonly request: Usage }): ReactElement {
+export function RequestActions({ request }: { readonly request: CheckoutRequest }): ReactElement {
   const { t } = useTranslation();
   const toast = useToast();
   const format = useFormat();
@@ -84,6 +84,7 @@ function LateApprovalDialog({
     <FormDialog
       form={form}
       title={t("equipment.requests.lateTitle")}
+      subtitle={request.equipmentName}
       submitLabel={t("equipment.requests.approve")}
       onClose={onClose}
     >
@@ -109,6 +110,7 @@ function DeclineDialog({ request, onClose }: RequestDialogProps): ReactElement {
     <FormDialog
       form={form}
       title={t("equipment.requests.declineTitle", { name: request.requesterName })}
+      subtitle={request.equipmentName}
       submitLabel={t("equipment.requests.decline")}
       isDestructive
       onClose={onClose}

@@ -1,4 +1,4 @@
-import type { Usage } from "@ridgeboard/domain/equipment/equipment-schemas";
+import type { CheckoutRequest, Usage } from "@ridgeboard/domain/equipment/equipment-schemas";
 import { Card } from "@ridgeboard/ui/components/card";
 import { Text } from "@ridgeboard/ui/components/text";
 import type { ReactElement } from "react";
@@ -6,15 +6,17 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { RequestActions } from "./request-actions";
+import { OtherRequestsWarning } from "./request-card";
 import { RequesterLine } from "./requester-line";
 import { CheckoutDetails, ReturnDetails, UsageOutcome, UsageStateBadge } from "./usage-details";
 
 interface UsageCardProps {
   readonly usage: Usage;
-  readonly canApprove: boolean;
+  /** Adds Decline and Approve. */
+  readonly request: CheckoutRequest | null;
 }
 
-export function UsageCard({ usage, canApprove }: UsageCardProps): ReactElement {
+export function UsageCard({ usage, request }: UsageCardProps): ReactElement {
   const { t } = useTranslation();
   return (
     <Card role="group" aria-label={usage.requesterName} className="gap-3">
@@ -32,7 +34,12 @@ export function UsageCard({ usage, canApprove }: UsageCardProps): ReactElement {
         </View>
       )}
       <UsageOutcome usage={usage} />
-      {usage.state === "requested" && canApprove && <RequestActions request={usage} />}
+      {request && (
+        <>
+          <OtherRequestsWarning request={request} />
+          <RequestActions request={request} />
+        </>
+      )}
     </Card>
   );
 }

@@ -1,4 +1,8 @@
-import type { MaintenanceEntry, Usage } from "@ridgeboard/domain/equipment/equipment-schemas";
+import type {
+  CheckoutRequest,
+  MaintenanceEntry,
+  Usage,
+} from "@ridgeboard/domain/equipment/equipment-schemas";
 import type { Column } from "@ridgeboard/ui/components/data-list";
 import { Text } from "@ridgeboard/ui/components/text";
 import { useTranslation } from "react-i18next";
@@ -7,10 +11,13 @@ import { View } from "react-native";
 import { useFormat } from "../../../i18n/use-format";
 import { ConditionBadge } from "./equipment-badges";
 import { RequestActions } from "./request-actions";
+import { OtherRequestsWarning } from "./request-card";
 import { RequesterLabel } from "./requester-line";
 import { CheckoutDetails, ReturnDetails, UsageOutcome, UsageStateBadge } from "./usage-details";
 
-export function useUsageColumns(canApprove: boolean): Column<Usage>[] {
+export function useUsageColumns(
+  getApprovableRequest: (usage: Usage) => CheckoutRequest | null,
+): Column<Usage>[] {
   const { t } = useTranslation();
   return [
     {
@@ -33,17 +40,22 @@ export function useUsageColumns(canApprove: boolean): Column<Usage>[] {
       key: "state",
       title: t("common.fields.status"),
       width: 256,
-      render: (usage) =>
-        usage.state === "requested" && canApprove ? (
-          <View className="self-start">
-            <RequestActions request={usage} />
+      render: (usage) => {
+        const request = getApprovableRequest(usage);
+        return request ? (
+          <View className="gap-1 py-1">
+            <View className="self-start">
+              <RequestActions request={request} />
+            </View>
+            <OtherRequestsWarning request={request} />
           </View>
         ) : (
-          <View className="gap-1">
+          <View className="gap-1 py-1">
             <UsageStateBadge usage={usage} />
             <UsageOutcome usage={usage} />
           </View>
-        ),
+        );
+      },
     },
   ];
 }

@@ -1,6 +1,7 @@
 import type { CheckoutRequest } from "@ridgeboard/domain/equipment/equipment-schemas";
 import type { Column } from "@ridgeboard/ui/components/data-list";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 
 import { useFormat } from "../../../i18n/use-format";
 import { RequestActions } from "./request-actions";
@@ -18,10 +19,10 @@ export function useRequestColumns(): Column<CheckoutRequest>[] {
       flex: 3,
       isSortable: true,
       render: (request) => (
-        <>
+        <View className="py-1">
           <RequestedEquipment request={request} />
           <OtherRequestsWarning request={request} />
-        </>
+        </View>
       ),
     },
     {
