@@ -218,3 +218,18 @@ test("the dashboard leads a manager to an item that is low", async ({ page, comp
     /Minimum 10.*Low stock/,
   );
 });
+
+test("with large text, an item's stock buttons are stacked", async ({ page, company, signIn }) => {
+  await createWarehouse(company.admin);
+  const { id } = await createMaterial(company.admin);
+  await signIn(company.admin, `/inventory/${id}`);
+  await expect(getButton(page, "Receive")).toBeVisible();
+
+  await page.evaluate(() => (document.documentElement.style.fontSize = "200%"));
+
+  await expect(async () => {
+    const receiveBox = await getButton(page, "Receive").boundingBox();
+    const countBox = await getButton(page, "Count").boundingBox();
+    expect(countBox.y).toBeGreaterThan(receiveBox.y);
+  }).toPass({ timeout: 5000 });
+});

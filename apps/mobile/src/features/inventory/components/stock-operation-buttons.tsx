@@ -2,6 +2,7 @@ import type { Material } from "@ridgeboard/domain/inventory/material-routes";
 import { Card } from "@ridgeboard/ui/components/card";
 import { Icon } from "@ridgeboard/ui/components/icon";
 import { Text } from "@ridgeboard/ui/components/text";
+import { useHasLargeText } from "@ridgeboard/ui/theme";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -19,6 +20,7 @@ export function StockOperationButtons({
   warehouseCount,
 }: StockOperationButtonsProps): ReactElement {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   const onlyWarehouseId = material.stock.length === 1 ? material.stock[0]?.warehouseId : undefined;
   const params = { materialId: material.id, warehouseId: onlyWarehouseId };
   return (
@@ -26,7 +28,7 @@ export function StockOperationButtons({
       {listStockOperations(warehouseCount).map(({ name, icon, path }) => (
         <Card
           key={name}
-          className="grow basis-20 items-center gap-1 px-2 py-3"
+          className={`grow items-center py-3 ${hasLargeText ? "basis-full flex-row gap-3" : "basis-20 gap-1 px-2"}`}
           onPress={() => router.push({ pathname: path, params })}
         >
           <Icon name={icon} tone="accent" />
