@@ -31,7 +31,7 @@ function ItemRow({ item }: { readonly item: ImportItem }): ReactElement {
     <ListRow title={item.name} subtitle={describeItemSource(t, formatters, item)}>
       <View className="flex-row flex-wrap gap-x-6 gap-y-1 pt-1">
         {listShownChanges(item).map((change) => (
-          <View key={change.field} className="max-w-full">
+          <View key={change.field} className="max-w-full min-w-32">
             <Text variant="caption" tone="muted">
               {t(`imports.fields.${change.field}`)}
             </Text>
