@@ -51,7 +51,7 @@ export const equipment: ArabicCatalog<typeof english> = {
     emptyTitle: "لا توجد معدات بعد",
     emptyMessage: "أضف معداتك وتابع عهدة كل واحدة منها.",
     emptyViewerMessage: "تظهر المعدات هنا بعد أن يضيفها أمين المستودع.",
-    addFirst: "أضف أول معدّة",
+    addFirst: "إضافة أول معدّة",
     noneHeldTitle: "لا توجد معدات في عهدتك",
     noneHeldMessage: "تظهر المعدّة هنا بعد اعتماد طلبك.",
   },

@@ -81,7 +81,7 @@ export const imports: ArabicCatalog<typeof english> = {
   columns: {
     title: "الأعمدة",
     change: "تغيير الأعمدة",
-    read: "تُقرأ: {{titles}}",
+    read: "تُستورد: {{titles}}",
     ignored: "لا تُستورد: {{titles}}",
     none: "لا يُستورد",
     untitled: "العمود {{letter}}",

@@ -28,12 +28,12 @@ export const inventory: ArabicCatalog<typeof english> = {
   list: {
     emptyTitle: "لا توجد أصناف بعد",
     emptyMessage: "لفائف العزل والقرميد والمسامير: كل ما يُصرف للمشاريع تجده هنا.",
-    addFirst: "أضف أول صنف",
+    addFirst: "إضافة أول صنف",
     noLowStockTitle: "لا نقص في المخزون",
     noLowStockMessage: "يظهر الصنف هنا حين يقلّ رصيده عن حدّه الأدنى.",
   },
   form: {
-    skuHint: "الرمز المعتمد لديكم أو رمز المورّد",
+    skuHint: "الرمز المعتمد لديكم أو رمز المورّد.",
     unitSuggestions: "وحدات شائعة",
     units: {
       piece: "قطعة",
@@ -61,7 +61,7 @@ export const inventory: ArabicCatalog<typeof english> = {
     done: "حُذف الصنف",
   },
   detail: {
-    title: "الصنف",
+    title: "تفاصيل الصنف",
     minimum: "الحد الأدنى {{quantity}}",
     notStocked: "لا رصيد له في أي مستودع بعد.",
     onJobs: "مصروف للمشاريع",

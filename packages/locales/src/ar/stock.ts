@@ -12,7 +12,7 @@ export const stock: ArabicCatalog<typeof english> = {
     action: "توريد",
     emptyLines: "أضف الأصناف الواردة في سند التسليم.",
     reference: "مرجع المورّد (اختياري)",
-    referenceHint: "اسم المورّد ورقم سند التسليم أو الفاتورة",
+    referenceHint: "اسم المورّد ورقم سند التسليم أو الفاتورة.",
     pricePerUnit: "{{price}} لكل {{unit, isolate}}",
     changePrice: "تغيير السعر",
     newPrice: "سعر الوحدة الجديد",

@@ -3,10 +3,11 @@ import type { warehouses as english } from "../en/warehouses";
 
 export const warehouses: ArabicCatalog<typeof english> = {
   location: "الموقع",
-  locationHint: "اختياري. اكتب العنوان أو رقم الشاحنة.",
+  locationLabel: "الموقع (اختياري)",
+  locationHint: "اكتب العنوان أو رقم الشاحنة.",
   search: "ابحث في المستودعات",
   add: "إضافة مستودع",
-  addFirst: "أضف أول مستودع",
+  addFirst: "إضافة أول مستودع",
   added: "أُضيف المستودع",
   edit: "تعديل المستودع",
   editNamed: "تعديل {{name, isolate}}",

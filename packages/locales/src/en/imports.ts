@@ -70,7 +70,7 @@ export const imports = {
   columns: {
     title: "Columns",
     change: "Change columns",
-    read: "Read: {{titles}}",
+    read: "To import: {{titles}}",
     ignored: "Not imported: {{titles}}",
     none: "Not imported",
     untitled: "Column {{letter}}",

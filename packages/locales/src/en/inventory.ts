@@ -30,7 +30,7 @@ export const inventory = {
     noLowStockMessage: "An item shows here when its stock falls below the minimum set for it.",
   },
   form: {
-    skuHint: "Your own code or the supplier's",
+    skuHint: "Your own code or the supplier's.",
     unitSuggestions: "Common units",
     units: {
       piece: "piece",
@@ -58,7 +58,7 @@ export const inventory = {
     done: "Item deleted",
   },
   detail: {
-    title: "Item",
+    title: "Item details",
     minimum: "Minimum {{quantity}}",
     notStocked: "Not stocked in any warehouse yet.",
     onJobs: "Out on jobs",

@@ -3,7 +3,7 @@ export const scanning = {
   code: "Barcode, SKU or serial number",
   submitCode: "Use this code",
   searchByName: "Search by name",
-  offline: "Codes can't be looked up until you have signal.",
+  offline: "Codes can't be looked up until you have signal. Try the Inventory or Equipment list.",
   keyboard: {
     title: "Scan or type a code",
     message: "USB and Bluetooth scanners work here. After typing, press Enter.",

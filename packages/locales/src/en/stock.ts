@@ -9,7 +9,7 @@ export const stock = {
     action: "Receive",
     emptyLines: "Add each item on the delivery ticket.",
     reference: "Supplier reference (optional)",
-    referenceHint: "Supplier name and ticket or invoice number",
+    referenceHint: "Supplier name and ticket or invoice number.",
     pricePerUnit: "{{price}} / {{unit, isolate}}",
     changePrice: "Change price",
     newPrice: "New unit price",

@@ -1,6 +1,7 @@
 export const warehouses = {
   location: "Location",
-  locationHint: "Optional. An address or a truck number.",
+  locationLabel: "Location (optional)",
+  locationHint: "An address or a truck number.",
   search: "Search warehouses",
   add: "Add warehouse",
   addFirst: "Add your first warehouse",

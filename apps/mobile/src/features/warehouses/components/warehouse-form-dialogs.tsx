@@ -68,7 +68,7 @@ function WarehouseFields({ form }: { readonly form: Form<WarehouseValues> }): Re
       <FormTextField
         form={form}
         name="location"
-        label={t("warehouses.location")}
+        label={t("warehouses.locationLabel")}
         hint={t("warehouses.locationHint")}
       />
     </>
