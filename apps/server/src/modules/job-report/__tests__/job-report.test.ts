@@ -15,6 +15,7 @@ import {
   replacePlan,
   returnMaterial,
 } from "@ridgeboard/test/support/movement-fixtures";
+import { createJobToInspect, rejectJob } from "@ridgeboard/test/support/qc-fixtures";
 import { createTestCompany } from "@ridgeboard/test/support/test-company";
 import { setUpTestServer } from "@ridgeboard/test/support/test-server";
 import { beforeEach, describe, expect, test } from "vitest";
@@ -161,6 +162,21 @@ describe("photos", () => {
     await uploadDocument(company.admin, job, await createPortraitPhoto(400, 200));
     const [{ images }] = await readReportPages(company.admin, job);
     expect(images).toEqual([{ width: 200, height: 400 }]);
+  });
+
+  test("a failed item is on the same page as its photo", async () => {
+    const { inspector, job, items } = await createJobToInspect(company);
+    const results = [];
+    for (const item of items) {
+      const photo = await uploadPhoto(inspector, job);
+      results.push({ itemId: item.id, outcome: "fail", note: "Redo", photoIds: [photo.id] });
+    }
+    await rejectJob(inspector, job, results);
+
+    const pages = await readReportPages(company.admin, job);
+
+    const failureCounts = pages.map(({ text }) => text.match(/Fail/g)?.length ?? 0);
+    expect(pages.map(({ images }) => images.length)).toEqual(failureCounts);
   });
 
   test("an attached PDF is not counted as a photo", async () => {

@@ -11,6 +11,8 @@ import { Paragraphs } from "./report-components";
 import type { ReportProps } from "./report-format";
 
 const STATUS_WIDTH = 60;
+/** The height of a short note and one row of photos, in points. */
+const DETAILS_HEIGHT = 180;
 
 /** One checklist item of a review, followed by the crew's fix if there is one. */
 export function ChecklistResult({
@@ -21,13 +23,21 @@ export function ChecklistResult({
   const { outcome, fix } = result;
   return (
     <>
-      <StatusRow tone={QC_OUTCOME_TONES[outcome]} status={t(`qc.outcomes.${outcome}`)}>
+      <StatusRow
+        tone={QC_OUTCOME_TONES[outcome]}
+        status={t(`qc.outcomes.${outcome}`)}
+        hasPhotos={result.photos.length > 0}
+      >
         <Text style={{ flex: 1 }}>{result.title}</Text>
       </StatusRow>
       <Details {...props} note={result.note} photos={result.photos} />
       {fix && (
         <>
-          <StatusRow tone="accent" status={t("qc.punchList.fixed")}>
+          <StatusRow
+            tone="success"
+            status={t("qc.punchList.fixed")}
+            hasPhotos={fix.photos.length > 0}
+          >
             <Text style={{ flex: 1 }}>{fix.fixerName}</Text>
             <Text size={9} color={COLORS.muted}>
               {formatDateTime(fix.at)}
@@ -43,17 +53,21 @@ export function ChecklistResult({
 interface StatusRowProps {
   readonly tone: Tone;
   readonly status: string;
+  /** Moves the row to the next page when its photos would not fit below it. */
+  readonly hasPhotos: boolean;
   readonly children: ReactNode;
 }
 
-function StatusRow({ tone, status, children }: StatusRowProps): ReactElement {
+function StatusRow({ tone, status, hasPhotos, children }: StatusRowProps): ReactElement {
   return (
-    <Row style={{ marginTop: 4 }}>
-      <Text font="strong" color={TONES[tone].color} style={{ width: STATUS_WIDTH }}>
-        {status}
-      </Text>
-      {children}
-    </Row>
+    <View minPresenceAhead={hasPhotos ? DETAILS_HEIGHT : 0}>
+      <Row style={{ marginTop: 4 }}>
+        <Text font="strong" color={TONES[tone].color} style={{ width: STATUS_WIDTH }}>
+          {status}
+        </Text>
+        {children}
+      </Row>
+    </View>
   );
 }
 
