@@ -32,7 +32,7 @@ export function JobTotalTiles({
   return (
     <StatGrid longestValue={costText ?? formatInteger(totals.totalJobs)}>
       <StatTile
-        icon="briefcase"
+        icon="clipboard"
         tone="neutral"
         label={t("dashboard.totalJobs")}
         value={formatInteger(totals.totalJobs)}

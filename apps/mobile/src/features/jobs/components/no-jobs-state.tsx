@@ -20,7 +20,7 @@ export function NoJobsState(): ReactElement {
 
   return (
     <EmptyState
-      icon="briefcase"
+      icon="clipboard"
       title={t("jobs.list.emptyTitle")}
       message={canCreate ? t("jobs.list.emptyMessage") : viewerMessage}
       action={
