@@ -26,7 +26,8 @@ function selectGroups(groupNames) {
 }
 
 function createEmptyGroup(group) {
-  const screens = group.screens.filter(({ path }) => !path.includes("["));
+  // The empty company has only an admin, whose dashboard is in the table already.
+  const screens = group.screens.filter(({ path }) => !path.includes("[") && path !== "/dashboard");
   return { ...group, user: "newAdmin", screens: addNameSuffix(screens, "empty") };
 }
 
