@@ -7,7 +7,6 @@ import { getChromiumLaunchOptions } from "@ridgeboard/dev/chromium";
 const MAX_WORKER_COUNT = 6;
 
 export default defineConfig({
-  // The screen checks occupy one worker for minutes, so they start first.
   projects: [
     { name: "screens", testDir: "test/screens" },
     { name: "journeys", testDir: "test/journeys" },

@@ -28,7 +28,7 @@ const COMPILED_FILE_PATTERNS = [
 /** Their code is the same on both platforms, and routes.test.tsx renders their screens on Android. */
 const PLATFORM_INDEPENDENT_TEST_PATTERNS = [
   "/src/(api|forms|state)/",
-  "/src/features/(accounts|inventory|job-materials|jobs|qc|roles|stock|warehouses)/",
+  "/src/features/(accounts|imports|inventory|job-materials|jobs|qc|reports|roles|stock|warehouses)/",
 ];
 
 function createTransformer(platform, presetOptions) {
