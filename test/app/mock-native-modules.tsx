@@ -43,7 +43,7 @@ jest.mock("expo-crypto", () => ({
   getRandomBytes: require("node:crypto").randomBytes,
   randomUUID: require("node:crypto").randomUUID,
 }));
-jest.mock("expo-network", () => ({ addNetworkStateListener: () => ({ remove() {} }) }));
+jest.mock("expo-network", () => ({ addNetworkStateListener: jest.fn(() => ({ remove() {} })) }));
 jest.mock("expo-notifications", () => require("./fake-notification-system").expoNotificationsMock);
 jest.mock(
   "expo-background-task",

@@ -6,7 +6,7 @@ import { runRequest, type ServerConnection } from "./run-request";
 const PROBE_TIMEOUT_MS = 6_000;
 const OFFLINE_PROBE_INTERVAL_MS = 3_000;
 
-/** Online means that the server answers. The device's network state only triggers a probe. */
+/** Online means that the server answers. The device's network state only triggers probes. */
 export interface ConnectionMonitor {
   readonly store: StoreApi<{ readonly isOnline: boolean }>;
   readonly recordReply: () => void;
@@ -44,10 +44,15 @@ export function createConnectionMonitor({ serverUrl, fetch }: ServerConnection):
   }
 
   function start(): () => void {
+    let isDeviceConnected = true;
     void probeServer();
-    const subscription = addNetworkStateListener(() => void probeServer());
+    const subscription = addNetworkStateListener(({ isConnected }) => {
+      isDeviceConnected = isConnected !== false;
+      void probeServer();
+    });
     const timer = setInterval(() => {
-      if (!store.getState().isOnline) void probeServer();
+      // A probe can still succeed just after the device reports that its network is gone.
+      if (!store.getState().isOnline || !isDeviceConnected) void probeServer();
     }, OFFLINE_PROBE_INTERVAL_MS);
     return () => {
       subscription.remove();

@@ -4,7 +4,9 @@ import { createFakeCompany } from "@ridgeboard/test/fake/fake-company";
 import { createFakeServer } from "@ridgeboard/test/fake/fake-server";
 import { createWarehouse } from "@ridgeboard/test/support/warehouse-fixtures";
 import { fireEvent, screen } from "@testing-library/react-native";
+import { addNetworkStateListener } from "expo-network";
 
+import { createConnectionMonitor } from "../connection-monitor";
 import { DEFAULT_TIMEOUT_MS } from "../run-request";
 
 const url = "/settings/warehouses";
@@ -127,4 +129,19 @@ test("a change during the first load is not lost", async () => {
   releaseReply();
 
   expect(await screen.findByText("Truck 7")).toBeOnTheScreen();
+});
+
+test("goes offline when the last probe succeeded just after the device lost its network", async () => {
+  const fetch = jest.fn(server.fetch);
+  const monitor = createConnectionMonitor({ serverUrl: server.url, fetch });
+  const stopMonitor = monitor.start();
+  const [notifyNetworkState] = addNetworkStateListener.mock.lastCall;
+  notifyNetworkState({ isConnected: false });
+  await advanceTime(100);
+
+  fetch.mockRejectedValue(new TypeError("Network request failed"));
+  await advanceTime(3_000);
+  stopMonitor();
+
+  expect(monitor.store.getState().isOnline).toBe(false);
 });
