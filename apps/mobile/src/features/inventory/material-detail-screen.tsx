@@ -1,3 +1,4 @@
+import { Columns } from "@ridgeboard/ui/components/columns";
 import { EmptyState } from "@ridgeboard/ui/components/empty-state";
 import { FilterChips } from "@ridgeboard/ui/components/filter-chips";
 import { Screen } from "@ridgeboard/ui/components/screen";
@@ -78,23 +79,29 @@ export function MaterialDetailScreen({
       <RecordPage
         header={
           <View className="gap-6">
-            <View className={isWide ? "flex-row gap-6" : "gap-6"}>
-              <View className={isWide ? "flex-1 gap-2" : "gap-2"}>
-                <MaterialSummary material={material} />
-                {canEdit && (
-                  <StockOperationButtons
-                    material={material}
-                    warehouseCount={controller.warehouseCount}
-                  />
-                )}
-                {isWide && <View className="mt-4">{barcodesSection}</View>}
-              </View>
-              <View className={isWide ? "flex-1 gap-6" : "gap-6"}>
-                <StockLevelsSection material={material} />
-                <MaterialJobsSection jobs={controller.jobs} unit={material.unit} />
-                {!isWide && barcodesSection}
-              </View>
-            </View>
+            <Columns
+              start={
+                <>
+                  <View className="gap-2">
+                    <MaterialSummary material={material} />
+                    {canEdit && (
+                      <StockOperationButtons
+                        material={material}
+                        warehouseCount={controller.warehouseCount}
+                      />
+                    )}
+                  </View>
+                  {isWide && barcodesSection}
+                </>
+              }
+              end={
+                <>
+                  <StockLevelsSection material={material} />
+                  <MaterialJobsSection jobs={controller.jobs} unit={material.unit} />
+                  {!isWide && barcodesSection}
+                </>
+              }
+            />
             <Section title={t("inventory.history.title")}>
               {material.stock.length > 1 && (
                 <FilterChips
